@@ -1,0 +1,75 @@
+const expo = require('eslint-config-expo/flat');
+const { defineConfig } = require('eslint/config');
+
+// Top to bottom: a layer imports only those below it.
+const LAYERS = ['navigation', 'screens', 'components', 'hooks', 'stores', 'services', 'core'];
+
+const upwardImports = LAYERS.slice(1).flatMap((layer, index) =>
+  LAYERS.slice(0, index + 1).map((above) => ({
+    target: `./src/${layer}`,
+    from: `./src/${above}`,
+    except: layer === 'screens' ? ['./route-types.ts'] : [],
+  })),
+);
+
+const zones = [
+  ...upwardImports,
+  { target: './src/core', from: ['./src/i18n', './src/locales', './modules'] },
+  { target: './src/core', from: './node_modules', except: ['./zod', './date-fns'] },
+  { target: './src', from: ['./server', './scripts', './e2e'] },
+  { target: './server', from: './src', except: ['./core'] },
+];
+
+const DEAD_UNDER_TALKBACK = [
+  'Pressable',
+  'BaseButton',
+  'RectButton',
+  'BorderlessButton',
+  'RawButton',
+  'TouchableOpacity',
+  'TouchableHighlight',
+  'TouchableNativeFeedback',
+  'TouchableWithoutFeedback',
+];
+
+const restrictedImports = [
+  {
+    name: 'react-native-gesture-handler',
+    importNames: DEAD_UNDER_TALKBACK,
+    message: 'These do not respond under TalkBack. Use the kit in components/ui.',
+  },
+  { name: 'lucide-react-native', message: 'Import icons one by one; the barrel adds 2.6 MB.' },
+  { name: 'date-fns', message: 'Import functions one by one, to keep the bundle small.' },
+];
+
+const kitOnly = {
+  name: 'react-native',
+  importNames: [...DEAD_UNDER_TALKBACK, 'Button', 'Text', 'TextInput', 'Switch', 'StyleSheet', 'Alert'],
+  message: 'Use the kit in components/ui, which requires an accessible name.',
+};
+
+module.exports = defineConfig([
+  { ignores: ['dist', 'data', 'ios', 'android', '.expo', 'test-results'] },
+  expo,
+  {
+    settings: { 'import/resolver': { typescript: true } },
+    rules: { 'no-restricted-imports': ['error', { paths: restrictedImports }] },
+  },
+  {
+    files: ['src/**', 'server/**'],
+    ignores: ['**/__tests__/**'],
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': ['error', { zones }],
+    },
+  },
+  {
+    files: ['src/screens/**', 'src/components/**'],
+    ignores: ['src/components/ui/**', '**/__tests__/**'],
+    rules: { 'no-restricted-imports': ['error', { paths: [...restrictedImports, kitOnly] }] },
+  },
+  {
+    files: ['*.js', '**/*.{cjs,mjs}', 'scripts/**', 'bin/**'],
+    languageOptions: { globals: { __dirname: 'readonly', Buffer: 'readonly' } },
+  },
+]);

@@ -1,0 +1,55 @@
+import * as z from 'zod';
+
+import { type LatLon, metersBetween } from '../geometry';
+import { LIMITS } from '../limits';
+import { idField, latField, lonField, reasonField, timeField } from './fields';
+
+export const CLUE_KINDS = ['curb', 'pole', 'building', 'fence', 'surface', 'other'] as const;
+
+/** What a volunteer writes, and all that an edit can change. */
+export const clueContentSchema = z.object({
+  kind: z.enum(CLUE_KINDS),
+  text: z.string().trim().min(LIMITS.clueTextMin).max(LIMITS.clueTextMax),
+  /** The way a rider walks toward the sign, from true north. */
+  approachBearingDeg: z.int().min(0).max(359),
+  distanceFromSignFt: z.int().min(0).max(LIMITS.clueDistanceFt),
+  permanent: z.literal(true),
+});
+export type ClueContent = z.infer<typeof clueContentSchema>;
+
+/** The phone picks the id, so a replayed write is harmless. */
+export const newClueSchema = clueContentSchema.extend({
+  id: z.uuid(),
+  stopId: idField,
+  lat: latField,
+  lon: lonField,
+});
+export type NewClue = z.infer<typeof newClueSchema>;
+
+export const clueSchema = newClueSchema.extend({
+  id: idField,
+  /** Null once the author has deleted their account. */
+  authorId: idField.nullable(),
+  status: z.enum(['pending', 'approved', 'rejected', 'retired']),
+  flagCount: z.int(),
+  rejectReason: z.string().nullable(),
+  createdAt: timeField,
+  updatedAt: timeField,
+});
+export type Clue = z.infer<typeof clueSchema>;
+
+/** The part of a clue that guidance needs, which is all that the phone caches. */
+export const riderClueSchema = clueSchema.pick({
+  id: true,
+  kind: true,
+  text: true,
+  approachBearingDeg: true,
+  distanceFromSignFt: true,
+  status: true,
+});
+export type RiderClue = z.infer<typeof riderClueSchema>;
+
+export const flagRequestSchema = z.object({ reason: reasonField });
+
+export const isWithinCaptureRange = (capture: LatLon, stop: LatLon): boolean =>
+  metersBetween(capture, stop) <= LIMITS.captureRangeM;

@@ -1,0 +1,10 @@
+import type { LatLon } from '../geometry';
+
+/** One GPS sample. Null means that the phone does not know. */
+export interface Fix extends LatLon {
+  accuracyM: number | null;
+  courseDeg: number | null;
+  speedMps: number | null;
+  /** When the phone says it was measured, in epoch milliseconds. */
+  timestampMs: number;
+}
