@@ -12,6 +12,8 @@ export const LIMITS = {
   passwordMax: 200,
   idMax: 100,
   searchTextMax: 100,
+  /** Stops in one search by name. A route lists all of its stops. */
+  searchResults: 25,
   savedRoutes: 20,
   /** Saved routes in one backup, deleted ones included. */
   savedRouteRecords: 200,
