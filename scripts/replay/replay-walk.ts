@@ -1,0 +1,47 @@
+import { createRangeEstimator } from '../../src/core/beacon/estimator';
+import { type Cue, type GuidanceInput, startGuidance, stepGuidance } from '../../src/core/guidance';
+import { DEFAULT_SETTINGS } from '../../src/core/models/settings';
+import { t } from '../../src/i18n';
+import type { Walk, WalkEvent } from './walk-format';
+
+export type TimedCue = Cue & { t: number };
+
+/** Runs one walk through the app's own estimator, engine and wording, on a simulated clock. */
+export function replayWalk({ stop, clues, events, endT, txPowerDbm }: Walk): TimedCue[] {
+  const estimator = createRangeEstimator();
+  const start = startGuidance({ stop, clues, settings: DEFAULT_SETTINGS }, 0, t);
+  const heard: TimedCue[] = start.cues.map((cue) => ({ t: 0, ...cue }));
+  let { state } = start;
+
+  function send(seconds: number, input: GuidanceInput): void {
+    const step = stepGuidance(state, { ...input, atMs: seconds * 1000 }, t);
+    state = step.state;
+    for (const cue of step.cues) heard.push({ t: seconds, ...cue });
+  }
+
+  function play({ t: seconds, fix, compassDeg, press, rssi, beaconM }: WalkEvent): void {
+    if (compassDeg !== undefined) send(seconds, { type: 'compass', headingDeg: compassDeg });
+    if (fix) send(seconds, { type: 'fix', fix: { ...fix, timestampMs: seconds * 1000 } });
+    if (rssi !== undefined) estimator.hear(rssi, txPowerDbm);
+    if (beaconM !== undefined) send(seconds, { type: 'beacon', distanceM: beaconM });
+    if (press) send(seconds, { type: 'press', control: press });
+  }
+
+  let nextTick = 1;
+  function tickWhile(due: (second: number) => boolean): void {
+    for (; due(nextTick); nextTick++) {
+      const distanceM = estimator.read();
+      if (distanceM !== null) send(nextTick, { type: 'beacon', distanceM });
+      send(nextTick, { type: 'tick' });
+    }
+  }
+
+  const ordered = [...events].sort((a, b) => a.t - b.t);
+  const lastT = endT ?? Math.ceil(ordered.at(-1)?.t ?? 0);
+  for (const event of ordered) {
+    tickWhile((second) => second < event.t && second <= lastT);
+    play(event);
+  }
+  tickWhile((second) => second <= lastT);
+  return heard;
+}

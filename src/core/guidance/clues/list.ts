@@ -1,0 +1,89 @@
+import { wrapDegrees } from '../../geometry';
+import type { SpeechPriority } from '../../models/speech';
+import { type Draft, hint, say, type Sentence } from '../draft';
+import { travelOf } from '../position/motion';
+import { bearingFrom, gapM, STOP } from '../position/plane';
+import { compassWord } from '../position/words';
+import type { ClueList, GuidanceState } from '../state';
+import { orderClues } from './order';
+import { asSentence, cluePlace } from './words';
+
+export type ListDirection = Pick<ClueList, 'bearingDeg' | 'guessed'>;
+
+/** How much of a beacon's or a fix's error a clue may lie within, and still not be called behind. */
+const BEHIND_MARGIN_M = 4;
+
+/** The rider's pick, or else their travel bearing, or else the bearing from them to the stop. */
+export function listDirection({ pickedBearingDeg, track, phase }: GuidanceState): ListDirection {
+  if (pickedBearingDeg !== null) return { bearingDeg: pickedBearingDeg, guessed: false };
+  if (!track) return { bearingDeg: null, guessed: true };
+  const toStopDeg = bearingFrom(track.at, STOP);
+  const travel = phase === 'clues' ? travelOf(track) : null;
+  if (!travel) return { bearingDeg: Math.round(toStopDeg) % 360, guessed: true };
+  // Of the bearings that the fixes allow, the likeliest is the one that leads most nearly to the stop.
+  const offDeg = wrapDegrees(toStopDeg - travel.bearingDeg + 180) - 180;
+  const leanDeg = Math.sign(offDeg) * Math.min(Math.abs(offDeg), travel.doubtDeg);
+  return { bearingDeg: wrapDegrees(Math.round(travel.bearingDeg + leanDeg)), guessed: false };
+}
+
+function behindBeyondM({ track, signal, overshoot, beacon, phase }: GuidanceState): number | null {
+  if (phase !== 'clues') return null;
+  if (beacon.level === 'immediate' || beacon.level === 'passed') return BEHIND_MARGIN_M;
+  if (!track || signal !== 'good') return null;
+  if (overshoot?.warned === 'passed') return 0;
+  return gapM(track.at, STOP) + track.accuracyM + BEHIND_MARGIN_M / 2;
+}
+
+/** Keeps "probably behind you" up to date, without letting jitter switch it on and off. */
+export function markCluesBehind({ state }: Draft): void {
+  const { list } = state;
+  if (!list) return;
+  const [was, now] = [list.behindBeyondM, behindBeyondM(state)];
+  const holds = was === now || (was !== null && now !== null && now > was && now - was < 2 * BEHIND_MARGIN_M);
+  if (!holds) state.list = { ...list, behindBeyondM: now };
+}
+
+export function setList({ state, cues }: Draft, direction: ListDirection, atClueId?: string): ClueList {
+  const order = orderClues(state.clues, direction.bearingDeg);
+  const index = Math.max(
+    0,
+    order.clues.findIndex((clue) => clue.id === atClueId),
+  );
+  state.list = { ...order, index, guessed: direction.guessed, behindBeyondM: behindBeyondM(state) };
+  state.newWay = null;
+  cues.push({ kind: 'clues', ids: order.clues.map((clue) => clue.id) });
+  return state.list;
+}
+
+/** Which direction the list is for. It is never dropped, since a clue's left and right depend on it. */
+export function listHeading(draft: Draft, { clues, matched, bearingDeg, guessed }: ClueList): Sentence[] {
+  const { t } = draft;
+  if (!clues.length) return [t('guidance.list.none')];
+  if (bearingDeg === null) return [t('guidance.list.noDirection')];
+  if (!matched) return [t('guidance.list.unmatched'), hint(draft, 'guidance.list.unmatchedHint')];
+  return [
+    t(guessed ? 'guidance.list.guessed' : 'guidance.list.matched', { point: compassWord(t, bearingDeg) }),
+  ];
+}
+
+/** Speaks the current clue, after any opening sentences. */
+export function readClue(draft: Draft, priority: SpeechPriority, ...opening: Sentence[]): void {
+  const { state, t } = draft;
+  const { list } = state;
+  const clue = list?.clues[list.index];
+  if (!list || !clue) return say(draft, 'notice', priority, ...opening);
+  state.lastRead = 'clue';
+  const isLast = list.index === list.clues.length - 1;
+  const place = asSentence(cluePlace(t, list, list.index, state.settings.units));
+  say(draft, 'clue', priority, ...opening, place, asSentence(clue.text), isLast && t('guidance.clue.last'));
+}
+
+/** Sets the list, then says what it is for and reads its first clue. */
+export function openList(
+  draft: Draft,
+  direction: ListDirection,
+  priority: SpeechPriority,
+  ...opening: Sentence[]
+): void {
+  readClue(draft, priority, ...opening, ...listHeading(draft, setList(draft, direction)));
+}

@@ -1,0 +1,142 @@
+import { wrapDegrees } from '../geometry';
+import type { Translate } from '../translate';
+import { stopBriefing } from './briefing';
+import { pickDirection, refreshClues } from './clues/changes';
+import { listHeading, markCluesBehind, readClue, setList } from './clues/list';
+import { approvedOnly } from './clues/order';
+import { type Draft, hint, say, setPhase } from './draft';
+import { NEW_FIX_CLOCK } from './position/fix-clock';
+import { answerPress } from './presses';
+import {
+  dropBeacon,
+  hearBeacon,
+  NO_BEACON,
+  noteBeaconUnavailable,
+  updateBeacon,
+  usesBeacon,
+  watchBeaconLoss,
+} from './proximity';
+import { forgetPosition, reviewPosition, takeFix } from './sensing';
+import type { GuidanceState, GuidanceStep } from './state';
+import type { GuidanceEvent, GuidanceSetup } from './types';
+
+/** Ticks come every second, so a gap this long is a frozen app or a changed clock. */
+const CLOCK_JUMP_MS = 60_000;
+
+const bearingOrNull = (deg: number | null | undefined): number | null =>
+  typeof deg === 'number' && Number.isFinite(deg) ? wrapDegrees(deg) : null;
+
+function firstState({ stop, clues, settings, bearingDeg }: GuidanceSetup, atMs: number): GuidanceState {
+  return {
+    stop,
+    clues: approvedOnly(clues),
+    settings,
+    phase: 'approach',
+    paused: false,
+    nowMs: 0,
+    wallMs: atMs,
+    fixClock: NEW_FIX_CLOCK,
+    track: null,
+    compassDeg: null,
+    sighting: null,
+    signal: 'waiting',
+    signalSinceMs: 0,
+    heardAtMs: 0,
+    lastCall: null,
+    callOwed: true,
+    overshoot: null,
+    list: null,
+    pickedBearingDeg: bearingOrNull(bearingDeg),
+    nearConfirmed: false,
+    newWay: null,
+    lastRead: 'position',
+    beacon: NO_BEACON,
+  };
+}
+
+/** Its cues give the briefing, or the clue that the rider had reached. */
+export function startGuidance(setup: GuidanceSetup, atMs: number, t: Translate): GuidanceStep {
+  const draft: Draft = { state: firstState(setup, atMs), cues: [], t };
+  const { state, cues } = draft;
+  const { stop, settings, resumeAt } = setup;
+  const name = stop.spokenName;
+  if (resumeAt?.clueId && state.clues.length) {
+    setPhase(draft, 'clues');
+    const bearingDeg = state.pickedBearingDeg ?? bearingOrNull(resumeAt.bearingDeg);
+    const list = setList(draft, { bearingDeg, guessed: state.pickedBearingDeg === null }, resumeAt.clueId);
+    readClue(draft, 'normal', t('guidance.session.restored', { name }), ...listHeading(draft, list));
+  } else {
+    const briefing = stopBriefing({ ...stop, clueCount: state.clues.length }, settings.units, t);
+    const opening = hint(draft, 'guidance.session.start', { name }) || t('guidance.session.startShort');
+    say(draft, 'notice', 'normal', opening, ...briefing);
+  }
+  return { state, cues };
+}
+
+function advanceClock(draft: Draft, atMs: number): void {
+  const { state } = draft;
+  const elapsedMs = atMs - state.wallMs;
+  state.wallMs = atMs;
+  if (elapsedMs > CLOCK_JUMP_MS) forgetPosition(draft);
+  else if (elapsedMs > 0) state.nowMs += elapsedMs;
+}
+
+function finish(draft: Draft, phase: 'arrived' | 'ended'): void {
+  dropBeacon(draft);
+  setPhase(draft, phase);
+}
+
+function setPaused(draft: Draft, paused: boolean): void {
+  const { state, t } = draft;
+  if (state.paused === paused) return;
+  state.paused = paused;
+  state.compassDeg = null;
+  forgetPosition(draft);
+  markCluesBehind(draft);
+  dropBeacon(draft, state.beacon.trouble === 'unavailable' ? 'unavailable' : null);
+  if (!paused) say(draft, 'notice', 'normal', t('guidance.session.resumed'));
+}
+
+function applyEvent(draft: Draft, event: GuidanceEvent): void {
+  const { state } = draft;
+  switch (event.type) {
+    case 'tick':
+      if (state.paused) return;
+      watchBeaconLoss(draft);
+      return reviewPosition(draft, false);
+    case 'fix':
+      if (!state.paused && takeFix(draft, event.fix)) reviewPosition(draft, true);
+      return;
+    case 'compass':
+      state.compassDeg = bearingOrNull(event.headingDeg);
+      return;
+    case 'beacon':
+      if (!state.paused) hearBeacon(draft, event.distanceM);
+      return markCluesBehind(draft);
+    case 'beaconUnavailable':
+      return noteBeaconUnavailable(draft);
+    case 'press':
+      return event.control === 'here' ? finish(draft, 'arrived') : answerPress(draft, event.control);
+    case 'direction':
+      return pickDirection(draft, bearingOrNull(event.bearingDeg));
+    case 'clues':
+      return refreshClues(draft, event.clues);
+    case 'settings':
+      state.settings = event.settings;
+      return usesBeacon(state.stop, state.settings) ? updateBeacon(draft) : dropBeacon(draft);
+    case 'pause':
+    case 'resume':
+      return setPaused(draft, event.type === 'pause');
+    case 'end':
+      return finish(draft, 'ended');
+  }
+}
+
+/** One event in, the new state and its cues out. It reads no clock and no sensor, and mutates nothing. */
+export function stepGuidance(state: GuidanceState, event: GuidanceEvent, t: Translate): GuidanceStep {
+  if (state.phase === 'arrived' || state.phase === 'ended') return { state, cues: [] };
+  const draft: Draft = { state: { ...state }, cues: [], t };
+  advanceClock(draft, event.atMs);
+  applyEvent(draft, event);
+  return { state: draft.state, cues: draft.cues };
+}

@@ -1,0 +1,35 @@
+/** Tells a stale fix from a phone whose clock disagrees with GPS time. */
+export interface FixClock {
+  /** How far the phone's clock runs ahead of the fixes' timestamps. */
+  skewMs: number;
+  /** A different skew that the latest fixes share, and when it was first seen. */
+  rival: { skewMs: number; sinceMs: number; timestampMs: number } | null;
+}
+
+export const NEW_FIX_CLOCK: FixClock = { skewMs: 0, rival: null };
+
+const MAX_AGE_MS = 6000;
+const SKEW_TOLERANCE_MS = 1200;
+const SKEW_PROOF_MS = 1800;
+
+/**
+ * A fix's age, or null when it is stale. Old timestamps are believed only once they have kept pace with
+ * the phone's clock for a while, which neither a cached fix nor a burst of late ones can do.
+ */
+export function ageFix(
+  clock: FixClock,
+  timestampMs: number,
+  wallMs: number,
+): { clock: FixClock; ageMs: number | null } {
+  const skewMs = wallMs - timestampMs;
+  const ageMs = skewMs - clock.skewMs;
+  if (Math.abs(ageMs) <= MAX_AGE_MS) return { clock: { skewMs: clock.skewMs, rival: null }, ageMs };
+
+  const { rival } = clock;
+  const keepsPace =
+    rival && timestampMs > rival.timestampMs && Math.abs(skewMs - rival.skewMs) <= SKEW_TOLERANCE_MS;
+  if (!keepsPace)
+    return { clock: { ...clock, rival: { skewMs, sinceMs: wallMs, timestampMs } }, ageMs: null };
+  if (wallMs - rival.sinceMs < SKEW_PROOF_MS) return { clock, ageMs: null };
+  return { clock: { skewMs, rival: null }, ageMs: 0 };
+}

@@ -1,0 +1,53 @@
+import type { Offset } from '../../geometry';
+
+/** A constant-velocity Kalman filter. Both axes have the same noise, so they share one covariance. */
+export interface Estimate extends Offset {
+  velocity: Offset;
+  positionVar: number;
+  crossVar: number;
+  velocityVar: number;
+}
+
+const FIRST_SPEED_MPS = 4;
+const WALKING_ACCELERATION_MPS2 = 0.2;
+/** A bus changes speed far faster than a walker. */
+const ACCELERATION_PER_MPS = 0.12;
+
+export const speedOf = ({ velocity }: Estimate): number => Math.hypot(velocity.x, velocity.y);
+
+export const firstEstimate = ({ x, y }: Offset, noiseM: number): Estimate => ({
+  x,
+  y,
+  velocity: { x: 0, y: 0 },
+  positionVar: noiseM ** 2,
+  crossVar: 0,
+  velocityVar: FIRST_SPEED_MPS ** 2,
+});
+
+export function predict(estimate: Estimate, seconds: number): Estimate {
+  const { x, y, velocity, positionVar, crossVar, velocityVar } = estimate;
+  const wander = (WALKING_ACCELERATION_MPS2 + ACCELERATION_PER_MPS * speedOf(estimate)) ** 2 * seconds;
+  return {
+    x: x + velocity.x * seconds,
+    y: y + velocity.y * seconds,
+    velocity,
+    positionVar: positionVar + 2 * crossVar * seconds + (velocityVar + wander / 3) * seconds ** 2,
+    crossVar: crossVar + (velocityVar + wander / 2) * seconds,
+    velocityVar: velocityVar + wander,
+  };
+}
+
+export function correct(estimate: Estimate, seen: Offset, noiseM: number): Estimate {
+  const { x, y, velocity, positionVar, crossVar, velocityVar } = estimate;
+  const positionGain = positionVar / (positionVar + noiseM ** 2);
+  const velocityGain = crossVar / (positionVar + noiseM ** 2);
+  const miss = { x: seen.x - x, y: seen.y - y };
+  return {
+    x: x + positionGain * miss.x,
+    y: y + positionGain * miss.y,
+    velocity: { x: velocity.x + velocityGain * miss.x, y: velocity.y + velocityGain * miss.y },
+    positionVar: (1 - positionGain) * positionVar,
+    crossVar: (1 - positionGain) * crossVar,
+    velocityVar: velocityVar - velocityGain * crossVar,
+  };
+}

@@ -1,0 +1,22 @@
+import { bearingOf, type Offset, RADIANS_PER_DEGREE } from '../../geometry';
+
+/** Guidance works in metres on a flat map whose origin is the stop. */
+export const STOP: Offset = { x: 0, y: 0 };
+
+export const gapM = (a: Offset, b: Offset): number => Math.hypot(b.x - a.x, b.y - a.y);
+
+export const bearingFrom = (a: Offset, b: Offset): number => bearingOf({ x: b.x - a.x, y: b.y - a.y });
+
+/** How far ahead the stop lies along a walking direction; negative when it is behind. */
+export const stopAheadM = (rider: Offset, bearingDeg: number): number =>
+  gapM(rider, STOP) * Math.cos((bearingFrom(rider, STOP) - bearingDeg) * RADIANS_PER_DEGREE);
+
+/** The mean of some bearings, and how well they agree, from 0 to 1. */
+export function meanBearing(bearings: number[]): { bearingDeg: number; agreement: number } {
+  const sum = { x: 0, y: 0 };
+  for (const deg of bearings) {
+    sum.x += Math.sin(deg * RADIANS_PER_DEGREE);
+    sum.y += Math.cos(deg * RADIANS_PER_DEGREE);
+  }
+  return { bearingDeg: bearingOf(sum), agreement: Math.hypot(sum.x, sum.y) / bearings.length };
+}

@@ -1,0 +1,38 @@
+import { type LatLon, type Offset, offsetFrom, wrapDegrees } from '../../geometry';
+import type { Fix } from '../../models/position';
+
+/** A valid fix, in metres from the stop and on the engine's clock. */
+export interface Sample extends Offset {
+  atMs: number;
+  accuracyM: number;
+  courseDeg: number | null;
+  speedMps: number | null;
+}
+
+/** Assumed when the phone gives no accuracy: a poor fix, but a usable one. */
+const UNKNOWN_ACCURACY_M = 15;
+/** No phone does better in a street, whatever it claims. */
+const BEST_ACCURACY_M = 3;
+
+/** iOS marks an unknown value as negative, and a browser as null or NaN. */
+const known = (value: number | null): number | null =>
+  value !== null && Number.isFinite(value) && value >= 0 ? value : null;
+
+export const isValidFix = ({ lat, lon, accuracyM, timestampMs }: Fix): boolean =>
+  Math.abs(lat) <= 90 &&
+  Math.abs(lon) <= 180 &&
+  !(lat === 0 && lon === 0) &&
+  Number.isFinite(timestampMs) &&
+  (accuracyM === null || known(accuracyM) !== null);
+
+export function toSample(fix: Fix, stop: LatLon, atMs: number): Sample {
+  const courseDeg = known(fix.courseDeg);
+  return {
+    ...offsetFrom(stop, fix),
+    atMs,
+    // Android marks an unknown accuracy as 0.
+    accuracyM: Math.max(BEST_ACCURACY_M, fix.accuracyM || UNKNOWN_ACCURACY_M),
+    courseDeg: courseDeg === null ? null : wrapDegrees(courseDeg),
+    speedMps: known(fix.speedMps),
+  };
+}

@@ -1,0 +1,105 @@
+import type { Offset } from '../../geometry';
+import { median } from '../../median';
+import { correct, type Estimate, firstEstimate, predict } from './kalman';
+import { gapM } from './plane';
+import type { Sample } from './sample';
+
+export type TrailPoint = Offset & { atMs: number };
+
+/** Where the rider is and has lately been, from accepted fixes only. */
+export interface Track {
+  at: Estimate;
+  atMs: number;
+  startedMs: number;
+  /** The phone's own figure, or the scatter of its fixes where that is worse. */
+  accuracyM: number;
+  jitterM: number;
+  /** The last few accepted fixes, oldest first. */
+  recent: Sample[];
+  /** Smoothed positions, a step or more apart, oldest first. */
+  trail: TrailPoint[];
+  /** Rejected fixes in a row that agree with each other. */
+  jumps: Sample[];
+}
+
+const RECENT_FIXES = 12;
+const TRAIL_POINTS = 60;
+const TRAIL_STEP_M = 1;
+const RESTART_AFTER_MS = 30_000;
+/** Fixes delivered in a bunch still count as steps. */
+const MIN_STEP_S = 0.4;
+const JUMP_FLOOR_M = 10;
+const JUMPS_TO_RELOCATE = 4;
+const FASTEST_MPS = 35;
+/** Most of a fix's stated error is slow drift; this much of it changes from one fix to the next. */
+const JITTER_PER_ACCURACY = 0.15;
+const JITTER_MEMORY = 0.9;
+
+const noiseOf = (sample: Sample, jitterM: number): number =>
+  Math.max(jitterM, JITTER_PER_ACCURACY * sample.accuracyM);
+
+const secondsBetween = (fromMs: number, toMs: number): number => Math.max(MIN_STEP_S, (toMs - fromMs) / 1000);
+
+function startTrack(sample: Sample, jitterM: number): Track {
+  const { x, y, atMs, accuracyM } = sample;
+  const at = firstEstimate(sample, noiseOf(sample, jitterM));
+  return {
+    at,
+    atMs,
+    startedMs: atMs,
+    accuracyM,
+    jitterM,
+    recent: [sample],
+    trail: [{ x, y, atMs }],
+    jumps: [],
+  };
+}
+
+/** Measures scatter by how far each fix lies off the line between its neighbours, whatever the speed. */
+function nextJitter({ jitterM, recent }: Track, last: Sample): number {
+  const [first, middle] = recent.slice(-2);
+  if (!first || !middle || last.atMs - first.atMs > 5000) return jitterM;
+  const before = secondsBetween(first.atMs, middle.atMs);
+  const share = before / (before + secondsBetween(middle.atMs, last.atMs));
+  const onLine = { x: first.x + share * (last.x - first.x), y: first.y + share * (last.y - first.y) };
+  // For white noise, that miss averages 1.5 standard deviations.
+  return JITTER_MEMORY * jitterM + ((1 - JITTER_MEMORY) * gapM(middle, onLine)) / 1.5;
+}
+
+function accept(track: Track, expected: Estimate, sample: Sample): Track {
+  const jitterM = nextJitter(track, sample);
+  const at = correct(expected, sample, noiseOf(sample, jitterM));
+  const recent = [...track.recent.slice(1 - RECENT_FIXES), sample];
+  const statedM = median(recent.slice(-3).map((fix) => fix.accuracyM));
+  const trail =
+    gapM(track.trail.at(-1)!, at) < TRAIL_STEP_M
+      ? track.trail
+      : [...track.trail.slice(1 - TRAIL_POINTS), { x: at.x, y: at.y, atMs: sample.atMs }];
+  const accuracyM = Math.max(statedM, 1.5 * jitterM);
+  return { at, atMs: sample.atMs, startedMs: track.startedMs, accuracyM, jitterM, recent, trail, jumps: [] };
+}
+
+/** One jump is an error. Several that agree mean that the track was the error. */
+function noteJump(track: Track, sample: Sample): Track {
+  const last = track.jumps.at(-1);
+  const reachM = last && sample.accuracyM + FASTEST_MPS * secondsBetween(last.atMs, sample.atMs);
+  const jumps = last && gapM(last, sample) <= reachM! ? [...track.jumps, sample] : [sample];
+  if (jumps.length < JUMPS_TO_RELOCATE) return { ...track, jumps };
+  const moved = jumps.slice(1).reduce(extendTrack, startTrack(jumps[0]!, track.jitterM));
+  return moved.recent.length === jumps.length ? moved : { ...track, jumps: jumps.slice(1) };
+}
+
+/** The sample was accepted if it is the last of the result's `recent`. */
+export function extendTrack(track: Track | null, sample: Sample): Track {
+  if (!track || sample.atMs - track.atMs > RESTART_AFTER_MS) return startTrack(sample, track?.jitterM ?? 0);
+  const last = track.recent.at(-1)!;
+  if (sample.atMs < last.atMs || (sample.atMs === last.atMs && gapM(last, sample) === 0)) return track;
+  // A first guess from cell towers should not drag on the satellite fix that follows it.
+  if (sample.accuracyM * 4 < Math.min(track.accuracyM, last.accuracyM)) return startTrack(sample, 0);
+
+  const expected = predict(track.at, secondsBetween(track.atMs, sample.atMs));
+  const reachM =
+    Math.max(JUMP_FLOOR_M, 1.5 * Math.max(sample.accuracyM, track.accuracyM), 4 * track.jitterM) +
+    3 * Math.sqrt(expected.positionVar);
+  return gapM(expected, sample) > reachM ? noteJump(track, sample) : accept(track, expected, sample);
+}

@@ -1,0 +1,38 @@
+import { distanceWords } from '../../distance-words';
+import { compassPoint } from '../../geometry';
+import type { Settings } from '../../models/settings';
+import type { Translate } from '../../translate';
+import type { Sighting } from './sighting';
+
+/** Far off, the last few feet are noise to the ear even when GPS knows them. */
+const ROUNDING_PER_METER = 0.04;
+
+export const compassWord = (t: Translate, deg: number): string => t(`compass.${compassPoint(deg)}`);
+
+export function distancePhrase(t: Translate, sighting: Sighting, units: Settings['units']): string {
+  const { distanceM, accuracyM } = sighting;
+  if (distanceM > accuracyM) {
+    return distanceWords(t, distanceM, units, Math.max(accuracyM, ROUNDING_PER_METER * distanceM));
+  }
+  const distance = distanceWords(t, distanceM + accuracyM, units, accuracyM);
+  return t('guidance.position.within', { distance });
+}
+
+export function directionPhrase(t: Translate, { clockDeg, compassDeg }: Sighting): string | null {
+  if (clockDeg !== null) return t('guidance.position.clock', { hour: clockDeg / 30 || 12 });
+  return compassDeg === null ? null : t('guidance.position.compass', { point: compassWord(t, compassDeg) });
+}
+
+/** "270 feet, 12 o'clock." A `lead` names the stop, for where bare figures would be unclear. */
+export function positionSentence(
+  t: Translate,
+  sighting: Sighting,
+  units: Settings['units'],
+  lead: 'bare' | 'named' | 'lastKnown',
+): string {
+  const distance = distancePhrase(t, sighting, units);
+  const direction = directionPhrase(t, sighting);
+  return direction
+    ? t(`guidance.position.${lead}`, { distance, direction })
+    : t(`guidance.position.${lead}Close`, { distance });
+}

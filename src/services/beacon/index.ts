@@ -1,0 +1,2 @@
+export { createScriptedScanner } from './scripted-scanner';
+export type { BeaconReading, BeaconScanner } from './types';

@@ -1,0 +1,13 @@
+export interface BeaconReading {
+  distanceM: number;
+}
+
+export interface BeaconScanner {
+  /** Listens for this stop's beacons, in place of any earlier stop's. Trouble goes to `onUnavailable`. */
+  start(stopId: string): Promise<void>;
+  stop(): void;
+  /** Once a second while a beacon is heard. Returns the way to unsubscribe. */
+  onReading(listener: (reading: BeaconReading) => void): () => void;
+  /** Bluetooth is off or refused, at the start or later. Readings resume if it comes back. */
+  onUnavailable(listener: () => void): () => void;
+}
