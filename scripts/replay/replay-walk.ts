@@ -8,7 +8,7 @@ export type TimedCue = Cue & { t: number };
 
 /** Runs one walk through the app's own estimator, engine and wording, on a simulated clock. */
 export function replayWalk({ stop, clues, events, endT, txPowerDbm }: Walk): TimedCue[] {
-  const estimator = createRangeEstimator();
+  const estimator = createRangeEstimator(txPowerDbm);
   const start = startGuidance({ stop, clues, settings: DEFAULT_SETTINGS }, 0, t);
   const heard: TimedCue[] = start.cues.map((cue) => ({ t: 0, ...cue }));
   let { state } = start;
@@ -22,7 +22,7 @@ export function replayWalk({ stop, clues, events, endT, txPowerDbm }: Walk): Tim
   function play({ t: seconds, fix, compassDeg, press, rssi, beaconM }: WalkEvent): void {
     if (compassDeg !== undefined) send(seconds, { type: 'compass', headingDeg: compassDeg });
     if (fix) send(seconds, { type: 'fix', fix: { ...fix, timestampMs: seconds * 1000 } });
-    if (rssi !== undefined) estimator.hear(rssi, txPowerDbm);
+    if (rssi !== undefined) estimator.hear(rssi);
     if (beaconM !== undefined) send(seconds, { type: 'beacon', distanceM: beaconM });
     if (press) send(seconds, { type: 'press', control: press });
   }

@@ -1,2 +1,3 @@
+export { createBeaconScanner } from './device-scanner';
 export { createScriptedScanner } from './scripted-scanner';
 export type { BeaconReading, BeaconScanner } from './types';

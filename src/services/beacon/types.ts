@@ -1,3 +1,5 @@
+import type { BeaconPacket } from '@/core/beacon/ibeacon';
+
 export interface BeaconReading {
   distanceM: number;
 }
@@ -11,3 +13,11 @@ export interface BeaconScanner {
   /** Bluetooth is off or refused, at the start or later. Readings resume if it comes back. */
   onUnavailable(listener: () => void): () => void;
 }
+
+export interface RadioListener {
+  onPacket(packet: BeaconPacket): void;
+  onUnavailable(): void;
+}
+
+/** Forwards the iBeacons that it hears, at least those with these UUIDs. Returns the way to stop. */
+export type PacketSource = (uuids: string[], listener: RadioListener) => () => void;
