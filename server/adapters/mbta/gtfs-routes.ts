@@ -1,0 +1,48 @@
+import type { TableReader } from './feed-tables';
+
+export interface BusRoute {
+  id: string;
+  name: string;
+  /** Riders know a hidden route's trips by other routes' numbers. */
+  hidden: boolean;
+  sortOrder: number;
+  /** By direction id. */
+  directions: ({ name: string; destination: string } | undefined)[];
+}
+
+/** Every route by id; null for one that is not a regular bus, such as a train or its replacement shuttle. */
+export type RouteTable = Map<string, BusRoute | null>;
+
+const BUS = 3;
+
+export async function readRouteTable(read: TableReader): Promise<RouteTable> {
+  const routes: RouteTable = new Map();
+  await read(
+    'routes.txt',
+    {
+      required: ['route_id', 'route_type'],
+      optional: ['route_short_name', 'route_long_name', 'route_desc', 'route_sort_order', 'listed_route'],
+    },
+    (row) => {
+      const isBus = Number(row.route_type) === BUS && !/replacement/i.test(row.route_desc);
+      const route = {
+        id: row.route_id,
+        name: row.route_short_name || row.route_long_name || row.route_id,
+        hidden: Number(row.listed_route) === 1,
+        sortOrder: Number(row.route_sort_order) || 0,
+        directions: [],
+      };
+      routes.set(route.id, isBus ? route : null);
+    },
+  );
+  await read(
+    'directions.txt',
+    { required: ['route_id', 'direction_id'], optional: ['direction', 'direction_destination'] },
+    (row) => {
+      const route = routes.get(row.route_id);
+      const direction = { name: row.direction, destination: row.direction_destination };
+      if (route) route.directions[Number(row.direction_id) === 1 ? 1 : 0] = direction;
+    },
+  );
+  return routes;
+}

@@ -1,0 +1,56 @@
+import { numberIn } from '../../files/table';
+import { requireWhole, type TableReader } from './feed-tables';
+import type { BusRoute, RouteTable } from './gtfs-routes';
+
+export interface BusTrip {
+  route: BusRoute;
+  /** The routes that riders know it by: its own, unless that is hidden. */
+  publicRoutes: BusRoute[];
+  directionId: 0 | 1;
+  headsign: string;
+  shapeId: string;
+  /** The MBTA's grade of the trip's pattern, from 1 (typical) to 4 (a diversion). */
+  typicality: number;
+}
+
+/** Every trip by id; null for one that is not a regular bus. */
+export type TripTable = Map<string, BusTrip | null>;
+
+export async function readTripTable(read: TableReader, routes: RouteTable): Promise<TripTable> {
+  const grades = new Map<string, number>();
+  await read(
+    'route_patterns.txt',
+    { required: ['route_pattern_id'], optional: ['route_pattern_typicality'] },
+    (row) => grades.set(row.route_pattern_id, Number(row.route_pattern_typicality)),
+  );
+
+  const trips: TripTable = new Map();
+  let routeless = 0;
+  await read(
+    'trips.txt',
+    {
+      required: ['route_id', 'trip_id'],
+      optional: ['direction_id', 'trip_headsign', 'shape_id', 'route_pattern_id'],
+    },
+    (row) => {
+      const route = routes.get(row.route_id);
+      if (route === undefined) routeless++;
+      if (!route) return void trips.set(row.trip_id, null);
+      trips.set(row.trip_id, {
+        route,
+        publicRoutes: route.hidden ? [] : [route],
+        directionId: numberIn(row, 'direction_id', 0, 1) === 1 ? 1 : 0,
+        headsign: row.trip_headsign,
+        shapeId: row.shape_id,
+        typicality: grades.get(row.route_pattern_id) || 1,
+      });
+    },
+  );
+  requireWhole('routes.txt', "trips' routes", routeless, trips.size);
+
+  await read('multi_route_trips.txt', { required: ['added_route_id', 'trip_id'] }, (row) => {
+    const [trip, route] = [trips.get(row.trip_id), routes.get(row.added_route_id)];
+    if (trip?.route.hidden && route && !route.hidden) trip.publicRoutes.push(route);
+  });
+  return trips;
+}

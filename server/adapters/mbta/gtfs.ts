@@ -1,0 +1,75 @@
+import type { LatLon } from '../../../src/core/geometry';
+import type { StopRoute } from '../../../src/core/models/stop';
+import { spokenName } from '../../../src/core/spoken-names';
+import { addTo } from '../../group';
+import type { BusNetwork, NetworkStop } from '../../stops/network';
+import type { FeedFiles } from './feed-files';
+import { type Progress, tableReader } from './feed-tables';
+import { type Pattern, readPatterns } from './gtfs-patterns';
+import { type BusRoute, readRouteTable } from './gtfs-routes';
+import { readPaths } from './gtfs-shapes';
+import { type Place, readStopTable } from './gtfs-stops';
+import { readTripTable } from './gtfs-trips';
+import { ridingOrder } from './riding-order';
+import { headingAtStop, streetSideWords } from './street-side';
+
+/** What can be boarded at each stop. The destination is that of the most typical trip that calls there. */
+function routesByStop(patterns: Pattern[]): Map<Place, StopRoute[]> {
+  const byRoute = new Map<BusRoute, Pattern[]>();
+  for (const pattern of patterns) for (const route of pattern.publicRoutes) addTo(byRoute, route, pattern);
+
+  const routes = new Map<Place, StopRoute[]>();
+  for (const [route, all] of [...byRoute].sort(([a], [b]) => a.sortOrder - b.sortOrder)) {
+    for (const directionId of [0, 1] as const) {
+      const oneWay = all.filter((pattern) => pattern.directionId === directionId);
+      const direction = route.directions[directionId];
+      const destinations = oneWay.map((pattern) =>
+        spokenName(pattern.headsign || direction?.destination || ''),
+      );
+      ridingOrder(oneWay.map((pattern) => pattern.boardings)).forEach((place, order) =>
+        addTo(routes, place, {
+          routeId: route.id,
+          routeName: route.name,
+          directionId,
+          directionName: direction?.name ?? '',
+          destination: destinations[oneWay.findIndex((pattern) => pattern.boardings.includes(place))]!,
+          order,
+        }),
+      );
+    }
+  }
+  return routes;
+}
+
+function headingsByStop(patterns: Pattern[], paths: Map<string, LatLon[]>): Map<Place, number[]> {
+  const headings = new Map<Place, number[]>();
+  for (const { boardings, shapeId } of patterns) {
+    for (const place of boardings) {
+      const heading = headingAtStop(place, paths.get(shapeId) ?? []);
+      if (heading !== null) addTo(headings, place, heading);
+    }
+  }
+  return headings;
+}
+
+/** Reads the MBTA's GTFS down to the bus stops where a rider can board. */
+export async function readBusNetwork(files: FeedFiles, report: Progress): Promise<BusNetwork> {
+  const read = tableReader(files, report);
+  const trips = await readTripTable(read, await readRouteTable(read));
+  const patterns = await readPatterns(read, trips, await readStopTable(read));
+  const paths = await readPaths(read, new Set(patterns.map((pattern) => pattern.shapeId)));
+  const headings = headingsByStop(patterns, paths);
+
+  const stops = [...routesByStop(patterns)].map(([place, routes]): NetworkStop => {
+    const { street, ...facts } = place;
+    return { ...facts, routes, streetSide: streetSideWords(street, headings.get(place) ?? []) };
+  });
+  if (stops.length === 0) throw new Error('it has no bus stops that can be boarded');
+
+  const publicRouteIds = new Map<string, string[]>();
+  for (const { route, publicRoutes } of patterns) {
+    const ids = [...(publicRouteIds.get(route.id) ?? []), ...publicRoutes.map(({ id }) => id)];
+    publicRouteIds.set(route.id, [...new Set(ids)]);
+  }
+  return { stops, publicRouteIds };
+}

@@ -1,0 +1,68 @@
+import {
+  bearingOf,
+  compassPoint,
+  degreesApart,
+  type LatLon,
+  METERS_PER_DEGREE,
+  offsetFrom,
+} from '../../../src/core/geometry';
+import { spokenName } from '../../../src/core/spoken-names';
+
+const REACH_M = 25;
+/** Paths are drawn by hand, so a stop this far to the left may still be on the line. */
+const ON_THE_LINE_M = 1;
+/** Another stretch of the path is a rival unless it is this much farther away. */
+const RIVAL_MARGIN_M = 3;
+const AGREEMENT_DEG = 45;
+/** Shorter stretches are kinks, such as the hop to the curb, whose bearing means nothing. */
+const MIN_STRETCH_M = 3;
+
+interface Stretch {
+  bearingDeg: number;
+  distanceM: number;
+  /** How far the stop lies to the bus's right. */
+  rightM: number;
+}
+
+function stretchesNear(stop: LatLon, path: LatLon[]): Stretch[] {
+  const reach = REACH_M / METERS_PER_DEGREE;
+  const [south, north] = [stop.lat - reach, stop.lat + reach];
+  const stretches: Stretch[] = [];
+  for (let index = 1; index < path.length; index++) {
+    const from = path[index - 1]!;
+    const to = path[index]!;
+    if ((from.lat < south && to.lat < south) || (from.lat > north && to.lat > north)) continue;
+    const along = offsetFrom(from, to);
+    const length = Math.hypot(along.x, along.y);
+    if (length < MIN_STRETCH_M) continue;
+    const { x, y } = offsetFrom(from, stop);
+    const aheadM = (x * along.x + y * along.y) / length;
+    const rightM = (x * along.y - y * along.x) / length;
+    const distanceM = Math.hypot(rightM, Math.max(0, -aheadM, aheadM - length));
+    if (distanceM <= REACH_M) stretches.push({ bearingDeg: bearingOf(along), distanceM, rightM });
+  }
+  return stretches;
+}
+
+/**
+ * The way that a bus on this path faces at the stop, with its doors toward it.
+ * Null when the path misses the stop, has it on the left, or passes it in two ways.
+ */
+export function headingAtStop(stop: LatLon, path: LatLon[]): number | null {
+  const [nearest, ...others] = stretchesNear(stop, path)
+    .filter((stretch) => stretch.rightM > -ON_THE_LINE_M)
+    .sort((a, b) => a.distanceM - b.distanceM);
+  if (!nearest) return null;
+  const isRival = ({ distanceM, bearingDeg }: Stretch): boolean =>
+    distanceM < nearest.distanceM + RIVAL_MARGIN_M &&
+    degreesApart(bearingDeg, nearest.bearingDeg) > AGREEMENT_DEG;
+  return others.some(isRival) ? null : nearest.bearingDeg;
+}
+
+/** "north side of Mount Auburn Street, buses head west", or nothing unless every known heading agrees. */
+export function streetSideWords(street: string, headings: number[]): string {
+  const [heading] = headings;
+  if (street === '' || heading === undefined) return '';
+  if (headings.some((other) => degreesApart(other, heading) > AGREEMENT_DEG)) return '';
+  return `${compassPoint(heading + 90)} side of ${spokenName(street)}, buses head ${compassPoint(heading)}`;
+}

@@ -1,0 +1,64 @@
+import { sql } from 'kysely';
+
+import type { User } from '../../src/core/models/account';
+import type { Clue, RiderClue } from '../../src/core/models/clue';
+import { addTo } from '../group';
+import type { Db, Tables } from './tables';
+
+/** Clue rows with their flag counts. Pass each through `toClue`. */
+export const selectClues = (db: Db) =>
+  db
+    .selectFrom('clues')
+    .selectAll('clues')
+    .select(sql<number>`(SELECT count(*) FROM flags WHERE clueId = clues.id)`.as('flagCount'));
+
+/** Only permanent landmarks are accepted, so the table has no column for it. */
+export const toClue = <Row extends Omit<Clue, 'permanent'>>(row: Row): Row & Clue => ({
+  ...row,
+  permanent: true,
+});
+
+const WALKING_ORDER = sql`approachBearingDeg, distanceFromSignFt DESC, createdAt, id`;
+
+export async function findClue(db: Db, id: string): Promise<Clue | undefined> {
+  const row = await selectClues(db).where('id', '=', id).executeTakeFirst();
+  return row && toClue(row);
+}
+
+function maySee(viewer: User | null, clue: Clue): boolean {
+  if (clue.status === 'approved' || viewer?.role === 'moderator') return true;
+  return viewer?.role === 'volunteer' && (clue.status === 'pending' || clue.authorId === viewer.id);
+}
+
+export async function listCluesAt(db: Db, stopId: string, viewer: User | null): Promise<Clue[]> {
+  const rows = await selectClues(db).where('stopId', '=', stopId).orderBy(WALKING_ORDER).execute();
+  return rows.map(toClue).filter((clue) => maySee(viewer, clue));
+}
+
+/** Approved clues by stop id: all of them, or those of one stop. */
+export async function loadRiderClues(db: Db, onlyStopId?: string): Promise<Map<string, RiderClue[]>> {
+  const rows = await db
+    .selectFrom('clues')
+    .select(['stopId', 'id', 'status', 'kind', 'approachBearingDeg', 'distanceFromSignFt', 'text'])
+    .where('status', '=', 'approved')
+    .$if(onlyStopId !== undefined, (query) => query.where('stopId', '=', onlyStopId!))
+    .orderBy(WALKING_ORDER)
+    .execute();
+  const clues = new Map<string, RiderClue[]>();
+  for (const { stopId, ...clue } of rows) addTo(clues, stopId, clue);
+  return clues;
+}
+
+/** Changes a clue. `updatedAt` is also its version, so it moves on even within one millisecond. */
+export async function reviseClue(
+  db: Db,
+  clue: Pick<Clue, 'id' | 'updatedAt'>,
+  change: Partial<Tables['clues']>,
+): Promise<void> {
+  const updatedAt = new Date(Math.max(Date.now(), Date.parse(clue.updatedAt) + 1)).toISOString();
+  await db
+    .updateTable('clues')
+    .set({ ...change, updatedAt })
+    .where('id', '=', clue.id)
+    .execute();
+}

@@ -1,0 +1,17 @@
+import type { Db, Tables } from './tables';
+
+type Key = Tables['meta']['key'];
+
+export async function readMeta(db: Db, key: Key): Promise<string | undefined> {
+  return (await db.selectFrom('meta').select('value').where('key', '=', key).executeTakeFirst())?.value;
+}
+
+export async function writeMeta(db: Db, key: Key, value: string): Promise<void> {
+  await db.replaceInto('meta').values({ key, value }).execute();
+}
+
+/** Stores the value unless there is one already, and returns whichever stands. */
+export async function settleMeta(db: Db, key: Key, value: string): Promise<string> {
+  await db.insertInto('meta').orIgnore().values({ key, value }).execute();
+  return (await readMeta(db, key))!;
+}

@@ -1,0 +1,29 @@
+import type { FastifyBaseLogger, FastifyInstance, RawServerDefault } from 'fastify';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { IncomingMessage, ServerResponse } from 'node:http';
+
+import type { Sessions } from '../accounts/sessions';
+import type { Db } from '../db/tables';
+import type { PolledFeed } from '../realtime/polled-feed';
+import type { BusCall, StopNotice } from '../realtime/snapshots';
+import type { ServerSettings } from '../settings';
+import type { Directory } from '../stops/directory';
+
+export type Api = FastifyInstance<
+  RawServerDefault,
+  IncomingMessage,
+  ServerResponse,
+  FastifyBaseLogger,
+  ZodTypeProvider
+>;
+
+/** All that the routes work with. */
+export interface Context {
+  settings: ServerSettings;
+  db: Db;
+  directory: Directory;
+  sessions: Sessions;
+  predictions: PolledFeed<BusCall>;
+  alerts: PolledFeed<StopNotice>;
+  now: () => number;
+}

@@ -1,0 +1,77 @@
+import * as z from 'zod';
+
+import { clueContentSchema, clueSchema, flagRequestSchema, newClueSchema } from '../../src/core/models/clue';
+import { addClue, deleteClue, editClue } from '../clues/authoring';
+import { flagClue } from '../clues/review';
+import { listCluesAt } from '../db/clues';
+import { userOf } from '../http/access';
+import type { Api, Context } from '../http/context';
+import { idParams as params, NO_CONTENT } from './shapes';
+
+const config = { minRole: 'volunteer' } as const;
+
+export function clueRoutes(api: Api, { db, directory }: Context): void {
+  api.get(
+    '/stops/:id/clues',
+    {
+      schema: {
+        summary: "A stop's clues; approved only for riders",
+        params,
+        response: { 200: z.array(clueSchema) },
+      },
+    },
+    async (request) => {
+      const stop = (await directory.catalog()).require(request.params.id);
+      return listCluesAt(db, stop.id, request.caller?.user ?? null);
+    },
+  );
+
+  api.post(
+    '/clues',
+    {
+      config,
+      schema: { summary: 'Add a clue', body: newClueSchema, response: { 200: clueSchema, 201: clueSchema } },
+    },
+    async (request, reply) => {
+      const catalog = await directory.catalog();
+      const { clue, isNew } = await addClue(db, userOf(request), request.body, (id) => catalog.require(id));
+      return reply.code(isNew ? 201 : 200).send(clue);
+    },
+  );
+
+  api.put(
+    '/clues/:id',
+    {
+      config,
+      schema: { summary: 'Edit your clue', params, body: clueContentSchema, response: { 200: clueSchema } },
+    },
+    async (request) => {
+      const clue = await editClue(db, userOf(request), request.params.id, request.body);
+      await directory.refreshClues(clue.stopId);
+      return clue;
+    },
+  );
+
+  api.delete(
+    '/clues/:id',
+    { config, schema: { summary: 'Delete your clue', params, response: NO_CONTENT } },
+    async (request, reply) => {
+      const clue = await deleteClue(db, userOf(request), request.params.id);
+      if (clue) await directory.refreshClues(clue.stopId);
+      return reply.code(204).send();
+    },
+  );
+
+  api.post(
+    '/clues/:id/flags',
+    {
+      config,
+      schema: { summary: 'Flag a wrong clue', params, body: flagRequestSchema, response: NO_CONTENT },
+    },
+    async (request, reply) => {
+      const clue = await flagClue(db, userOf(request), request.params.id, request.body.reason);
+      await directory.refreshClues(clue.stopId);
+      return reply.code(204).send();
+    },
+  );
+}

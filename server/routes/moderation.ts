@@ -1,0 +1,75 @@
+import * as z from 'zod';
+
+import { clueSchema } from '../../src/core/models/clue';
+import {
+  newReportSchema,
+  queuedClueSchema,
+  reportSchema,
+  verdictSchema,
+} from '../../src/core/models/moderation';
+import { judgeClue } from '../clues/review';
+import { addReport, dismissReport, listQueue, listReports } from '../db/moderation';
+import type { Api, Context } from '../http/context';
+import { perCaller } from '../http/rate-limits';
+import { idParams, NO_CONTENT } from './shapes';
+
+const config = { minRole: 'moderator' } as const;
+/** Reports need no account and land on a person's desk, so they get a small share of the request limit. */
+const REPORT_SHARE = 1 / 100;
+const MIN_REPORTS_PER_MINUTE = 10;
+
+export function moderationRoutes(api: Api, { db, directory, settings }: Context): void {
+  api.get(
+    '/moderation/clues',
+    {
+      config,
+      schema: { summary: 'Pending and flagged clues', response: { 200: z.array(queuedClueSchema) } },
+    },
+    () => listQueue(db),
+  );
+
+  api.post(
+    '/moderation/clues',
+    {
+      config,
+      schema: { summary: 'Approve, reject or retire', body: verdictSchema, response: { 200: clueSchema } },
+    },
+    async ({ body }) => {
+      const clue = await judgeClue(db, body);
+      await directory.refreshClues(clue.stopId);
+      return clue;
+    },
+  );
+
+  api.post(
+    '/stops/:id/reports',
+    {
+      onRequest: perCaller(api, Math.max(MIN_REPORTS_PER_MINUTE, settings.requestsPerMinute * REPORT_SHARE)),
+      schema: {
+        summary: 'Report a problem at a stop',
+        params: idParams,
+        body: newReportSchema,
+        response: { 201: reportSchema.pick({ id: true }) },
+      },
+    },
+    async ({ params, body }, reply) => {
+      const stop = (await directory.catalog()).require(params.id);
+      return reply.code(201).send({ id: await addReport(db, stop.id, body) });
+    },
+  );
+
+  api.get(
+    '/moderation/reports',
+    { config, schema: { summary: "Riders' problem reports", response: { 200: z.array(reportSchema) } } },
+    () => listReports(db),
+  );
+
+  api.delete(
+    '/moderation/reports/:id',
+    { config, schema: { summary: 'Dismiss a report', params: idParams, response: NO_CONTENT } },
+    async ({ params }, reply) => {
+      await dismissReport(db, params.id);
+      return reply.code(204).send();
+    },
+  );
+}

@@ -1,0 +1,79 @@
+import type { FastifyReply } from 'fastify';
+import * as z from 'zod';
+
+import { LIMITS } from '../../src/core/limits';
+import { latField, lonField } from '../../src/core/models/fields';
+import { type Stop, stopWithCluesSchema } from '../../src/core/models/stop';
+import type { Api, Context } from '../http/context';
+import { SERVER_LIMITS } from '../limits';
+import type { Catalog } from '../stops/catalog';
+import { idList, idParams, queryNumber } from './shapes';
+
+const includeQuery = z.object({ include: z.literal('clues').optional() });
+const nearbyQuery = includeQuery.extend({
+  lat: queryNumber(latField),
+  lon: queryNumber(lonField),
+  radiusM: queryNumber(z.number().min(1).max(SERVER_LIMITS.radiusM)).default(2000),
+  limit: queryNumber(z.int().min(1).max(SERVER_LIMITS.nearbyStops)).optional(),
+  alsoIds: idList(SERVER_LIMITS.alsoIds).optional(),
+});
+const searchQuery = includeQuery.extend({ q: z.string().trim().min(1).max(LIMITS.searchTextMax) });
+
+const stopAnswer = stopWithCluesSchema.partial({ clues: true });
+const stopList = { 200: z.array(stopAnswer) };
+const HOME_LIST_STOPS = 10;
+
+/** Sends JSON that is already written, which Fastify passes on untouched. */
+const sendJson = (reply: FastifyReply, json: string): FastifyReply =>
+  reply.type('application/json; charset=utf-8').send(json);
+
+const listJson = (catalog: Catalog, stops: Stop[], withClues: boolean): string =>
+  `[${stops.map((stop) => catalog.toJson(stop, withClues)).join()}]`;
+
+export function stopRoutes(api: Api, { directory }: Context): void {
+  api.get(
+    '/stops/nearby',
+    {
+      schema: { summary: 'Stops near a point, nearest first', querystring: nearbyQuery, response: stopList },
+    },
+    async ({ query }, reply) => {
+      const catalog = await directory.catalog();
+      // Asking for clues is filling a cache, which wants every stop in the radius.
+      const limit = query.limit ?? (query.include ? SERVER_LIMITS.nearbyStops : HOME_LIST_STOPS);
+      const near = catalog.nearest(query, query.radiusM, limit);
+      const stops = query.alsoIds ? [...new Set([...near, ...catalog.findAll(query.alsoIds)])] : near;
+      return sendJson(reply, listJson(catalog, stops, !!query.include));
+    },
+  );
+
+  api.get(
+    '/stops/search',
+    {
+      schema: {
+        summary: 'Stops by name, intersection, route or id',
+        querystring: searchQuery,
+        response: stopList,
+      },
+    },
+    async ({ query }, reply) => {
+      const catalog = await directory.catalog();
+      return sendJson(reply, listJson(catalog, catalog.search(query.q), !!query.include));
+    },
+  );
+
+  api.get(
+    '/stops/:id',
+    {
+      schema: {
+        summary: 'One stop',
+        params: idParams,
+        querystring: includeQuery,
+        response: { 200: stopAnswer },
+      },
+    },
+    async ({ params, query }, reply) => {
+      const catalog = await directory.catalog();
+      return sendJson(reply, catalog.toJson(catalog.require(params.id), !!query.include));
+    },
+  );
+}

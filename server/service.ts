@@ -1,0 +1,81 @@
+import type { AddressInfo } from 'node:net';
+
+import rateLimit from '@fastify/rate-limit';
+
+import { openSessions } from './accounts/sessions';
+import type { FeedPlans } from './adapters/mbta/live-feeds';
+import type { Store } from './db/store';
+import { guardRoutes } from './http/access';
+import type { Api, Context } from './http/context';
+import { createApi } from './http/create-api';
+import { serveOpenApi } from './http/openapi';
+import { perCaller } from './http/rate-limits';
+import { serveWebApp, type WebApp } from './http/web-app';
+import { PolledFeed } from './realtime/polled-feed';
+import { accountRoutes } from './routes/account';
+import { authRoutes } from './routes/auth';
+import { clueRoutes } from './routes/clues';
+import { healthRoutes } from './routes/health';
+import { moderationRoutes } from './routes/moderation';
+import { realtimeRoutes } from './routes/realtime';
+import { stopRoutes } from './routes/stops';
+import type { ServerSettings } from './settings';
+import { Directory } from './stops/directory';
+
+const LIMITED_ROUTES = [stopRoutes, realtimeRoutes, clueRoutes, moderationRoutes, authRoutes, accountRoutes];
+
+export interface ServiceParts {
+  settings: ServerSettings;
+  store: Store;
+  feeds: FeedPlans;
+  web?: WebApp;
+  now?: () => number;
+}
+
+/** The whole backend, not yet listening. Closing it stops the feeds and closes the store. */
+export async function createService({
+  settings,
+  store,
+  feeds,
+  web,
+  now = Date.now,
+}: ServiceParts): Promise<Api> {
+  const context: Context = {
+    settings,
+    now,
+    db: store.db,
+    directory: new Directory(store, settings.beaconPilot),
+    sessions: await openSessions(store.db, now),
+    predictions: new PolledFeed(feeds.predictions, now),
+    alerts: new PolledFeed(feeds.alerts, now),
+  };
+  const api = await createApi(settings);
+  await api.register(rateLimit, { global: false });
+  await serveOpenApi(api);
+  healthRoutes(api, context);
+  if (web) await serveWebApp(api, web);
+  await api.register(async (scope: Api) => {
+    guardRoutes(scope, context.sessions);
+    scope.addHook('onRequest', perCaller(scope, settings.requestsPerMinute));
+    for (const addRoutes of LIMITED_ROUTES) addRoutes(scope, context);
+  });
+
+  const polled = [context.predictions, context.alerts];
+  api.addHook('onListen', async () => polled.forEach((feed) => feed.start(api.log)));
+  api.addHook('preClose', async () => polled.forEach((feed) => feed.stop()));
+  api.addHook('onClose', store.close);
+  return api;
+}
+
+/** Listens, and returns the address to open on this machine. */
+export async function listen(
+  api: Api,
+  { host, port }: Pick<ServerSettings, 'host' | 'port'>,
+): Promise<string> {
+  await api.listen({ host, port }).catch((cause) => {
+    throw new Error(`Cannot listen on port ${port} of ${host}. Set PORT or HOST to another`, { cause });
+  });
+  const { address, family, port: boundPort } = api.server.address() as AddressInfo;
+  if (address === '0.0.0.0' || address === '::') return `http://127.0.0.1:${boundPort}`;
+  return `http://${family === 'IPv6' ? `[${address}]` : address}:${boundPort}`;
+}

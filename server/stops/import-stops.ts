@@ -1,0 +1,20 @@
+import { join } from 'node:path';
+
+import { withFeedFiles } from '../adapters/mbta/feed-files';
+import type { Progress } from '../adapters/mbta/feed-tables';
+import { readBusNetwork } from '../adapters/mbta/gtfs';
+import type { Store } from '../db/store';
+import { replaceStops } from '../db/stops';
+
+/** All or nothing: the whole feed is read and checked before one short transaction stores it. */
+export async function importStops(store: Store, source: string, report: Progress): Promise<void> {
+  report(`Importing stops from ${source}`);
+  const downloadPath = join(store.dataDir, `download-${process.pid}.zip`);
+  const network = await withFeedFiles(source, downloadPath, (files) => readBusNetwork(files, report)).catch(
+    (cause) => {
+      throw new Error('The feed was not imported, and no stops were changed', { cause });
+    },
+  );
+  const { added, removed, moved } = await replaceStops(store.db, network);
+  report(`Imported ${network.stops.length} stops: ${added} new, ${removed} removed, ${moved} moved.`);
+}
