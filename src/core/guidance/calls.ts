@@ -3,7 +3,7 @@ import { isMoving, isRiding } from './position/motion';
 import { gapM, STOP } from './position/plane';
 import { sightStop } from './position/sighting';
 import type { Track } from './position/track';
-import { positionSentence } from './position/words';
+import { type PositionLead, positionSentence } from './position/words';
 import type { GuidanceState } from './state';
 
 const CALL_EVERY_M = 20;
@@ -19,11 +19,12 @@ const HEADING_WAIT_MS = 2500;
 const HEADING_WAIT_M = 5;
 
 /** The position as of now, which also counts as the latest call. */
-export function callPosition({ state, t }: Draft, lead: 'bare' | 'named'): Sentence {
+export function callPosition({ state, t }: Draft, lead: PositionLead): Sentence {
   const { track } = state;
   if (!track || state.signal === 'lost') return null;
   state.sighting = sightStop({ ...state, track }, null);
   state.lastCall = { x: track.at.x, y: track.at.y, atMs: state.nowMs };
+  state.hourOwed = (state.hourOwed || state.callOwed) && state.sighting.clockDeg === null;
   state.callOwed = false;
   state.lastRead = 'position';
   return positionSentence(t, state.sighting, state.settings.units, lead);
@@ -38,12 +39,21 @@ function callSpacingM(state: GuidanceState, track: Track): number {
 
 function isCallDue(state: GuidanceState, track: Track): boolean {
   const { lastCall, nowMs, sighting } = state;
-  const awaitsHeading = sighting?.clockDeg === null && isMoving(track);
+  const awaitsHeading = sighting?.clockDeg === null && isMoving(track) && !isRiding(track);
   if (state.callOwed || !lastCall) return !awaitsHeading || nowMs - track.startedMs >= HEADING_WAIT_MS;
   if ((state.phase === 'clues' && state.clues.length) || state.beacon.level !== 'none') return false;
   if (nowMs - lastCall.atMs < (isRiding(track) ? RIDING_GAP_MS : MIN_GAP_MS)) return false;
+  // A rider may not know where north is, so the first clock hour is not kept waiting.
+  if (state.hourOwed && state.phase === 'approach' && typeof sighting?.clockDeg === 'number') return true;
   const waitM = awaitsHeading && state.phase === 'approach' ? HEADING_WAIT_M : 0;
   return gapM(lastCall, track.at) >= callSpacingM(state, track) + waitM;
+}
+
+/** Tells the rider how far off they are as the clues begin. */
+export function callUnlessJustCalled(draft: Draft): void {
+  const { lastCall, callOwed, nowMs } = draft.state;
+  if (lastCall && !callOwed && nowMs - lastCall.atMs < MIN_GAP_MS) return;
+  say(draft, 'approach', 'normal', callPosition(draft, 'named'));
 }
 
 export function callIfDue(draft: Draft): void {
@@ -51,6 +61,7 @@ export function callIfDue(draft: Draft): void {
   if (!state.track || state.signal === 'lost' || !isCallDue(state, state.track)) return;
   if (!state.callOwed) return say(draft, 'approach', 'routine', callPosition(draft, 'bare'));
   // An owed call follows a briefing or a notice, which a routine one would not outlast.
-  const caution = !state.lastCall && hint(draft, 'guidance.position.straightLine');
+  const caution =
+    !state.lastCall && state.sighting?.compassDeg !== null && hint(draft, 'guidance.position.straightLine');
   say(draft, 'approach', 'normal', callPosition(draft, 'named'), caution);
 }

@@ -44,6 +44,7 @@ function firstState({ stop, clues, settings, bearingDeg }: GuidanceSetup, atMs: 
     heardAtMs: 0,
     lastCall: null,
     callOwed: true,
+    hourOwed: false,
     overshoot: null,
     list: null,
     pickedBearingDeg: bearingOrNull(bearingDeg),

@@ -7,7 +7,8 @@ import type { Track } from './position/track';
 import type { Overshoot } from './state';
 
 /** A stop's mapped position is a few metres from its sign. */
-const MAP_ERROR_M = 4;
+const MAP_ERROR_M = 5;
+const CONFIRM_MS = 1500;
 const PASSES_WITHIN_M = 30;
 const PASSED_GAIN_M = 4;
 /** Streets rarely lead straight to a stop, so the farther off it is, the more slack a detour gets. */
@@ -18,7 +19,14 @@ const TURNED_BACK_M = 6;
 function startWatch({ at, accuracyM }: Track): Overshoot {
   const distanceM = gapM(at, STOP);
   const cameFrom = { x: at.x, y: at.y };
-  return { cameFrom, closestM: distanceM, closestAccuracyM: accuracyM, farthestM: distanceM, warned: null };
+  return {
+    cameFrom,
+    closestM: distanceM,
+    closestAccuracyM: accuracyM,
+    farthestM: distanceM,
+    leavingSinceMs: null,
+    warned: null,
+  };
 }
 
 function judgeOvershoot(watch: Overshoot, track: Track): Overshoot['warned'] {
@@ -33,26 +41,38 @@ function judgeOvershoot(watch: Overshoot, track: Track): Overshoot['warned'] {
   return gainM >= AWAY_GAIN_M + AWAY_GAIN_SHARE * watch.closestM + accuracyM ? 'away' : null;
 }
 
+function warnIfLeaving(draft: Draft, watch: Overshoot, track: Track): void {
+  const { state, t } = draft;
+  const { level } = state.beacon;
+  // A beacon within a few steps knows better than GPS.
+  const verdict = level === 'immediate' || level === 'near' ? null : judgeOvershoot(watch, track);
+  const leavingSinceMs = verdict ? (watch.leavingSinceMs ?? track.atMs) : null;
+  const warned = leavingSinceMs !== null && track.atMs - leavingSinceMs >= CONFIRM_MS ? verdict : null;
+  state.overshoot = { ...watch, farthestM: gapM(track.at, STOP), leavingSinceMs, warned };
+  if (!warned) return;
+  say(draft, 'passed', 'urgent', t(`guidance.overshoot.${warned}`), callPosition(draft, 'again'));
+}
+
 /** Says once that the rider has probably passed the stop or is walking away, and again only after they turn back. */
 export function watchOvershoot(draft: Draft): void {
-  const { state, t } = draft;
-  const { track, overshoot: watch, beacon } = state;
+  const { state } = draft;
+  const { track, overshoot: watch } = state;
   if (!track) return;
   const distanceM = gapM(track.at, STOP);
   const turnedBack = watch?.warned && watch.farthestM - distanceM >= Math.max(TURNED_BACK_M, track.accuracyM);
   if (!watch || turnedBack || isRiding(track)) {
     state.overshoot = startWatch(track);
+    // A fresh position confirms that turning back worked.
+    if (turnedBack) state.callOwed = true;
   } else if (watch.warned) {
     state.overshoot = { ...watch, farthestM: Math.max(watch.farthestM, distanceM) };
+  } else if (state.beacon.level === 'passed') {
+    // The beacon has said so, and GPS should not say it again.
+    state.overshoot = { ...watch, farthestM: distanceM, warned: 'passed' };
   } else if (distanceM < watch.closestM) {
     const closer = startWatch(track);
     state.overshoot = distanceM > PASSES_WITHIN_M ? closer : { ...closer, cameFrom: watch.cameFrom };
-  } else if (beacon.level !== 'immediate' && beacon.level !== 'near') {
-    const warned = judgeOvershoot(watch, track);
-    if (!warned) return;
-    state.overshoot = { ...watch, farthestM: distanceM, warned };
-    // The beacon has already said so.
-    if (beacon.level === 'passed') return;
-    say(draft, 'passed', 'urgent', t(`guidance.overshoot.${warned}`), callPosition(draft, 'named'));
+  } else {
+    warnIfLeaving(draft, watch, track);
   }
 }

@@ -1,4 +1,4 @@
-import { callPosition } from './calls';
+import { callUnlessJustCalled } from './calls';
 import { listDirection, openList } from './clues/list';
 import { type Draft, say, setPhase } from './draft';
 import { isRiding } from './position/motion';
@@ -20,13 +20,11 @@ function enterCluesIfDue(draft: Draft, track: Track): void {
     return;
   setPhase(draft, 'clues');
   state.nearConfirmed = !isWeak(track.accuracyM);
-  const position = callPosition(draft, 'named');
-  openList(
-    draft,
-    listDirection(state),
-    'normal',
-    state.nearConfirmed ? position : t('guidance.phase.forced'),
-  );
+  if (state.nearConfirmed) callUnlessJustCalled(draft);
+  const justToldWeak = state.signal === 'weak' && state.signalSinceMs === state.nowMs;
+  const reason =
+    !state.nearConfirmed && t(justToldWeak ? 'guidance.phase.maybeFar' : 'guidance.phase.forced');
+  openList(draft, listDirection(state), 'normal', reason);
 }
 
 function leaveCluesIfFar(draft: Draft, track: Track): void {
@@ -37,7 +35,7 @@ function leaveCluesIfFar(draft: Draft, track: Track): void {
   if (distanceM <= CLUE_RANGE_M + track.accuracyM + (state.nearConfirmed ? LEAVE_MARGIN_M : 0)) return;
   setPhase(draft, 'approach');
   state.list = null;
-  say(draft, 'notice', 'normal', t('guidance.phase.tooFar'));
+  say(draft, 'notice', 'normal', state.clues.length > 0 && t('guidance.phase.tooFar'));
   state.callOwed = true;
 }
 

@@ -10,10 +10,13 @@ function answerWhere(draft: Draft): void {
   const { state, t } = draft;
   const { beacon, sighting, settings } = state;
   const warningKey = signalWarningKey(state);
-  const byBeacon = beacon.level !== 'none' && `${beaconLine(state, t)}.`;
+  const byBeacon =
+    beacon.level === 'passed'
+      ? t('guidance.beacon.passed')
+      : beacon.level !== 'none' && `${beaconLine(state, t)}.`;
   // Within a few steps of the beacon, GPS would only contradict it.
   if (beacon.level === 'immediate' || beacon.level === 'near') return say(draft, 'notice', 'reply', byBeacon);
-  const position = callPosition(draft, 'bare');
+  const position = callPosition(draft, byBeacon ? 'named' : 'bare');
   if (position) {
     const tooClose =
       state.sighting?.compassDeg === null && !warningKey && hint(draft, 'guidance.position.tooClose');
@@ -31,10 +34,10 @@ function stepThroughClues(draft: Draft, step: -1 | 0 | 1): void {
   if (!state.clues.length)
     return say(draft, 'notice', 'reply', t('guidance.list.none'), callPosition(draft, 'named'));
   if (!list) return openList(draft, listDirection(state), 'reply', t('guidance.list.preview'));
-  const index = list.index + step;
-  if (index >= list.clues.length) return readClue(draft, 'reply', t('guidance.clue.noMore'));
-  state.list = { ...list, index: Math.max(0, index) };
-  readClue(draft, 'reply', step < 0 && index <= 0 && t('guidance.clue.first'));
+  const wanted = list.index + step;
+  state.list = { ...list, index: Math.max(0, Math.min(wanted, list.clues.length - 1)) };
+  // The last clue says so whenever it is read.
+  readClue(draft, 'reply', step < 0 && wanted <= 0 && list.clues.length > 1 && t('guidance.clue.first'));
 }
 
 /** Every control answers in both phases. In the approach, Next and Previous preview the clues. */

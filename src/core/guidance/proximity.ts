@@ -86,6 +86,8 @@ export function hearBeacon(draft: Draft, distanceM: number): void {
     const trouble = was.trouble === 'lost' ? 'lost' : null;
     return updateBeacon(draft, { level, trouble, readingsSinceImmediate: afresh ? null : 0 });
   }
+  // Whatever GPS concluded, a rider at the sign has not passed it.
+  if (level === 'immediate') state.overshoot = null;
   const count = level === 'immediate' ? 0 : since === null ? null : Math.min(since + 1, READINGS_TO_PASS);
   updateBeacon(draft, {
     level: count === READINGS_TO_PASS ? 'passed' : level,

@@ -22,6 +22,8 @@ export interface Overshoot {
   closestM: number;
   closestAccuracyM: number;
   farthestM: number;
+  /** Since when the fixes have shown the rider leaving. */
+  leavingSinceMs: number | null;
   warned: 'passed' | 'away' | null;
 }
 
@@ -63,6 +65,8 @@ export interface GuidanceState {
   lastCall: (Offset & { atMs: number }) | null;
   /** Set when the rider should hear the position as soon as there is one. */
   callOwed: boolean;
+  /** That position had no clock hour, so the next call comes as soon as there is one. */
+  hourOwed: boolean;
   overshoot: Overshoot | null;
 
   /** In the approach, a preview that the rider asked for. */

@@ -1,9 +1,9 @@
-import { degreesApart, wrapDegrees } from '../../geometry';
+import { degreesApart } from '../../geometry';
 import type { RiderClue } from '../../models/clue';
 import { type Draft, say } from '../draft';
 import { travelOf } from '../position/motion';
 import { gapM, stopAheadM } from '../position/plane';
-import { listDirection, listHeading, openList, readClue, setList } from './list';
+import { directionOf, listDirection, listHeading, openList, readClue, setList } from './list';
 import { approvedOnly, orderClues, sameOrder } from './order';
 
 /** How far a walk must differ from the list's direction to be a new way. */
@@ -15,7 +15,7 @@ const PROOF_M_PER_DOUBT_DEG = 0.1;
 
 export function pickDirection(draft: Draft, bearingDeg: number | null): void {
   const { state, t } = draft;
-  state.pickedBearingDeg = bearingDeg === null ? null : wrapDegrees(bearingDeg);
+  state.pickedBearingDeg = bearingDeg;
   const following = bearingDeg === null && t('guidance.list.following');
   if (following && state.phase === 'approach') {
     state.list = null;
@@ -40,9 +40,9 @@ export function followNewWay(draft: Draft): void {
   // Clues lead to the sign, so a way that leads from it has none.
   if (!travel?.steady || stopAheadM(track.at, travel.bearingDeg) < -track.accuracyM) return;
 
-  const direction = listDirection(state);
+  const direction = directionOf(travel.bearingDeg, false);
   const neededDeg = list.guessed || !list.matched ? NEW_WAY_AFTER_GUESS_DEG : NEW_WAY_DEG;
-  if (list.bearingDeg !== null && degreesApart(list.bearingDeg, direction.bearingDeg!) < neededDeg) return;
+  if (list.bearingDeg !== null && degreesApart(list.bearingDeg, travel.bearingDeg) < neededDeg) return;
   const order = orderClues(state.clues, direction.bearingDeg);
   if (!order.matched || sameOrder(order, list)) return;
 

@@ -2,7 +2,7 @@ import { wrapDegrees } from '../../geometry';
 import type { SpeechPriority } from '../../models/speech';
 import { type Draft, hint, say, type Sentence } from '../draft';
 import { travelOf } from '../position/motion';
-import { bearingFrom, gapM, STOP } from '../position/plane';
+import { bearingFrom, gapM, STOP, stopAheadM } from '../position/plane';
 import { compassWord } from '../position/words';
 import type { ClueList, GuidanceState } from '../state';
 import { orderClues } from './order';
@@ -10,36 +10,48 @@ import { asSentence, cluePlace } from './words';
 
 export type ListDirection = Pick<ClueList, 'bearingDeg' | 'guessed'>;
 
-/** How much of a beacon's or a fix's error a clue may lie within, and still not be called behind. */
-const BEHIND_MARGIN_M = 4;
+/** A clue's distance is a volunteer's estimate. */
+const BEHIND_MARGIN_M = 3;
+const BEHIND_SLACK_M = 8;
+
+export const directionOf = (deg: number, guessed: boolean): ListDirection => ({
+  bearingDeg: wrapDegrees(Math.round(deg)),
+  guessed,
+});
 
 /** The rider's pick, or else their travel bearing, or else the bearing from them to the stop. */
-export function listDirection({ pickedBearingDeg, track, phase }: GuidanceState): ListDirection {
+export function listDirection({ pickedBearingDeg, track, phase, clues }: GuidanceState): ListDirection {
   if (pickedBearingDeg !== null) return { bearingDeg: pickedBearingDeg, guessed: false };
   if (!track) return { bearingDeg: null, guessed: true };
   const toStopDeg = bearingFrom(track.at, STOP);
   const travel = phase === 'clues' ? travelOf(track) : null;
-  if (!travel) return { bearingDeg: Math.round(toStopDeg) % 360, guessed: true };
-  // Of the bearings that the fixes allow, the likeliest is the one that leads most nearly to the stop.
+  if (!travel) return directionOf(toStopDeg, true);
+  if (travel.steady && orderClues(clues, travel.bearingDeg).matched)
+    return directionOf(travel.bearingDeg, false);
+  // A wavering walk, or one that just misses the clues, is read as leading as nearly to the stop as its doubt allows.
   const offDeg = wrapDegrees(toStopDeg - travel.bearingDeg + 180) - 180;
-  const leanDeg = Math.sign(offDeg) * Math.min(Math.abs(offDeg), travel.doubtDeg);
-  return { bearingDeg: wrapDegrees(Math.round(travel.bearingDeg + leanDeg)), guessed: false };
+  return directionOf(
+    travel.bearingDeg + Math.sign(offDeg) * Math.min(Math.abs(offDeg), travel.doubtDeg),
+    false,
+  );
 }
 
-function behindBeyondM({ track, signal, overshoot, beacon, phase }: GuidanceState): number | null {
+function behindBeyondM(state: GuidanceState, bearingDeg: number | null): number | null {
+  const { track, signal, overshoot, beacon, phase } = state;
   if (phase !== 'clues') return null;
-  if (beacon.level === 'immediate' || beacon.level === 'passed') return BEHIND_MARGIN_M;
-  if (!track || signal !== 'good') return null;
-  if (overshoot?.warned === 'passed') return 0;
-  return gapM(track.at, STOP) + track.accuracyM + BEHIND_MARGIN_M / 2;
+  if (beacon.level === 'immediate') return BEHIND_MARGIN_M;
+  if (!track || signal !== 'good' || bearingDeg === null) return null;
+  // Past the stop, even the clue at the sign is behind, until the rider turns round and gets a new list.
+  if (overshoot?.warned === 'passed' && stopAheadM(track.at, bearingDeg) < 0) return -1;
+  return gapM(track.at, STOP) + track.accuracyM + BEHIND_MARGIN_M;
 }
 
 /** Keeps "probably behind you" up to date, without letting jitter switch it on and off. */
 export function markCluesBehind({ state }: Draft): void {
   const { list } = state;
   if (!list) return;
-  const [was, now] = [list.behindBeyondM, behindBeyondM(state)];
-  const holds = was === now || (was !== null && now !== null && now > was && now - was < 2 * BEHIND_MARGIN_M);
+  const [was, now] = [list.behindBeyondM, behindBeyondM(state, list.bearingDeg)];
+  const holds = was === now || (was !== null && now !== null && now > was && now - was < BEHIND_SLACK_M);
   if (!holds) state.list = { ...list, behindBeyondM: now };
 }
 
@@ -49,7 +61,12 @@ export function setList({ state, cues }: Draft, direction: ListDirection, atClue
     0,
     order.clues.findIndex((clue) => clue.id === atClueId),
   );
-  state.list = { ...order, index, guessed: direction.guessed, behindBeyondM: behindBeyondM(state) };
+  state.list = {
+    ...order,
+    index,
+    guessed: direction.guessed,
+    behindBeyondM: behindBeyondM(state, order.bearingDeg),
+  };
   state.newWay = null;
   cues.push({ kind: 'clues', ids: order.clues.map((clue) => clue.id) });
   return state.list;
@@ -74,8 +91,9 @@ export function readClue(draft: Draft, priority: SpeechPriority, ...opening: Sen
   if (!list || !clue) return say(draft, 'notice', priority, ...opening);
   state.lastRead = 'clue';
   const isLast = list.index === list.clues.length - 1;
+  const ending = isLast && t(list.index === 0 ? 'guidance.clue.only' : 'guidance.clue.last');
   const place = asSentence(cluePlace(t, list, list.index, state.settings.units));
-  say(draft, 'clue', priority, ...opening, place, asSentence(clue.text), isLast && t('guidance.clue.last'));
+  say(draft, 'clue', priority, ...opening, place, asSentence(clue.text), ending);
 }
 
 /** Sets the list, then says what it is for and reads its first clue. */

@@ -2,15 +2,18 @@
 export interface FixClock {
   /** How far the phone's clock runs ahead of the fixes' timestamps. */
   skewMs: number;
+  /** A fix has borne that skew out. */
+  settled: boolean;
   /** A different skew that the latest fixes share, and when it was first seen. */
   rival: { skewMs: number; sinceMs: number; timestampMs: number } | null;
 }
 
-export const NEW_FIX_CLOCK: FixClock = { skewMs: 0, rival: null };
+export const NEW_FIX_CLOCK: FixClock = { skewMs: 0, settled: false, rival: null };
 
 const MAX_AGE_MS = 6000;
 const SKEW_TOLERANCE_MS = 1200;
-const SKEW_PROOF_MS = 1800;
+const FIRST_PROOF_MS = 1800;
+const CHANGE_PROOF_MS = 6000;
 
 /**
  * A fix's age, or null when it is stale. Old timestamps are believed only once they have kept pace with
@@ -23,13 +26,14 @@ export function ageFix(
 ): { clock: FixClock; ageMs: number | null } {
   const skewMs = wallMs - timestampMs;
   const ageMs = skewMs - clock.skewMs;
-  if (Math.abs(ageMs) <= MAX_AGE_MS) return { clock: { skewMs: clock.skewMs, rival: null }, ageMs };
+  if (Math.abs(ageMs) <= MAX_AGE_MS) return { clock: { ...clock, settled: true, rival: null }, ageMs };
 
   const { rival } = clock;
   const keepsPace =
     rival && timestampMs > rival.timestampMs && Math.abs(skewMs - rival.skewMs) <= SKEW_TOLERANCE_MS;
   if (!keepsPace)
     return { clock: { ...clock, rival: { skewMs, sinceMs: wallMs, timestampMs } }, ageMs: null };
-  if (wallMs - rival.sinceMs < SKEW_PROOF_MS) return { clock, ageMs: null };
-  return { clock: { skewMs, rival: null }, ageMs: 0 };
+  if (wallMs - rival.sinceMs < (clock.settled ? CHANGE_PROOF_MS : FIRST_PROOF_MS))
+    return { clock, ageMs: null };
+  return { clock: { skewMs, settled: true, rival: null }, ageMs: 0 };
 }

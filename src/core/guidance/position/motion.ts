@@ -15,6 +15,7 @@ export interface Travel {
 }
 
 const WALKING_MPS = 0.3;
+const BRISK_MPS = 0.8;
 const RIDING_MPS = 5;
 const COURSE_WINDOW_MS = 8000;
 const COURSE_DOUBT_DEG = 15;
@@ -36,21 +37,31 @@ function legStart(track: Track, end: TrailPoint): TrailPoint | undefined {
   return start && gapM(start, end) >= (WALKING_MPS * (end.atMs - start.atMs)) / 1000 ? start : undefined;
 }
 
-/** Android reports an unknown speed as 0, so a zero is overruled by fixes that keep stepping one way. */
-function keepsStepping({ recent }: Track): boolean {
-  const fixes = recent.slice(-6);
-  const steps = fixes.slice(1).map((fix, i) => gapM(fixes[i]!, fix));
-  if (steps.length < 2) return false;
-  const seconds = (fixes.at(-1)!.atMs - fixes[0]!.atMs) / 1000;
-  const straightM = gapM(fixes[0]!, fixes.at(-1)!);
-  const typicalM = median(steps) * steps.length;
-  return Math.min(straightM, typicalM) >= 2 * WALKING_MPS * seconds && straightM >= 0.8 * typicalM;
+const middleOf = (fixes: Sample[]): TrailPoint => ({
+  x: median(fixes.map((fix) => fix.x)),
+  y: median(fixes.map((fix) => fix.y)),
+  atMs: median(fixes.map((fix) => fix.atMs)),
+});
+
+/** A standing phone's position moves in single hops. A walker's gains ground in both halves of a stretch. */
+function keepsStepping({ recent, at }: Track, paceMps: number): boolean {
+  if (speedOf(at) < paceMps) return false;
+  if (recent.length < 3) return true;
+  // An odd size, since the median of an even one would split a hop into two gains.
+  const size = recent.length >= 9 ? 3 : 1;
+  const thirds = [3, 2, 1].map((n) => middleOf(recent.slice(-n * size).slice(0, size)));
+  return thirds.slice(1).every((end, i) => {
+    const start = thirds[i]!;
+    const gainM = ((end.x - start.x) * at.velocity.x + (end.y - start.y) * at.velocity.y) / speedOf(at);
+    return gainM >= (paceMps * (end.atMs - start.atMs)) / 1000;
+  });
 }
 
 export function isMoving(track: Track): boolean {
   const speed = reportedSpeed(track);
-  if (speed === null) return speedOf(track.at) >= WALKING_MPS;
-  return speed >= WALKING_MPS || (speed === 0 && keepsStepping(track));
+  if (speed === null) return keepsStepping(track, WALKING_MPS);
+  // Android reports an unknown speed as 0, so fixes that clearly walk overrule a zero.
+  return speed >= WALKING_MPS || (speed === 0 && keepsStepping(track, BRISK_MPS + track.jitterM));
 }
 
 /** Android reports an unknown course as 0, so due north counts only if the fixes head that way. */
@@ -98,6 +109,8 @@ export const travelOf = (track: Track): Travel | null =>
 
 /** The way the rider faces: a steady course when walking, the compass when standing, or null. */
 export function trustedHeading(track: Track, compassDeg: number | null): number | null {
+  // A seat on a bus may face any way, and its steel upsets a compass.
+  if (isRiding(track)) return null;
   if (!isMoving(track)) return compassDeg;
   const travel = travelOf(track);
   return travel?.steady ? travel.bearingDeg : null;

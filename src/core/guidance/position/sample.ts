@@ -13,6 +13,8 @@ export interface Sample extends Offset {
 const UNKNOWN_ACCURACY_M = 15;
 /** No phone does better in a street, whatever it claims. */
 const BEST_ACCURACY_M = 3;
+/** A fix worse than this names no more than the city. */
+const USELESS_ACCURACY_M = 10_000;
 
 /** iOS marks an unknown value as negative, and a browser as null or NaN. */
 const known = (value: number | null): number | null =>
@@ -23,7 +25,7 @@ export const isValidFix = ({ lat, lon, accuracyM, timestampMs }: Fix): boolean =
   Math.abs(lon) <= 180 &&
   !(lat === 0 && lon === 0) &&
   Number.isFinite(timestampMs) &&
-  (accuracyM === null || known(accuracyM) !== null);
+  (accuracyM === null || (accuracyM >= 0 && accuracyM <= USELESS_ACCURACY_M));
 
 export function toSample(fix: Fix, stop: LatLon, atMs: number): Sample {
   const courseDeg = known(fix.courseDeg);

@@ -34,6 +34,7 @@ const FASTEST_MPS = 35;
 /** Most of a fix's stated error is slow drift; this much of it changes from one fix to the next. */
 const JITTER_PER_ACCURACY = 0.15;
 const JITTER_MEMORY = 0.9;
+const SURPRISE_SIGMAS = 2;
 
 const noiseOf = (sample: Sample, jitterM: number): number =>
   Math.max(jitterM, JITTER_PER_ACCURACY * sample.accuracyM);
@@ -68,7 +69,9 @@ function nextJitter({ jitterM, recent }: Track, last: Sample): number {
 
 function accept(track: Track, expected: Estimate, sample: Sample): Track {
   const jitterM = nextJitter(track, sample);
-  const at = correct(expected, sample, noiseOf(sample, jitterM));
+  // The more a fix surprises, the less it pulls.
+  const surpriseM = gapM(expected, sample) / SURPRISE_SIGMAS - Math.sqrt(expected.positionVar);
+  const at = correct(expected, sample, Math.max(noiseOf(sample, jitterM), surpriseM));
   const recent = [...track.recent.slice(1 - RECENT_FIXES), sample];
   const statedM = median(recent.slice(-3).map((fix) => fix.accuracyM));
   const trail =

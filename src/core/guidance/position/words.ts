@@ -23,16 +23,19 @@ export function directionPhrase(t: Translate, { clockDeg, compassDeg }: Sighting
   return compassDeg === null ? null : t('guidance.position.compass', { point: compassWord(t, compassDeg) });
 }
 
-/** "270 feet, 12 o'clock." A `lead` names the stop, for where bare figures would be unclear. */
+/** How the sentence opens: with the figures, with "The stop is", with "It is", or with "The stop was last". */
+export type PositionLead = 'bare' | 'named' | 'again' | 'lastKnown';
+
+/** "270 feet, 12 o'clock." */
 export function positionSentence(
   t: Translate,
   sighting: Sighting,
   units: Settings['units'],
-  lead: 'bare' | 'named' | 'lastKnown',
+  lead: PositionLead,
 ): string {
   const distance = distancePhrase(t, sighting, units);
   const direction = directionPhrase(t, sighting);
   return direction
     ? t(`guidance.position.${lead}`, { distance, direction })
-    : t(`guidance.position.${lead}Close`, { distance });
+    : t(lead === 'lastKnown' ? 'guidance.position.lastKnownClose' : 'guidance.position.close', { distance });
 }
