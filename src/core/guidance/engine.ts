@@ -17,11 +17,16 @@ import {
   watchBeaconLoss,
 } from './proximity';
 import { forgetPosition, reviewPosition, takeFix } from './sensing';
-import type { GuidanceState, GuidanceStep } from './state';
+import { type GuidanceState, type GuidanceStep, isPaused } from './state';
 import type { GuidanceEvent, GuidanceSetup } from './types';
 
 /** Ticks come every second, so a gap this long is a frozen app or a changed clock. */
 const CLOCK_JUMP_MS = 60_000;
+/** A pause this soon, as for the Bluetooth permission dialog, has cut the briefing short. */
+const BRIEFING_MS = 5000;
+
+const briefingFor = ({ state, t }: Draft): string[] =>
+  stopBriefing({ ...state.stop, clueCount: state.clues.length }, state.settings.units, t);
 
 const bearingOrNull = (deg: number | null | undefined): number | null =>
   typeof deg === 'number' && Number.isFinite(deg) ? wrapDegrees(deg) : null;
@@ -32,7 +37,7 @@ function firstState({ stop, clues, settings, bearingDeg }: GuidanceSetup, atMs: 
     clues: approvedOnly(clues),
     settings,
     phase: 'approach',
-    paused: false,
+    pausedAtMs: null,
     nowMs: 0,
     wallMs: atMs,
     fixClock: NEW_FIX_CLOCK,
@@ -59,7 +64,7 @@ function firstState({ stop, clues, settings, bearingDeg }: GuidanceSetup, atMs: 
 export function startGuidance(setup: GuidanceSetup, atMs: number, t: Translate): GuidanceStep {
   const draft: Draft = { state: firstState(setup, atMs), cues: [], t };
   const { state, cues } = draft;
-  const { stop, settings, resumeAt } = setup;
+  const { stop, resumeAt } = setup;
   const name = stop.spokenName;
   if (resumeAt?.clueId && state.clues.length) {
     setPhase(draft, 'clues');
@@ -67,9 +72,8 @@ export function startGuidance(setup: GuidanceSetup, atMs: number, t: Translate):
     const list = setList(draft, { bearingDeg, guessed: state.pickedBearingDeg === null }, resumeAt.clueId);
     readClue(draft, 'normal', t('guidance.session.restored', { name }), ...listHeading(draft, list));
   } else {
-    const briefing = stopBriefing({ ...stop, clueCount: state.clues.length }, settings.units, t);
     const opening = hint(draft, 'guidance.session.start', { name }) || t('guidance.session.startShort');
-    say(draft, 'notice', 'normal', opening, ...briefing);
+    say(draft, 'notice', 'normal', opening, ...briefingFor(draft));
   }
   return { state, cues };
 }
@@ -89,30 +93,33 @@ function finish(draft: Draft, phase: 'arrived' | 'ended'): void {
 
 function setPaused(draft: Draft, paused: boolean): void {
   const { state, t } = draft;
-  if (state.paused === paused) return;
-  state.paused = paused;
+  const { pausedAtMs } = state;
+  if (isPaused(state) === paused) return;
+  state.pausedAtMs = paused ? state.nowMs : null;
   state.compassDeg = null;
   forgetPosition(draft);
   markCluesBehind(draft);
   dropBeacon(draft, state.beacon.trouble === 'unavailable' ? 'unavailable' : null);
-  if (!paused) say(draft, 'notice', 'normal', t('guidance.session.resumed'));
+  if (pausedAtMs === null) return;
+  say(draft, 'notice', 'normal', t('guidance.session.resumed'));
+  if (pausedAtMs < BRIEFING_MS) say(draft, 'notice', 'normal', ...briefingFor(draft));
 }
 
 function applyEvent(draft: Draft, event: GuidanceEvent): void {
   const { state } = draft;
   switch (event.type) {
     case 'tick':
-      if (state.paused) return;
+      if (isPaused(state)) return;
       watchBeaconLoss(draft);
       return reviewPosition(draft, false);
     case 'fix':
-      if (!state.paused && takeFix(draft, event.fix)) reviewPosition(draft, true);
+      if (!isPaused(state) && takeFix(draft, event.fix)) reviewPosition(draft, true);
       return;
     case 'compass':
       state.compassDeg = bearingOrNull(event.headingDeg);
       return;
     case 'beacon':
-      if (!state.paused) hearBeacon(draft, event.distanceM);
+      if (!isPaused(state)) hearBeacon(draft, event.distanceM);
       return markCluesBehind(draft);
     case 'beaconUnavailable':
       return noteBeaconUnavailable(draft);

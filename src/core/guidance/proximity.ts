@@ -2,7 +2,7 @@ import { levelAt } from '../beacon/levels';
 import type { Settings } from '../models/settings';
 import { servesPilotRoute, type Stop } from '../models/stop';
 import { type Draft, hint, say } from './draft';
-import type { BeaconState } from './state';
+import { type BeaconState, isPaused } from './state';
 import type { BeaconProximity, PulseStrength } from './types';
 
 const PULSES: Record<BeaconProximity, { intervalMs: number | null; strength: PulseStrength }> = {
@@ -110,7 +110,7 @@ export function noteBeaconUnavailable(draft: Draft): void {
   const { state, t } = draft;
   if (!usesBeacon(state.stop, state.settings)) return;
   dropBeacon(draft, 'unavailable');
-  if (state.beacon.toldUnavailable || state.paused) return;
+  if (state.beacon.toldUnavailable || isPaused(state)) return;
   updateBeacon(draft, { toldUnavailable: true });
   say(
     draft,

@@ -47,7 +47,8 @@ export interface GuidanceState {
   clues: RiderClue[];
   settings: Settings;
   phase: GuidancePhase;
-  paused: boolean;
+  /** Null while the app is in front. */
+  pausedAtMs: number | null;
   /** The engine's clock, which never runs backward. */
   nowMs: number;
   /** The phone's clock at the last event. */
@@ -86,3 +87,5 @@ export interface GuidanceStep {
   state: GuidanceState;
   cues: Cue[];
 }
+
+export const isPaused = (state: GuidanceState): boolean => state.pausedAtMs !== null;

@@ -70,6 +70,11 @@ test('a pause stops the pulses, and resuming says so and gives only a fresh posi
   ]);
 });
 
+test('a pause that cuts the briefing short is followed by the briefing', () => {
+  const r = rider().wait(1).send({ type: 'pause' }).wait(8).fromNow().send({ type: 'resume' });
+  expect(r.heard()).toEqual([expect.stringContaining('paused'), expect.stringContaining('south side')]);
+});
+
 test('after the app was killed, it returns to the same clue, unless the rider is now far off', () => {
   const resumeAt = { bearingDeg: 90, clueId: 'mailbox' };
   const near = rider({ fromM: 10, resumeAt });
