@@ -5,10 +5,11 @@ import { bytesAt, planFeeds } from './adapters/mbta/live-feeds';
 import { runCommand } from './command';
 import { openStore } from './db/store';
 import type { Api } from './http/context';
+import { listen } from './http/listen';
 import { SAMPLE_SIGN_INS, SAMPLE_START } from './sample/facts';
 import { sampleAlerts, sampleTripUpdates } from './sample/realtime';
 import { prepareSample } from './sample/seed';
-import { createService, listen } from './service';
+import { createService } from './service';
 import { readSettings } from './settings';
 import { keepStopsFresh } from './stops/daily-import';
 

@@ -1,11 +1,9 @@
-import type { AddressInfo } from 'node:net';
-
 import rateLimit from '@fastify/rate-limit';
 
 import { openSessions } from './accounts/sessions';
 import type { FeedPlans } from './adapters/mbta/live-feeds';
 import type { Store } from './db/store';
-import { guardRoutes } from './http/access';
+import { identifyCaller, requireRole } from './http/access';
 import type { Api, Context } from './http/context';
 import { createApi } from './http/create-api';
 import { serveOpenApi } from './http/openapi';
@@ -55,8 +53,10 @@ export async function createService({
   healthRoutes(api, context);
   if (web) await serveWebApp(api, web);
   await api.register(async (scope: Api) => {
-    guardRoutes(scope, context.sessions);
+    scope.decorateRequest('caller', null);
+    scope.addHook('onRequest', identifyCaller(context.sessions));
     scope.addHook('onRequest', perCaller(scope, settings.requestsPerMinute));
+    scope.addHook('onRequest', requireRole);
     for (const addRoutes of LIMITED_ROUTES) addRoutes(scope, context);
   });
 
@@ -65,17 +65,4 @@ export async function createService({
   api.addHook('preClose', async () => polled.forEach((feed) => feed.stop()));
   api.addHook('onClose', store.close);
   return api;
-}
-
-/** Listens, and returns the address to open on this machine. */
-export async function listen(
-  api: Api,
-  { host, port }: Pick<ServerSettings, 'host' | 'port'>,
-): Promise<string> {
-  await api.listen({ host, port }).catch((cause) => {
-    throw new Error(`Cannot listen on port ${port} of ${host}. Set PORT or HOST to another`, { cause });
-  });
-  const { address, family, port: boundPort } = api.server.address() as AddressInfo;
-  if (address === '0.0.0.0' || address === '::') return `http://127.0.0.1:${boundPort}`;
-  return `http://${family === 'IPv6' ? `[${address}]` : address}:${boundPort}`;
 }

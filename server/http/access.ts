@@ -3,7 +3,6 @@ import type { FastifyRequest } from 'fastify';
 import type { User } from '../../src/core/models/account';
 import type { Caller, Sessions } from '../accounts/sessions';
 import { Refused } from '../refusal';
-import type { Api } from './context';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -25,18 +24,20 @@ const TOO_LOW = {
 /** The signed-in user, on a route that has a `minRole`. */
 export const userOf = (request: FastifyRequest): User => request.caller!.user;
 
-/** Checks each token against the database, and each route's `minRole`, before any body is read. */
-export function guardRoutes(api: Api, sessions: Sessions): void {
-  api.decorateRequest('caller', null);
-  api.addHook('onRequest', async (request) => {
+/** A hook that checks the request's token against the database. A bad token counts as none. */
+export const identifyCaller =
+  (sessions: Sessions) =>
+  async (request: FastifyRequest): Promise<void> => {
     const token = request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
     if (token) request.caller = await sessions.callerOf(token);
+  };
 
-    const { minRole } = request.routeOptions.config;
-    if (!minRole) return;
-    if (!request.caller) throw new Refused(401, 'unauthorized', 'Sign in to continue.');
-    if (minRole !== 'rider' && RANKS[request.caller.user.role] < RANKS[minRole]) {
-      throw new Refused(403, 'forbidden', TOO_LOW[minRole]);
-    }
-  });
+/** A hook that enforces the route's `minRole` before any body is read. */
+export async function requireRole({ caller, routeOptions }: FastifyRequest): Promise<void> {
+  const { minRole } = routeOptions.config;
+  if (!minRole) return;
+  if (!caller) throw new Refused(401, 'unauthorized', 'Sign in to continue.');
+  if (minRole !== 'rider' && RANKS[caller.user.role] < RANKS[minRole]) {
+    throw new Refused(403, 'forbidden', TOO_LOW[minRole]);
+  }
 }

@@ -9,7 +9,7 @@ import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-
 import { SERVER_LIMITS } from '../limits';
 import type { ServerSettings } from '../settings';
 import type { Api } from './context';
-import { NOT_FOUND, sendError } from './errors';
+import { NOT_FOUND, refuseUnreadable, sendError } from './errors';
 import { compileValidator } from './validation';
 
 /** A smaller answer fits in a connection's first burst of packets, so compressing it saves no time. */
@@ -35,6 +35,7 @@ export async function createApi({ logLevel, trustProxy }: Pick<ServerSettings, '
     requestTimeout: 30_000,
     trustProxy,
     frameworkErrors: sendError,
+    clientErrorHandler: refuseUnreadable,
     routerOptions: { maxParamLength: 1000 },
   }).withTypeProvider<ZodTypeProvider>();
 

@@ -73,6 +73,8 @@ export async function readPatterns(
       Number(a.route.hidden) - Number(b.route.hidden) ||
       a.typicality - b.typicality ||
       b.tripCount - a.tripCount ||
-      b.boardings.length - a.boardings.length,
+      b.boardings.length - a.boardings.length ||
+      a.shapeId.localeCompare(b.shapeId) ||
+      a.headsign.localeCompare(b.headsign),
   );
 }

@@ -19,7 +19,9 @@ function routesByStop(patterns: Pattern[]): Map<Place, StopRoute[]> {
   for (const pattern of patterns) for (const route of pattern.publicRoutes) addTo(byRoute, route, pattern);
 
   const routes = new Map<Place, StopRoute[]>();
-  for (const [route, all] of [...byRoute].sort(([a], [b]) => a.sortOrder - b.sortOrder)) {
+  for (const [route, all] of [...byRoute].sort(
+    ([a], [b]) => a.sortOrder - b.sortOrder || a.name.localeCompare(b.name, 'en', { numeric: true }),
+  )) {
     for (const directionId of [0, 1] as const) {
       const oneWay = all.filter((pattern) => pattern.directionId === directionId);
       const direction = route.directions[directionId];

@@ -1,0 +1,164 @@
+import assert from 'node:assert/strict';
+import { readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { test } from 'node:test';
+
+import { moveBy } from '../../src/core/geometry';
+import { describeError } from '../refusal';
+import { feedServer, tempFile, zipOf } from './support/loopback';
+import { assertRefused, feedFolder, startService, STOP } from './support/service';
+
+const ALL = 'GET /stops/nearby?lat=42.4&lon=-70.7&limit=100';
+
+async function rewritten(rewrite, only = undefined) {
+  const folder = await feedFolder();
+  for (const name of only ? [only] : readdirSync(folder)) {
+    writeFileSync(join(folder, name), rewrite(readFileSync(join(folder, name), 'utf8')));
+  }
+  return folder;
+}
+const byLine = (change) => (text) => change(text.split('\r\n')).join('\n');
+const movedBy = (meters) =>
+  feedFolder((tables) => (tables['stops.txt'][0].stop_lon = moveBy(STOP, 270, meters).lon));
+
+test('a feed gives the same stops however it was saved or sent', async (t) => {
+  const { anyone, importFrom, store } = await startService(t);
+  const clean = (await anyone(ALL)).body;
+  const zip = await zipOf(await feedFolder(), { inside: 'MBTA_GTFS/' });
+  const forms = {
+    'a byte-order mark': await rewritten((text) => `\uFEFF${text}`),
+    'LF and blank rows': await rewritten((text) => `\n${text.replaceAll('\r\n', '\n\n,,\n')}\n\n`),
+    'other column order': await rewritten(
+      byLine((lines) => lines.map((line) => line.split(',').reverse().join())),
+    ),
+    'other row order': await rewritten(byLine(([head, ...rows]) => [head, ...rows.reverse()])),
+    'quoted cells': await rewritten((text) => text.replace(/[^,\r\n]+/g, '"$&"')),
+    'spaces and capitals': await rewritten((text) =>
+      text.replace(/.*/, (head) => head.toUpperCase()).replaceAll(',', ' , '),
+    ),
+    'semicolons and decimal commas': await rewritten((text) =>
+      text.replaceAll(',', ';').replaceAll('.', ','),
+    ),
+    'a title': await rewritten((text) => `Export of March, 2025\r\n\r\n${text}`),
+    'a folder inside a zip': tempFile('feed.zip', zip),
+    'a web address': (await feedServer(t, (response) => response.end(zip))).url,
+  };
+  for (const [form, source] of Object.entries(forms)) {
+    assert.match((await importFrom(source)).at(-1), /14 stops: 0 new, 0 removed, 0 moved/, form);
+    assert.deepEqual((await anyone(ALL)).body, clean, form);
+  }
+  assert.deepEqual(
+    readdirSync(store.dataDir).filter((name) => name.endsWith('.zip')),
+    [],
+  );
+});
+
+test('a broken feed is refused with its cause, and the old stops keep serving', async (t) => {
+  const { anyone, importFrom } = await startService(t);
+  const clean = (await anyone(ALL)).body;
+  const zip = await zipOf(await feedFolder(), { compression: 'STORE' });
+  const withoutTrips = await feedFolder();
+  rmSync(join(withoutTrips, 'trips.txt'));
+  const keepRows = (count) => byLine((lines) => lines.slice(0, count + 1));
+  const served = async (respond) => (await feedServer(t, respond)).url;
+
+  const cases = [
+    [/no such file or folder/, join(withoutTrips, 'nothing.zip')],
+    [/not a zip file, or it is cut off/, tempFile('cut.zip', zip.subarray(0, zip.length / 2))],
+    [/not a zip file/, await served((response) => response.end('<html>Sign in to Wi-Fi</html>'))],
+    [
+      /stops.txt: it is damaged/,
+      tempFile('flipped.zip', Buffer.from(zip.toString('latin1').replace('Kelp', 'Help'), 'latin1')),
+    ],
+    [/download failed: its server answered 503/, await served((response) => response.writeHead(503).end())],
+    [
+      /download failed/,
+      await served((response) =>
+        response.writeHead(200, { 'content-length': 9999 }).write('PK', () => response.destroy()),
+      ),
+    ],
+    [/it has no trips.txt/, withoutTrips],
+    [/stops.txt: it is empty/, await rewritten(() => '', 'stops.txt')],
+    [/no bus stops/, await rewritten(keepRows(0))],
+    [/stop_times.txt looks cut off/, await rewritten(keepRows(12), 'stop_times.txt')],
+    [/stops.txt looks cut off/, await rewritten(keepRows(9), 'stops.txt')],
+    [/trips.txt looks cut off/, await rewritten(keepRows(4), 'trips.txt')],
+    [/routes.txt looks cut off/, await rewritten(keepRows(1), 'routes.txt')],
+    [
+      /stop_times.txt: row 30: stop_sequence is missing/,
+      await rewritten((text) => text.slice(0, -4), 'stop_times.txt'),
+    ],
+    [
+      /stops.txt: row 2: stop_lat must be a number .* not "north"/,
+      await rewritten((text) => text.replace('42.4', 'north'), 'stops.txt'),
+    ],
+    [
+      /stops.txt: row 2: a quotation mark/,
+      await rewritten((text) => text.replace('Harbor', '"Harbor'), 'stops.txt'),
+    ],
+    [
+      /stops.txt: it has no column named stop_id/,
+      await rewritten((text) => text.replace('stop_id', 'code'), 'stops.txt'),
+    ],
+  ];
+  for (const [cause, source] of cases) {
+    assert.match(await importFrom(source).then(() => 'imported', describeError), cause);
+    assert.deepEqual((await anyone(ALL)).body, clean, String(cause));
+  }
+});
+
+test('shuttles and set-down calls are left out, and a hidden route shows under its public ones', async (t) => {
+  const source = await feedFolder((tables) => {
+    const route = (id, more) => ({ route_id: id, route_type: 3, ...more });
+    tables['routes.txt'] = [
+      route('7071', { route_desc: '', listed_route: 1 }),
+      route('Shuttle', { route_desc: 'Rail Replacement Bus' }),
+      route('Ferry', { route_type: 4 }),
+      route('195', { listed_route: 1 }),
+      ...['59', '70', '71'].map((id) => route(id, {})),
+    ];
+    for (const id of ['7071', 'Shuttle', 'Ferry', '195']) {
+      tables['trips.txt'].push({ route_id: id, trip_id: id, direction_id: 0, trip_headsign: 'Depot' });
+      tables['stop_times.txt'].push(
+        { trip_id: id, stop_id: 'sample-8', stop_sequence: 1 },
+        { trip_id: id, stop_id: 'sample-13', stop_sequence: 2 },
+      );
+    }
+    tables['multi_route_trips.txt'] = ['70', '71'].map((id) => ({ added_route_id: id, trip_id: '7071' }));
+    for (const call of tables['stop_times.txt']) call.pickup_type = call.stop_id === 'sample-6' ? 1 : 0;
+  });
+  const { anyone } = await startService(t, { source });
+  assert.deepEqual((await anyone('GET /stops/sample-8')).body.routeIds, ['59', '70', '71']);
+  assertRefused(await anyone('GET /stops/sample-6'), 404, 'stop_not_found');
+});
+
+test('a removed stop is hidden and keeps its clues for when it returns', async (t) => {
+  const { anyone, importFrom, addApproved, add, moderator, heard } = await startService(t);
+  const [clue] = [await addApproved(), await add()];
+  await importFrom(
+    await feedFolder(
+      (tables) =>
+        (tables['stop_times.txt'] = tables['stop_times.txt'].filter((call) => call.stop_id !== STOP.id)),
+    ),
+  );
+  for (const part of ['', '/clues', '/predictions', '/alerts']) {
+    assertRefused(await anyone(`GET /stops/${STOP.id}${part}`), 404, 'stop_removed');
+  }
+  assert.equal((await anyone(`${ALL}&alsoIds=${STOP.id}`)).body.length, 13);
+  assert.equal((await moderator('GET /moderation/clues')).body[0].stop.name, STOP.name);
+
+  assert.match((await importFrom(await feedFolder())).at(-1), /1 new, 0 removed/);
+  assert.deepEqual(await heard(), [clue.id]);
+});
+
+test('once a stop has moved over 25 m, at once or by steps, its clues go back to pending', async (t) => {
+  const { importFrom, addApproved, add, judge, moderator, heard } = await startService(t);
+  const [approved, waiting] = [await addApproved(), await add()];
+  await importFrom(await movedBy(24));
+  assert.deepEqual(await heard(), [approved.id]);
+
+  await importFrom(await movedBy(26));
+  assert.deepEqual(await heard(), []);
+  assert.equal((await moderator('GET /moderation/clues')).body.length, 2);
+  assertRefused(await judge(waiting, 'approve'), 409, 'clue_changed');
+});

@@ -1,0 +1,189 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { transit_realtime as realtime } from 'gtfs-realtime-bindings';
+
+import { bytesAt, planFeeds } from '../adapters/mbta/live-feeds';
+import { encodeFeed } from '../sample/realtime';
+import { eventually, feedServer } from './support/loopback';
+import { assertRefused, feedFolder, startService, STOP } from './support/service';
+
+const NOW = 1_750_000_000;
+const PREDICTIONS = `GET /stops/${STOP.id}/predictions`;
+const { ADDED, CANCELED } = realtime.TripDescriptor.ScheduleRelationship;
+const { SKIPPED, NO_DATA } = realtime.TripUpdate.StopTimeUpdate.ScheduleRelationship;
+const { NO_SERVICE, STOP_MOVED, DETOUR, SIGNIFICANT_DELAYS } = realtime.Alert.Effect;
+
+const at = (seconds, uncertainty = undefined) => ({ time: NOW + seconds, uncertainty });
+const due = (seconds, uncertainty = undefined) => ({
+  arrival: at(seconds, uncertainty),
+  departure: at(seconds, uncertainty),
+});
+const bus = (call, trip = {}) => ({
+  id: 'trip',
+  tripUpdate: {
+    trip: { routeId: '70', directionId: 1, ...trip },
+    stopTimeUpdate: [{ stopId: STOP.id, ...call }],
+  },
+});
+const startWith = (t, entities, source = undefined) => {
+  const bytes = async () => encodeFeed(NOW, entities);
+  return startService(t, { source, feeds: planFeeds(bytes, bytes), now: () => NOW * 1000 });
+};
+const summary = ({ body }) =>
+  body.map(
+    (each) =>
+      `${each.routeId} in ${Date.parse(each.arrivalTime) / 1000 - NOW}${each.isRealtime ? '' : ' by schedule'}`,
+  );
+
+test('only buses that can be boarded are predicted, soonest first', async (t) => {
+  const { anyone } = await startWith(t, [
+    bus(due(500, 301)),
+    bus(due(400, 300)),
+    bus(due(300, 120)),
+    bus({ departure: at(200) }),
+    bus({ arrival: at(-20), departure: at(15) }),
+    bus(due(600), { routeId: '59', scheduleRelationship: ADDED }),
+    bus(due(700), { directionId: undefined, routeId: '71' }),
+    // None of the rest is shown.
+    bus({ arrival: at(1) }),
+    bus({}),
+    bus(due(-1)),
+    bus(due(2, 302)),
+    bus({ ...due(3), scheduleRelationship: SKIPPED }),
+    bus({ ...due(4), scheduleRelationship: NO_DATA }),
+    bus(due(5), { scheduleRelationship: CANCELED }),
+    bus(due(6), { directionId: 0 }),
+    bus(due(7), { routeId: 'Shuttle-Generic', scheduleRelationship: ADDED }),
+    bus(due(9e15)),
+  ]);
+  assert.deepEqual(summary(await anyone(PREDICTIONS)), [
+    '70 in 15',
+    '70 in 200',
+    '70 in 300',
+    '70 in 400 by schedule',
+    '70 in 500 by schedule',
+    '59 in 600',
+    '71 in 700',
+  ]);
+});
+
+test("a hidden route's bus is predicted under its public routes", async (t) => {
+  const source = await feedFolder((tables) => {
+    tables['routes.txt'].unshift({
+      route_id: '7071',
+      route_short_name: '70/71',
+      route_type: 3,
+      listed_route: 1,
+    });
+    tables['trips.txt'][1].route_id = '7071';
+    tables['multi_route_trips.txt'] = ['70', '71'].map((id) => ({
+      added_route_id: id,
+      trip_id: 'sample-70-1',
+    }));
+  });
+  const { anyone } = await startWith(t, [bus(due(60), { routeId: '7071' })], source);
+  assert.deepEqual(summary(await anyone(PREDICTIONS)).sort(), ['70 in 60', '71 in 60']);
+});
+
+test('one request serves several stops and ignores unknown ones', async (t) => {
+  const { anyone } = await startWith(t, [bus(due(90)), bus({ ...due(30), stopId: 'sample-3' })]);
+  const { body } = await anyone(`GET /predictions?stopIds=${STOP.id},nowhere,sample-3,sample-3`);
+  assert.deepEqual(
+    body.map((each) => each.stopId),
+    ['sample-3', STOP.id],
+  );
+  assert.deepEqual((await anyone('GET /stops/sample-5/predictions')).body, []);
+});
+
+test('an alert counts only while active, and only where one entity matches in every field', async (t) => {
+  const here = { stopId: STOP.id };
+  const alert = (id, effect, informedEntity, activePeriod = []) => ({
+    id,
+    alert: {
+      effect,
+      informedEntity,
+      activePeriod,
+      headerText: {
+        translation: [
+          { text: 'Cerrada', language: 'es' },
+          { text: id, language: 'en' },
+        ],
+      },
+    },
+  });
+  const { anyone } = await startWith(t, [
+    alert('always', NO_SERVICE, [here]),
+    alert('second period', STOP_MOVED, [{ ...here, routeType: 3 }], [{ end: NOW - 90 }, { start: NOW - 10 }]),
+    alert('one route', DETOUR, [{ ...here, routeId: '71', directionId: 1 }]),
+    alert('later', NO_SERVICE, [here], [{ start: NOW + 1 }]),
+    alert('over', NO_SERVICE, [here], [{ start: NOW - 90, end: NOW }]),
+    alert('whole route', DETOUR, [{ routeId: '70' }]),
+    alert('split over entities', DETOUR, [
+      { ...here, routeId: '59' },
+      { stopId: 'sample-3', routeId: '70' },
+    ]),
+    alert('other direction', DETOUR, [{ ...here, routeId: '70', directionId: 0 }]),
+    alert('trams', NO_SERVICE, [{ ...here, routeType: 0 }]),
+    alert('one trip', NO_SERVICE, [{ ...here, trip: { tripId: 'a' } }]),
+    alert('delay', SIGNIFICANT_DELAYS, [here]),
+  ]);
+  const { body } = await anyone(`GET /stops/${STOP.id}/alerts`);
+  assert.deepEqual(
+    body.map(({ text, effect, routeIds }) => [text, effect, routeIds]),
+    [
+      ['always', 'closed', []],
+      ['second period', 'moved', []],
+      ['one route', 'bypassed', ['71']],
+    ],
+  );
+});
+
+const healthy = (response) => response.end(encodeFeed(NOW, [bus(due(3000))]));
+
+async function startPolling(t, respond, plan, now = () => NOW * 1000) {
+  const agency = await feedServer(t, respond);
+  const { predictions, alerts } = planFeeds(bytesAt(agency.url), bytesAt(agency.url));
+  const feeds = { predictions: { ...predictions, ...plan }, alerts: { ...alerts, ...plan } };
+  return { agency, ...(await startService(t, { feeds, now })) };
+}
+
+test('a feed that hangs, fails or sends garbage is a 503, and then recovers', async (t) => {
+  const { agency, anyone } = await startPolling(t, healthy, { everyMs: 10, timeoutMs: 200 });
+  const faults = [
+    () => {},
+    (response) => response.write('\n'),
+    (response) => response.writeHead(500).end(),
+    (response) => response.destroy(),
+    (response) => response.end('<html>Sign in to Wi-Fi</html>'),
+    (response) => response.end(),
+    (response) => response.end(encodeFeed(NOW, [bus(due(60))]).subarray(0, -5)),
+    (response) => response.end(encodeFeed(NOW + 3600, [])),
+    (response) => response.end(encodeFeed(NOW - 7200, [])),
+  ];
+  for (const fault of faults) {
+    agency.respond = fault;
+    await eventually(async () => (await anyone(PREDICTIONS)).body.code === 'predictions_unavailable');
+    await eventually(async () => (await anyone(`GET /stops/${STOP.id}/alerts`)).status === 503);
+    assert.equal((await anyone(`GET /stops/${STOP.id}`)).status, 200);
+    agency.respond = healthy;
+    await eventually(async () => (await anyone(PREDICTIONS)).body.length === 1);
+    await eventually(async () => (await anyone(`GET /stops/${STOP.id}/alerts`)).status === 200);
+  }
+});
+
+test('a frozen feed keeps its own age until it is too old, and riders cause no polls', async (t) => {
+  let elapsed = 0;
+  const { agency, anyone } = await startPolling(
+    t,
+    healthy,
+    { everyMs: 3_600_000 },
+    () => (NOW + elapsed) * 1000,
+  );
+  await anyone(`GET /stops/${STOP.id}/alerts`);
+  for (elapsed of [0, 180, 600])
+    assert.equal(Date.parse((await anyone(PREDICTIONS)).body[0].fetchedAt), NOW * 1000);
+  elapsed = 601;
+  assertRefused(await anyone(PREDICTIONS), 503, 'predictions_unavailable');
+  assert.equal(agency.requests, 2);
+});

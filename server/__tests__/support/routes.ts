@@ -1,0 +1,62 @@
+import { draftClue, signUp, STOP, verdict } from './service';
+
+/** Every route in the OpenAPI document, as "GET /stops/{id}", with its description. */
+export async function documentedRoutes(call): Promise<Map<string, any>> {
+  const { paths } = (await call('GET /openapi.json')).body;
+  return new Map(
+    Object.entries(paths).flatMap(([path, methods]) =>
+      Object.entries(methods).map(([method, operation]) => [`${method.toUpperCase()} ${path}`, operation]),
+    ),
+  );
+}
+
+/** For each route: the lowest role that may call it, then a good request's id, query and body. */
+export const goodRequests = ({ own, others, account = signUp() }) => ({
+  'GET /health': ['anyone'],
+  'GET /ping': ['anyone'],
+  'GET /stops/nearby': [
+    'anyone',
+    { query: { lat: STOP.lat, lon: STOP.lon, radiusM: 500, limit: 5, include: 'clues', alsoIds: 'a' } },
+  ],
+  'GET /stops/search': ['anyone', { query: { q: 'harbor' } }],
+  'GET /stops/{id}': ['anyone', { id: STOP.id }],
+  'GET /stops/{id}/clues': ['anyone', { id: STOP.id }],
+  'GET /stops/{id}/predictions': ['anyone', { id: STOP.id }],
+  'GET /stops/{id}/alerts': ['anyone', { id: STOP.id }],
+  'GET /predictions': ['anyone', { query: { stopIds: STOP.id } }],
+  'POST /stops/{id}/reports': ['anyone', { id: STOP.id, body: { id: own.id, reason: 'No sign' } }],
+  'POST /auth/signup': ['anyone', { body: account }],
+  'POST /auth/login': ['anyone', { body: account }],
+  'POST /clues': ['volunteer', { body: draftClue() }],
+  'PUT /clues/{id}': ['volunteer', { id: own.id, body: draftClue({ kind: 'pole' }) }],
+  'POST /clues/{id}/flags': ['volunteer', { id: others.id, body: { reason: 'Wrong' } }],
+  'DELETE /clues/{id}': ['volunteer', { id: own.id }],
+  'GET /moderation/clues': ['moderator'],
+  'POST /moderation/clues': ['moderator', { body: verdict(others, 'reject', 'Unclear') }],
+  'GET /moderation/reports': ['moderator'],
+  'DELETE /moderation/reports/{id}': ['moderator', { id: own.id }],
+  'GET /saved-routes': ['rider'],
+  'PUT /saved-routes': [
+    'rider',
+    {
+      body: [
+        {
+          id: 'a',
+          routeId: '71',
+          directionId: 1,
+          stopId: STOP.id,
+          sortOrder: 0,
+          useCount: 0,
+          lastUsedAt: own.createdAt,
+        },
+      ],
+    },
+  ],
+  'GET /account': ['rider'],
+  'PUT /account': ['rider', { body: { displayName: 'Renamed' } }],
+  'DELETE /account': ['rider'],
+  'POST /auth/logout': ['anyone'],
+});
+
+export const send = (call, route, { id = '', query = {}, body = undefined } = {}) =>
+  call(`${route.replace('{id}', id)}?${new URLSearchParams(query)}`, body);
