@@ -5,7 +5,7 @@ import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
-import { ROOT } from './setup.mjs';
+import { ROOT, TO_STDERR } from './setup.mjs';
 
 const OUTPUT = join(ROOT, 'dist/web');
 const STAMP = join(ROOT, 'dist/web.stamp');
@@ -33,15 +33,16 @@ export function buildWeb() {
   const built = existsSync(join(OUTPUT, 'index.html')) && existsSync(STAMP);
   if (built && readFileSync(STAMP, 'utf8') === digest) return;
 
-  console.log('Building the web app.');
+  console.error('Building the web app.');
+  const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_DOTENV: '1' };
   // The web app calls the origin that served it, whatever address is set for phone builds.
-  const { EXPO_PUBLIC_API_URL: _forPhones, ...env } = process.env;
+  delete env.EXPO_PUBLIC_API_URL;
   const draft = `${OUTPUT}-${process.pid}`;
   const expo = createRequire(import.meta.url).resolve('expo/bin/cli');
   const { status } = spawnSync(process.execPath, [expo, 'export', '-p', 'web', '--output-dir', draft], {
     cwd: ROOT,
-    stdio: 'inherit',
-    env: { ...env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_DOTENV: '1' },
+    stdio: TO_STDERR,
+    env,
   });
   // A failed build leaves the last good one in place.
   rmSync(status === 0 ? OUTPUT : draft, { recursive: true, force: true });
