@@ -1,15 +1,13 @@
 import { createInstance } from 'i18next';
 
 import type { Translate } from '@/core/translate';
-import community from '@/locales/community.json';
 import en from '@/locales/en.json';
-import guidance from '@/locales/guidance.json';
 
 export const i18n = createInstance();
 
 i18n.init({
   lng: 'en',
-  resources: { en: { translation: { ...en, ...guidance, ...community } } },
+  resources: { en: { translation: en } },
   initAsync: false,
   // Sentences are shown as React text or spoken, never put in HTML.
   interpolation: { escapeValue: false },

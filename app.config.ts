@@ -1,0 +1,53 @@
+import type { ExpoConfig } from 'expo/config';
+
+import palette from './src/components/ui/palette.json';
+import en from './src/locales/en.json';
+
+const APP_ID = 'org.busstopnavigator.app';
+const mapsKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
+
+const config: ExpoConfig = {
+  name: en.app.name,
+  slug: 'accessible-bus-stop-navigator',
+  version: '0.1.0',
+  orientation: 'default',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  android: {
+    package: APP_ID,
+    // A backup would copy the session token off the phone.
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: './assets/icon.png', backgroundColor: palette.light.header },
+    permissions: ['android.permission.VIBRATE'],
+    // Expo's template asks for these, and the app uses none.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.RECORD_AUDIO',
+    ],
+  },
+  web: { bundler: 'metro', output: 'single', lang: 'en', favicon: './assets/icon.png' },
+  extra: { hasMapsKey: Boolean(mapsKey) },
+  plugins: [
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: en.app.locationPermission,
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
+    ['react-native-ble-manager', { bluetoothAlwaysPermission: en.app.bluetoothPermission }],
+    './modules/beacon-ranging/app.plugin.js',
+    ['react-native-maps', { androidGoogleMapsApiKey: mapsKey }],
+  ],
+};
+
+export default config;

@@ -1,0 +1,11 @@
+/// <reference types="nativewind/types" />
+
+declare module '*.css';
+declare module '*.ttf' {
+  const asset: number;
+  export default asset;
+}
+declare module '*.wav' {
+  const asset: number;
+  export default asset;
+}

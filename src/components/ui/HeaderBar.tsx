@@ -1,0 +1,43 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type { ReactElement, RefObject } from 'react';
+import { View } from 'react-native';
+
+import { useLargeText } from '@/hooks/use-large-text';
+import { t } from '@/i18n';
+
+import { Control } from './Control';
+import { Heading } from './Heading';
+import { Icon } from './Icon';
+
+interface Props {
+  title: string;
+  headingRef: RefObject<unknown>;
+  onBack?: () => void;
+}
+
+/** The heading comes first in reading order, though Back is drawn before it. */
+export function HeaderBar({ title, headingRef, onBack }: Props): ReactElement {
+  const stacked = useLargeText();
+  return (
+    <View
+      className={`min-h-16 bg-header p-2 ${stacked ? 'flex-col-reverse' : 'flex-row-reverse items-center'}`}
+    >
+      <Heading
+        level={1}
+        focusRef={headingRef}
+        className={`px-2 text-xl text-on-header ${stacked ? '' : 'flex-1'}`}
+      >
+        {title}
+      </Heading>
+      {onBack && (
+        <Control
+          name={t('common.back')}
+          onPress={onBack}
+          className={`items-center ${stacked ? 'self-start' : ''}`}
+        >
+          <Icon glyph={ArrowLeft} color="on-header" size={28} />
+        </Control>
+      )}
+    </View>
+  );
+}

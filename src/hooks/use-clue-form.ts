@@ -1,0 +1,50 @@
+import { useEffect, useEffectEvent } from 'react';
+
+import type { ListedClue } from '@/core/clue-lists';
+import { distanceWords } from '@/core/distance-words';
+import { METERS_PER_FOOT, snapToCompass } from '@/core/geometry';
+import { LIMITS } from '@/core/limits';
+import { type ClueContent, clueContentSchema } from '@/core/models/clue';
+import { distanceAsTyped, typedDistanceFt } from '@/core/typed-distance';
+import { t } from '@/i18n';
+import { riderPosition } from '@/services/sensors';
+import { useSettings } from '@/stores/settings';
+
+import { type Form, useForm } from './use-form';
+
+type Typed = Record<Exclude<keyof ClueContent, 'permanent'>, string> & { permanent: boolean };
+
+export interface ClueForm {
+  form: Form<Typed, ClueContent>;
+  /** The clue so far, once there is enough of it to preview. */
+  content: ClueContent | undefined;
+}
+
+/** The form for a new clue, or for `clue` when editing. */
+export function useClueForm(clue: ListedClue | undefined): ClueForm {
+  const units = useSettings((settings) => settings.units);
+  const initial: Typed = {
+    kind: clue?.kind ?? 'curb',
+    text: clue?.text ?? '',
+    approachBearingDeg: clue ? String(snapToCompass(clue.approachBearingDeg)) : '',
+    distanceFromSignFt: clue ? distanceAsTyped(clue.distanceFromSignFt, units) : '',
+    permanent: clue !== undefined,
+  };
+  const prepare = (typed: Typed): object => ({
+    ...typed,
+    approachBearingDeg: parseInt(typed.approachBearingDeg, 10),
+    distanceFromSignFt: typedDistanceFt(typed.distanceFromSignFt, units),
+  });
+  const words = { farthest: distanceWords(t, LIMITS.clueDistanceFt * METERS_PER_FOOT, units) };
+  const form = useForm({ initial, schema: clueContentSchema, prepare, words });
+
+  // Only the first trusted heading counts: the choice must not drift as the volunteer turns to type.
+  const prefill = useEffectEvent((headingDeg: number | null) => {
+    if (headingDeg === null || form.values.approachBearingDeg) return;
+    form.suggest('approachBearingDeg', String(snapToCompass(headingDeg)));
+  });
+  const isNew = !clue;
+  useEffect(() => (isNew ? riderPosition().watchCompass((heading) => prefill(heading)) : undefined), [isNew]);
+
+  return { form, content: clueContentSchema.safeParse(prepare({ ...form.values, permanent: true })).data };
+}

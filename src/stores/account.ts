@@ -1,0 +1,63 @@
+import { create } from 'zustand';
+
+import { type Session, sessionSchema, type User } from '@/core/models/account';
+import { t } from '@/i18n';
+import { api } from '@/services/backend/api';
+import { asFailure } from '@/services/backend/request';
+
+import { notify } from './notice';
+import { type Persisted, persisted } from './persisted';
+
+export const session: Persisted<Session | null> = persisted({
+  name: 'session',
+  schema: sessionSchema.nullable(),
+  initial: null,
+  own: true,
+});
+
+export const useUser = (): User | undefined => session.use((current) => current?.user);
+export const currentUserId = (): string | undefined => session.get()?.user.id;
+
+/** Counts the refusals that should lead to the Account screen. Navigation listens. */
+export const useRefusalCount = create<number>(() => 0);
+
+/**
+ * Makes a call that needs an account. A 401 ends the session. A 401 or 403 also leads to the Account
+ * screen, unless the call ran in the background, where that would pull a rider away from their bus.
+ */
+export async function withAccount<T>(call: () => Promise<T>, { background = false } = {}): Promise<T> {
+  const token = session.get()?.token;
+  try {
+    return await call();
+  } catch (error) {
+    const { status } = asFailure(error);
+    if ((status === 401 || status === 403) && token === session.get()?.token) {
+      if (status === 401) await session.set(null);
+      else refreshUser();
+      if (!background) useRefusalCount.setState((count) => count + 1);
+      else if (status === 401) notify(t('account.expired'), 'problem');
+    }
+    throw error;
+  }
+}
+
+export async function keepUser(user: User): Promise<void> {
+  const current = session.get();
+  if (current?.user.id === user.id) await session.set({ ...current, user });
+}
+
+/** Picks up a role that the operator has changed. */
+export async function refreshUser(): Promise<void> {
+  if (session.get()) await withAccount(api.account, { background: true }).then(keepUser, () => {});
+}
+
+/** Signs out here at once. With no signal, the backend's record of the token lasts until it expires. */
+export async function signOut(): Promise<void> {
+  api.signOut().catch(() => {});
+  await session.set(null);
+}
+
+export async function deleteAccount(): Promise<void> {
+  await withAccount(api.deleteAccount);
+  await session.set(null);
+}

@@ -1,0 +1,31 @@
+import { create } from 'zustand';
+
+import { announcer } from '@/services/speech/announcer';
+
+export interface Notice {
+  text: string;
+  tone: 'done' | 'problem';
+  postedAt: number;
+}
+
+/** A notice posted just before leaving a screen, such as "Clue saved", belongs to the next one. */
+const CARRIED_OVER_MS = 1000;
+
+/** The latest result of an action. It stays on screen for braille displays and loud streets. */
+export const useNotice = create<Notice | null>(() => null);
+
+export const speak = (text: string): void => announcer.say({ text, priority: 'normal', subject: 'notice' });
+
+export function notify(text: string, tone: Notice['tone'] = 'done'): void {
+  useNotice.setState({ text, tone, postedAt: Date.now() }, true);
+  // A problem has no subject, so a later notice cannot push it out unheard.
+  if (tone === 'problem') announcer.say({ text, priority: 'normal' });
+  else speak(text);
+}
+
+export const dismissNotice = (): void => useNotice.setState(null, true);
+
+export function dismissOldNotice(): void {
+  const notice = useNotice.getState();
+  if (notice && Date.now() - notice.postedAt > CARRIED_OVER_MS) dismissNotice();
+}

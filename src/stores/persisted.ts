@@ -1,0 +1,75 @@
+import type * as z from 'zod';
+import { create, type StoreApi, type UseBoundStore } from 'zustand';
+
+import { t } from '@/i18n';
+import { storage } from '@/services/storage';
+
+import { notify } from './notice';
+import { decodeStored, encodeStored, salvage } from './stored-format';
+
+export interface Persisted<T> {
+  use: UseBoundStore<StoreApi<T>>;
+  get(): T;
+  /** Takes effect at once, and resolves to whether it also reached storage. */
+  set(value: T): Promise<boolean>;
+  load(): Promise<void>;
+}
+
+interface Options<T> {
+  name: string;
+  schema: z.ZodType<T>;
+  initial: T;
+  /** Whether it is the rider's own data. Trouble with anything else is not worth a message. */
+  own?: boolean;
+}
+
+const reportTrouble = (key: string, name: string): void =>
+  notify(t(key, { what: t(`storage.names.${name}`) }), 'problem');
+
+/** A zustand store that is kept in one storage entry. */
+export function persisted<T>({ name, schema, initial, own = false }: Options<T>): Persisted<T> {
+  const use = create<T>(() => initial);
+  // What could not be read, or set aside, must not be written over.
+  let writable = true;
+
+  async function write(): Promise<boolean> {
+    try {
+      if (writable) await storage.write(name, encodeStored(use.getState()));
+      return writable;
+    } catch {
+      return false;
+    }
+  }
+
+  async function read(): Promise<void> {
+    const text = await storage.read(name);
+    if (text === null) return;
+    const data = decodeStored(text);
+    const parsed = schema.safeParse(data);
+    use.setState(parsed.success ? parsed.data : salvage(schema, data, initial), true);
+    if (parsed.success || !own) return;
+    await storage.write(`damaged/${name}/${Date.now()}`, text);
+    await write();
+    reportTrouble('storage.damaged', name);
+  }
+
+  return {
+    use,
+    get: use.getState,
+
+    async set(value) {
+      use.setState(value, true);
+      const stored = await write();
+      if (!stored && own) reportTrouble('storage.notStored', name);
+      return stored;
+    },
+
+    async load() {
+      writable = true;
+      await read().catch(() => {
+        writable = !own;
+        if (own) reportTrouble('storage.unreadable', name);
+      });
+    },
+  };
+}

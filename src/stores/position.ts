@@ -1,0 +1,71 @@
+import { create } from 'zustand';
+
+import { metersBetween } from '@/core/geometry';
+import type { Fix } from '@/core/models/position';
+import { watchForeground } from '@/services/app-state';
+import type { LocationAccess } from '@/services/position/position-source';
+import { riderPosition } from '@/services/sensors';
+
+import { fillStopCache } from './stop-cache';
+
+/** Lists show rounded distances, so smaller changes would only re-render them and re-trigger screen readers. */
+const NOTICEABLE_M = 5;
+/** After this long with no watch running, the rider could be anywhere. */
+const FORGET_AFTER_MS = 60_000;
+
+interface Position {
+  /** Null until it has been checked. */
+  access: LocationAccess | null;
+  /** Kept in memory only. */
+  fix: Fix | null;
+  watchedUntilMs: number;
+}
+
+export const usePosition = create<Position>(() => ({ access: null, fix: null, watchedUntilMs: 0 }));
+
+export async function checkLocationAccess({ ask = false } = {}): Promise<LocationAccess> {
+  const access = await riderPosition().access(ask);
+  usePosition.setState(access === 'granted' ? { access } : { access, fix: null });
+  return access;
+}
+
+export function noteFix(fix: Fix): void {
+  const last = usePosition.getState().fix;
+  const sharper = Math.abs((last?.accuracyM ?? 0) - (fix.accuracyM ?? 0)) >= NOTICEABLE_M;
+  if (!last || sharper || metersBetween(last, fix) >= NOTICEABLE_M) usePosition.setState({ fix });
+  usePosition.setState({ watchedUntilMs: Date.now() });
+  fillStopCache(fix);
+}
+
+function watchPosition(): () => void {
+  let active = true;
+  let stopFixes = (): void => {};
+  if (Date.now() - usePosition.getState().watchedUntilMs > FORGET_AFTER_MS)
+    usePosition.setState({ fix: null });
+
+  checkLocationAccess({ ask: true }).then(async (access) => {
+    if (!active || access !== 'granted') return;
+    stopFixes = riderPosition().watchFixes(noteFix, checkLocationAccess);
+    const recent = await riderPosition().recentFix();
+    if (active && recent && !usePosition.getState().fix) noteFix(recent);
+  });
+
+  return () => {
+    active = false;
+    stopFixes();
+    if (usePosition.getState().fix) usePosition.setState({ watchedUntilMs: Date.now() });
+  };
+}
+
+/** Follows the rider while the app is in front. Coming back from Settings checks access again. */
+export function followRider(): () => void {
+  let stop = watchPosition();
+  const stopListening = watchForeground((inFront) => {
+    stop();
+    stop = inFront ? watchPosition() : () => {};
+  });
+  return () => {
+    stop();
+    stopListening();
+  };
+}

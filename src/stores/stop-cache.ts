@@ -1,0 +1,148 @@
+import * as z from 'zod';
+import { create } from 'zustand';
+
+import { type LatLon, metersBetween } from '@/core/geometry';
+import { latField, lonField } from '@/core/models/fields';
+import type { Stop } from '@/core/models/stop';
+import { AREA_RADIUS_M, CACHE_RADIUS_M, coarsePosition } from '@/core/nearest-stops';
+import { inRiderOrder } from '@/core/saved-routes';
+import { t } from '@/i18n';
+import { api } from '@/services/backend/api';
+import { asFailure } from '@/services/backend/request';
+
+import { notify } from './notice';
+import { oneAtATime } from './one-at-a-time';
+import { persisted } from './persisted';
+import { savedRoutes } from './saved-routes';
+import { type CachedStop, readStopFiles, writeStopFiles } from './stop-files';
+
+const MAX_AGE_MS = 15 * 60_000;
+const RETRY_MS = 15_000;
+const RECENT_STOPS = 10;
+
+interface StopCache {
+  stops: Map<string, CachedStop>;
+  /** Stops opened lately, which stay cached however far away they are. */
+  recentIds: string[];
+  /** The latest attempt to fill the cache. */
+  fill: { busy: boolean; atMs: number; failure: string | null };
+  /** When each stop's latest answer was asked for, so that a slow answer cannot undo a newer one. */
+  askedAt: Map<string, number>;
+  storageFailed: boolean;
+}
+
+export const useStopCache = create<StopCache>(() => ({
+  stops: new Map(),
+  recentIds: [],
+  fill: { busy: false, atMs: -Infinity, failure: null },
+  askedAt: new Map(),
+  storageFailed: false,
+}));
+
+/** The grid cell that the cache was last filled for. */
+export const cachedArea = persisted({
+  name: 'area',
+  schema: z.object({ lat: latField, lon: lonField, filledAtMs: z.number() }).nullable(),
+  initial: null,
+});
+
+let requests = 0;
+
+const pinnedIds = (): string[] => [
+  ...new Set([
+    ...useStopCache.getState().recentIds,
+    ...inRiderOrder(savedRoutes.get()).map((entry) => entry.stopId),
+  ]),
+];
+
+const store = oneAtATime(async () => {
+  const { stops, storageFailed } = useStopCache.getState();
+  const pinned = pinnedIds();
+  const center = cachedArea.get();
+  const rank = (stop: Stop): number =>
+    pinned.includes(stop.id) || !center ? -1 : metersBetween(center, stop);
+  await writeStopFiles([...stops.values()].sort((a, b) => rank(a) - rank(b))).catch(() => {
+    if (!storageFailed) notify(t('storage.cacheNotStored'), 'problem');
+    useStopCache.setState({ storageFailed: true });
+  });
+});
+
+/** Applies the answer to request number `asked`. Undefined drops a stop. */
+function accept(asked: number, answers: [id: string, stop: CachedStop | undefined][]): void {
+  const state = useStopCache.getState();
+  const stops = new Map(state.stops);
+  const askedAt = new Map(state.askedAt);
+  for (const [id, stop] of answers) {
+    if ((askedAt.get(id) ?? 0) > asked) continue;
+    askedAt.set(id, asked);
+    if (stop) stops.set(id, stop);
+    else stops.delete(id);
+  }
+  useStopCache.setState({ stops, askedAt });
+  store();
+}
+
+function asRemoved(id: string): CachedStop | undefined {
+  const stop = useStopCache.getState().stops.get(id);
+  return stop && { ...stop, clues: [], clueCount: 0, removed: true };
+}
+
+export async function loadStopCache(): Promise<void> {
+  const [stops] = await Promise.all([readStopFiles().catch(() => []), cachedArea.load()]);
+  useStopCache.setState({ stops: new Map(stops.map((stop) => [stop.id, stop])) });
+}
+
+/** Whether the cache was filled for somewhere else, so that the nearest stops may be missing from it. */
+export const isBeyondCache = (here: LatLon, area: LatLon | null): boolean =>
+  !area || metersBetween(here, area) > CACHE_RADIUS_M;
+
+/** Fills the cache at launch, and again once the rider has moved or it has aged. Cheap to call on every fix. */
+export async function fillStopCache(here: LatLon, { retryNow = false } = {}): Promise<void> {
+  const { fill } = useStopCache.getState();
+  const area = cachedArea.get();
+  const sinceMs = performance.now() - fill.atMs;
+  const moved = !area || metersBetween(here, area) > AREA_RADIUS_M - CACHE_RADIUS_M;
+  const aged = !area || Math.abs(Date.now() - area.filledAtMs) > MAX_AGE_MS;
+  const center = coarsePosition(here);
+  const sameCell = area?.lat === center.lat && area.lon === center.lon;
+  const due = fill.failure
+    ? retryNow || sinceMs > RETRY_MS
+    : (moved && !sameCell) || aged || sinceMs === Infinity;
+  if (fill.busy || !due) return;
+
+  useStopCache.setState({ fill: { ...fill, busy: true } });
+  const asked = ++requests;
+  const pinned = pinnedIds();
+  let failure: string | null = null;
+  try {
+    const answer = new Map((await api.area(center, AREA_RADIUS_M, pinned)).map((stop) => [stop.id, stop]));
+    const missing = [...useStopCache.getState().stops.keys()].filter((id) => !answer.has(id));
+    const opened = pinnedIds().filter((id) => !pinned.includes(id));
+    cachedArea.set({ ...center, filledAtMs: Date.now() });
+    accept(asked, [
+      ...answer,
+      ...missing
+        .filter((id) => !opened.includes(id))
+        .map((id): [string, CachedStop | undefined] => [id, pinned.includes(id) ? asRemoved(id) : undefined]),
+    ]);
+  } catch (error) {
+    failure = asFailure(error).message;
+  }
+  useStopCache.setState({ fill: { busy: false, atMs: performance.now(), failure } });
+}
+
+/** Fetches one stop and its clues. It rejects if the stop is gone or there is no answer. */
+export async function refreshStop(id: string): Promise<void> {
+  const { recentIds } = useStopCache.getState();
+  useStopCache.setState({ recentIds: [...new Set([id, ...recentIds])].slice(0, RECENT_STOPS) });
+  const asked = ++requests;
+  try {
+    accept(asked, [[id, await api.stop(id)]]);
+  } catch (error) {
+    if (asFailure(error).status === 404) accept(asked, [[id, asRemoved(id)]]);
+    throw error;
+  }
+}
+
+export const listedStops = (stops: StopCache['stops']): CachedStop[] =>
+  [...stops.values()].filter((stop) => !stop.removed);

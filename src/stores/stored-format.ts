@@ -1,0 +1,27 @@
+import * as z from 'zod';
+
+/** Raise this only with a migration from every released version, and a fixture for each. */
+const FORMAT_VERSION = 1;
+
+const envelope = z.object({ version: z.literal(FORMAT_VERSION), data: z.unknown() });
+
+export const encodeStored = (data: unknown): string => JSON.stringify({ version: FORMAT_VERSION, data });
+
+/** What `encodeStored` was given, or undefined if the text is damaged. */
+export function decodeStored(text: string): unknown {
+  try {
+    return envelope.parse(JSON.parse(text)).data;
+  } catch {
+    return undefined;
+  }
+}
+
+/** The items of a list, or the fields of a record, that are still whole. */
+export function salvage<T>(schema: z.ZodType<T>, data: unknown, initial: T): T {
+  const broken = new Set(schema.safeParse(data).error?.issues.map((issue) => issue.path[0]));
+  if (broken.has(undefined)) return initial;
+  const kept = Array.isArray(data)
+    ? data.filter((_, index) => !broken.has(index))
+    : { ...initial, ...Object.fromEntries(Object.entries(data ?? {}).filter(([key]) => !broken.has(key))) };
+  return schema.safeParse(kept).data ?? initial;
+}

@@ -1,0 +1,84 @@
+import { type GuidanceSetup, practiceSetup } from '@/core/guidance';
+import { t } from '@/i18n';
+import { practiceSensors, sensorsFor } from '@/services/sensors';
+
+import { alerts, refreshAlerts } from './alerts';
+import { useOnline } from './connection';
+import { runGuidance, type RunningGuidance, useGuidance } from './guidance';
+import { noteFix } from './position';
+import { resumableWalk } from './resumable-walk';
+import { countUse } from './saved-routes';
+import { refreshStop, useStopCache } from './stop-cache';
+import type { CachedStop } from './stop-files';
+import { stopWarnings } from './stop-warnings';
+
+export function beginPractice(): RunningGuidance {
+  const { stop, clues, start } = practiceSetup(t);
+  return runGuidance({ stop, clues }, practiceSensors(start, stop));
+}
+
+/** Keeps what is needed to resume stored while guidance runs. */
+function keepResumable(stop: CachedStop): () => void {
+  const startedAtMs = Date.now();
+  const store = (): void => {
+    const { view } = useGuidance.getState();
+    const stored = resumableWalk.get();
+    if (!view || view.phase === 'arrived' || view.phase === 'ended') resumableWalk.set(null);
+    else if (stored?.startedAtMs !== startedAtMs || stored.clueId !== view.clueId) {
+      const { bearingDeg, clueId } = view;
+      resumableWalk.set({ stopId: stop.id, startedAtMs, bearingDeg, clueId });
+    }
+  };
+  store();
+  return useGuidance.subscribe(store);
+}
+
+/**
+ * Guides the rider to a real stop, starting at once from the cache. Clues and warnings that arrive late
+ * still take effect. `heard` are the warnings that the rider has already accepted.
+ */
+export function beginWalk(
+  stop: CachedStop,
+  heard: string[],
+  resumeAt?: GuidanceSetup['resumeAt'],
+): RunningGuidance {
+  const guidance = runGuidance({ stop, clues: stop.clues, resumeAt }, sensorsFor(stop), (input) => {
+    if (input.type === 'fix') noteFix(input.fix);
+  });
+  const warned = new Set(heard);
+  let latest = stop;
+
+  function takeNews(): void {
+    const cached = useStopCache.getState().stops.get(stop.id) ?? latest;
+    if (cached !== latest) guidance.send({ type: 'clues', clues: cached.clues });
+    latest = cached;
+    for (const warning of stopWarnings(cached, alerts.get())) {
+      if (!warned.has(warning)) guidance.warn(warning);
+      warned.add(warning);
+    }
+  }
+
+  function askForNews(): void {
+    refreshStop(stop.id).catch(() => {});
+    refreshAlerts(stop.id);
+  }
+
+  const stops = [
+    keepResumable(stop),
+    useStopCache.subscribe(takeNews),
+    alerts.use.subscribe(takeNews),
+    useOnline.subscribe((online) => online && askForNews()),
+  ];
+  takeNews();
+  // Otherwise Stop Detail has just asked.
+  if (resumeAt) askForNews();
+  else countUse((entry) => entry.stopId === stop.id);
+
+  return {
+    ...guidance,
+    close() {
+      guidance.close();
+      stops.forEach((stopListening) => stopListening());
+    },
+  };
+}
