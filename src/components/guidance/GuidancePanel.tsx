@@ -1,0 +1,69 @@
+import { type ReactElement, useMemo } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { GESTURE_ROOT_STYLE } from '@/components/ui/Reorderable';
+import { Stepper } from '@/components/ui/Stepper';
+import { Text } from '@/components/ui/Text';
+import type { GuidancePress, GuidanceView } from '@/core/guidance';
+import { t } from '@/i18n';
+
+interface Props {
+  view: GuidanceView;
+  onPress(control: GuidancePress): void;
+}
+
+/** One big distance or one clue. It is one element in both phases, so focus stays on it as they change. */
+export function GuidancePanel({ view, onPress }: Props): ReactElement {
+  const { phase, distance, direction, cluePlace, clueText, clueIndex, clueCount } = view;
+  const doubleTap = useMemo(
+    () =>
+      Gesture.Tap()
+        .numberOfTaps(2)
+        .runOnJS(true)
+        .onEnd((_, finished) => finished && onPress('where')),
+    [onPress],
+  );
+  const position = distance ? [distance, direction].filter(Boolean).join(', ') : t('walk.noPosition');
+  const clue = clueText && `${cluePlace}. ${clueText}`;
+  const clueLeads = phase === 'clues' && clue;
+
+  return (
+    <GestureHandlerRootView style={GESTURE_ROOT_STYLE}>
+      <GestureDetector gesture={doubleTap} touchAction="pan-y">
+        <View collapsable={false} testID="guidance-panel">
+          <Stepper
+            name={t(clue ? 'walk.cluePanel' : 'walk.distancePanel')}
+            valueText={clue || position}
+            index={clueIndex}
+            count={clueCount}
+            onNext={() => onPress('next')}
+            onPrevious={() => onPress('previous')}
+            className="min-h-[160px] justify-center gap-2 rounded-xl border border-line bg-card p-4"
+          >
+            {!clueLeads && (
+              <>
+                <Text variant={distance && direction ? 'display' : 'clue'} className="text-center">
+                  {distance ?? position}
+                </Text>
+                {direction && (
+                  <Text variant="clue" className="text-center text-brand">
+                    {direction}
+                  </Text>
+                )}
+              </>
+            )}
+            {clue && (
+              <>
+                <Text variant="strong" className="text-brand">
+                  {cluePlace}
+                </Text>
+                <Text variant={clueLeads ? 'clue' : 'body'}>{clueText}</Text>
+              </>
+            )}
+          </Stepper>
+        </View>
+      </GestureDetector>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+
+import { Phrase } from '@/components/ui/Phrase';
+import { Text } from '@/components/ui/Text';
+import { t } from '@/i18n';
+import { useGuidance } from '@/stores/guidance';
+
+/** What guidance has said, newest first. It is one element, so it costs one swipe and never loses focus. */
+export function Transcript(): ReactElement {
+  const [latest = '', ...earlier] = useGuidance((guidance) => guidance.transcript);
+  const spoken = [
+    `${t('walk.lastSaid')}: ${latest}`,
+    earlier.length && `${t('walk.earlier')}: ${earlier.join(' ')}`,
+  ];
+  return (
+    <Phrase spoken={spoken.filter(Boolean).join(' ')} className="gap-1">
+      <Text variant="detail">{t('walk.lastSaid')}</Text>
+      <Text>{latest}</Text>
+      {earlier.map((line) => (
+        <Text key={line} variant="detail" className="border-t border-line pt-1">
+          {line}
+        </Text>
+      ))}
+    </Phrase>
+  );
+}

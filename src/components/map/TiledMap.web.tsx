@@ -1,0 +1,2 @@
+// Importing react-native-maps crashes a browser.
+export { PlainPlot as TiledMap } from './PlainPlot';

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { useCachedStop } from '@/hooks/use-stop';
+import { t } from '@/i18n';
+import { type FocusTarget, moveFocus } from '@/services/focus';
+import { resumableWalk } from '@/stores/resumable-walk';
+
+import { StartGuidanceButton } from './StartGuidanceButton';
+
+interface Props {
+  heading: FocusTarget;
+  onResume(stopId: string): void;
+}
+
+/** Offers to carry on with guidance that the app's closing cut short. */
+export function ResumeOffer({ heading, onResume }: Props): ReactElement | null {
+  const stop = useCachedStop(resumableWalk.use((walk) => walk?.stopId ?? ''));
+  if (!stop) return null;
+
+  function dismiss(): void {
+    resumableWalk.set(null);
+    moveFocus(heading);
+  }
+
+  return (
+    <Card>
+      <Text>{t('walk.interrupted', { name: stop.spokenName })}</Text>
+      {/* Guidance speaks any warning itself when it resumes. */}
+      <StartGuidanceButton label={t('walk.resume')} warnings={[]} onStart={() => onResume(stop.id)} />
+      <Button label={t('walk.dontResume')} onPress={dismiss} />
+    </Card>
+  );
+}

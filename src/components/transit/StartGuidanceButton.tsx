@@ -1,0 +1,59 @@
+import Navigation from 'lucide-react-native/icons/navigation';
+import { type ReactElement, useState } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { Confirm, Dialog } from '@/components/ui/Dialog';
+import { useAction } from '@/hooks/use-action';
+import { t } from '@/i18n';
+import type { LocationAccess } from '@/services/position/position-source';
+import { checkLocationAccess } from '@/stores/position';
+
+import { LocationHelp } from './LocationHelp';
+
+interface Props {
+  label: string;
+  name?: string;
+  /** Reasons why this is the wrong place to wait. The rider is asked before going there. */
+  warnings: string[];
+  onStart(): void;
+}
+
+export function StartGuidanceButton({ label, name, warnings, onStart }: Props): ReactElement {
+  const [obstacle, setObstacle] = useState<Exclude<LocationAccess, 'granted'> | 'warnings' | null>(null);
+  const { run } = useAction();
+  const close = (): void => setObstacle(null);
+
+  async function start(): Promise<void> {
+    const access = await checkLocationAccess({ ask: true });
+    if (access !== 'granted') setObstacle(access);
+    else if (warnings.length) setObstacle('warnings');
+    else onStart();
+  }
+
+  return (
+    <>
+      <Button
+        label={label}
+        name={name}
+        icon={Navigation}
+        variant="primary"
+        size="large"
+        onPress={() => run(start)}
+      />
+      {obstacle === 'warnings' && (
+        <Confirm
+          title={t('stop.warningTitle')}
+          message={warnings.join(' ')}
+          confirmLabel={t('stop.startAnyway')}
+          onConfirm={onStart}
+          onClose={close}
+        />
+      )}
+      {obstacle && obstacle !== 'warnings' && (
+        <Dialog title={t('location.cannotStart')} closeLabel={t('common.close')} onClose={close}>
+          <LocationHelp access={obstacle} />
+        </Dialog>
+      )}
+    </>
+  );
+}

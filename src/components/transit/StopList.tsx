@@ -1,0 +1,57 @@
+import { memo, type ReactElement } from 'react';
+
+import { CardLink } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import type { Fix } from '@/core/models/position';
+import type { Stop } from '@/core/models/stop';
+import { distanceToStop, distinctStopWords } from '@/core/stop-words';
+import { t } from '@/i18n';
+import { useSettings } from '@/stores/settings';
+
+import { RouteLine } from './RouteLine';
+
+interface RowProps {
+  stop: Stop;
+  words: string;
+  facts: string;
+  onOpen(stop: Stop): void;
+}
+
+const StopRow = memo(function StopRow({ stop, words, facts, onOpen }: RowProps): ReactElement {
+  return (
+    <CardLink name={`${words}. ${facts}`} onPress={() => onOpen(stop)}>
+      <Text variant="strong">{stop.spokenName}</Text>
+      {stop.routes.map(({ routeId, directionId, routeName, destination }) => (
+        <RouteLine key={`${routeId} ${directionId}`} routeName={routeName} destination={destination} />
+      ))}
+      <Text variant="detail">{facts}</Text>
+    </CardLink>
+  );
+});
+
+interface Props {
+  stops: Stop[];
+  /** Distances are given when the rider's position is known. */
+  from: Fix | null;
+  onOpen(stop: Stop): void;
+}
+
+export function StopList({ stops, from, onOpen }: Props): ReactElement[] {
+  const units = useSettings((settings) => settings.units);
+  const words = distinctStopWords(t, stops);
+  return stops.map((stop, index) => {
+    const facts = [
+      from && distanceToStop(t, from, stop, units),
+      t('stop.clueCount', { count: stop.clueCount }),
+    ];
+    return (
+      <StopRow
+        key={stop.id}
+        stop={stop}
+        words={words[index]!}
+        facts={facts.filter(Boolean).join(', ')}
+        onOpen={onOpen}
+      />
+    );
+  });
+}

@@ -1,0 +1,27 @@
+import { type ReactElement, useRef } from 'react';
+
+import { AccountDetails } from '@/components/community/AccountDetails';
+import { SignInForm } from '@/components/community/SignInForm';
+import { UnsentWrites } from '@/components/community/UnsentWrites';
+import { Screen } from '@/components/ui/Screen';
+import { useWhileVisible } from '@/hooks/use-while-visible';
+import { t } from '@/i18n';
+import type { ScreenProps } from '@/navigation/route-types';
+import { refreshUser, useUser } from '@/stores/account';
+
+export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElement {
+  const heading = useRef(null);
+  const user = useUser();
+  useWhileVisible(refreshUser);
+
+  return (
+    <Screen title={t(user ? 'account.title' : 'account.signInTitle')} headingRef={heading}>
+      {user ? (
+        <AccountDetails user={user} heading={heading} onOpen={(screen) => navigation.navigate(screen)} />
+      ) : (
+        <SignInForm heading={heading} />
+      )}
+      <UnsentWrites heading={heading} />
+    </Screen>
+  );
+}

@@ -1,0 +1,64 @@
+import { type ReactElement, useState } from 'react';
+
+import { StopList } from '@/components/transit/StopList';
+import { Callout } from '@/components/ui/Callout';
+import { Field } from '@/components/ui/Field';
+import { Section } from '@/components/ui/Layout';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { LIMITS } from '@/core/limits';
+import type { Stop } from '@/core/models/stop';
+import { routeAskedFor } from '@/core/search';
+import { routeAndDirection } from '@/core/stop-words';
+import { useRiderPosition } from '@/hooks/use-rider-position';
+import { type SearchResult, useSearch } from '@/hooks/use-search';
+import { useSpoken } from '@/hooks/use-spoken';
+import { t } from '@/i18n';
+import type { ScreenProps } from '@/navigation/route-types';
+
+import { useOpenStop } from './use-open-stop';
+
+/** A route's stops under a heading for each direction; anything else under one. */
+function sectionsOf({ query, stops }: SearchResult): [title: string, stops: Stop[]][] {
+  const routeId = routeAskedFor(query, stops);
+  const sections = new Map<string, Stop[]>();
+  for (const stop of stops) {
+    const [route] = stop.routes
+      .filter((r) => r.routeId === routeId)
+      .sort((a, b) => a.directionId - b.directionId);
+    const title = route ? routeAndDirection(t, route) : t('search.results');
+    sections.set(title, [...(sections.get(title) ?? []), stop]);
+  }
+  return [...sections];
+}
+
+export function StopSearchScreen({ route }: ScreenProps<'Search'>): ReactElement {
+  const [query, setQuery] = useState(route.params.query);
+  const result = useSearch(query);
+  const { fix } = useRiderPosition();
+  const openStop = useOpenStop('StopDetail');
+  const error =
+    query.trim().length > LIMITS.searchTextMax
+      ? t('search.tooLong', { limit: LIMITS.searchTextMax })
+      : undefined;
+  const summary =
+    result &&
+    [t('search.count', { count: result.stops.length }), result.fromCache && t('search.cacheOnly')]
+      .filter(Boolean)
+      .join(' ');
+  useSpoken(error ?? summary, result?.query);
+
+  return (
+    <Screen title={t('search.title')}>
+      <Field label={t('search.field')} kind="search" value={query} onChange={setQuery} error={error} />
+      {summary && <Text>{summary}</Text>}
+      {!summary && !error && <Callout>{t(query.trim() ? 'search.searching' : 'search.help')}</Callout>}
+      {result &&
+        sectionsOf(result).map(([title, stops]) => (
+          <Section key={title} title={title}>
+            <StopList stops={stops} from={fix} onOpen={openStop} />
+          </Section>
+        ))}
+    </Screen>
+  );
+}
