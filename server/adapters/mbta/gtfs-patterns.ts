@@ -57,7 +57,10 @@ export async function readPatterns(
     const trip = trips.get(tripId);
     if (!packed || !trip || trip.publicRoutes.length === 0) continue;
     // Nobody boards at a trip's last stop, whatever its flag says.
-    const codes = Array.from(Float64Array.from(packed).sort().subarray(0, -1), (call) => call % CALL_CODES);
+    const codes = packed
+      .sort((a, b) => a - b)
+      .slice(0, -1)
+      .map((call) => call % CALL_CODES);
     const routeIds = [trip.route, ...trip.publicRoutes].map((route) => route.id);
     const key = JSON.stringify([routeIds, trip.directionId, trip.headsign, trip.shapeId, codes]);
     const known = patterns.get(key);

@@ -5,6 +5,7 @@ import {
   type LatLon,
   METERS_PER_DEGREE,
   offsetFrom,
+  RADIANS_PER_DEGREE,
 } from '../../../src/core/geometry';
 import { spokenName } from '../../../src/core/spoken-names';
 
@@ -27,11 +28,14 @@ interface Stretch {
 function stretchesNear(stop: LatLon, path: LatLon[]): Stretch[] {
   const reach = REACH_M / METERS_PER_DEGREE;
   const [south, north] = [stop.lat - reach, stop.lat + reach];
+  const lonReach = reach / Math.cos(stop.lat * RADIANS_PER_DEGREE);
+  const [west, east] = [stop.lon - lonReach, stop.lon + lonReach];
   const stretches: Stretch[] = [];
   for (let index = 1; index < path.length; index++) {
     const from = path[index - 1]!;
     const to = path[index]!;
     if ((from.lat < south && to.lat < south) || (from.lat > north && to.lat > north)) continue;
+    if ((from.lon < west && to.lon < west) || (from.lon > east && to.lon > east)) continue;
     const along = offsetFrom(from, to);
     const length = Math.hypot(along.x, along.y);
     if (length < MIN_STRETCH_M) continue;
