@@ -1,0 +1,11 @@
+const { existsSync } = require('node:fs');
+const { delimiter, join } = require('node:path');
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** The browser for tests and benchmarks: CHROMIUM_PATH, or the first one on the PATH. */
+exports.chromiumPath =
+  process.env.CHROMIUM_PATH ??
+  NAMES.flatMap((name) => (process.env.PATH ?? '').split(delimiter).map((folder) => join(folder, name))).find(
+    existsSync,
+  );
