@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { refusalSchema } from '../../src/core/models/fields';
 import { goodRequests, send } from './support/routes';

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { Readable } from 'node:stream';
 import { test } from 'node:test';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import Papa from 'papaparse';
 
 import { bytesAt } from '../adapters/mbta/live-feeds';
