@@ -31,8 +31,9 @@ export async function listQueue(db: Db): Promise<QueuedClue[]> {
   const rows = await selectClues(db)
     .innerJoin('stops', 'stops.id', 'clues.stopId')
     .select(STOP_COLUMNS)
+    // Worded so that SQLite starts from the few waiting ids: UNION, or status without the +, scans every clue.
     .where(
-      sql<boolean>`clues.id IN (SELECT id FROM clues WHERE status = 'pending' UNION SELECT clueId FROM flags)
+      sql<boolean>`clues.id IN (SELECT id FROM clues WHERE status = 'pending' UNION ALL SELECT clueId FROM flags)
         AND +status IN ('pending', 'approved')`,
     )
     .orderBy(sql`flagCount = 0, updatedAt`)
