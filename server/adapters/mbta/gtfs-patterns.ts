@@ -15,6 +15,9 @@ const MAX_SEQUENCE = 2 ** 30;
 /** A call is one number, sequence * CALL_CODES + stop * 2 + pickup, so that two million fit in 16 MB. */
 const CALL_CODES = 2 ** 22;
 
+/** V8 keeps a whole chunk of the file alive for as long as one cell cut from it, so kept cells are copied. */
+const detached = (cell: string): string => Buffer.from(cell).toString();
+
 /** Each bus trip's calls, as stop * 2 + pickup, in riding order. The file need not be sorted. */
 async function readCalls(read: TableReader, trips: TripTable, stopNumbers: Map<string, number>) {
   const calls = new Map<string, number[] | null>();
@@ -24,13 +27,13 @@ async function readCalls(read: TableReader, trips: TripTable, stopNumbers: Map<s
     { required: ['trip_id', 'stop_id', 'stop_sequence'], optional: ['pickup_type'] },
     (row) => {
       if (row.trip_id !== tripId) {
-        tripId = row.trip_id;
+        tripId = detached(row.trip_id);
         tripCalls = calls.get(tripId) ?? (trips.get(tripId) ? [] : null);
         calls.set(tripId, tripCalls);
       }
       if (!tripCalls) return;
       let stop = stopNumbers.get(row.stop_id);
-      if (stop === undefined) stopNumbers.set(row.stop_id, (stop = stopNumbers.size));
+      if (stop === undefined) stopNumbers.set(detached(row.stop_id), (stop = stopNumbers.size));
       const sequence = Math.trunc(numberIn(row, 'stop_sequence', 0, MAX_SEQUENCE));
       tripCalls.push(sequence * CALL_CODES + stop * 2 + (Number(row.pickup_type) === NO_PICKUP ? 0 : 1));
     },
