@@ -6,11 +6,11 @@ import { join } from 'node:path';
 import { ROOT } from './setup.mjs';
 
 const filters = process.argv.slice(2);
-const files = readdirSync(join(ROOT, 'server'), { recursive: true })
+const files = ['server', 'scripts']
+  .flatMap((folder) => readdirSync(join(ROOT, folder), { recursive: true }).map((path) => join(folder, path)))
   .filter((path) => path.endsWith('.test.ts'))
-  .map((path) => join('server', path))
   .filter((path) => filters.length === 0 || filters.some((filter) => path.includes(filter)));
-if (files.length === 0) throw new Error(`No server test matches ${filters.join(' or ')}.`);
+if (files.length === 0) throw new Error(`No test matches ${filters.join(' or ')}.`);
 
 const args = ['--import', 'tsx', '--test', '--test-reporter=spec', ...files];
 process.exit(spawnSync(process.execPath, args, { cwd: ROOT, stdio: 'inherit' }).status ?? 1);
