@@ -17,6 +17,7 @@ interface Term {
 const namingWords = (text: string): string[] => plainWords(text).filter((word) => !JOINERS.has(word));
 
 function spellings(word: string): string[] {
+  if (word === 'st') return [word, 'street', 'saint'];
   const other = SHORT_FORMS.get(word) ?? COMPASS_WORDS.get(word) ?? OTHER_ORDINAL.get(word);
   return other ? [word, other.toLowerCase()] : [word];
 }

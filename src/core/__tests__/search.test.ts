@@ -103,3 +103,8 @@ test("any of a stop's words, cut short and in any order, find it", () => {
     { seed: 1, numRuns: 300 },
   );
 });
+
+test('"St" before a name puts the saint first', () => {
+  const stops = [stop('1', 'River St @ James Rd'), stop('2', 'St James Ave @ Arlington St')];
+  expect(createStopFinder(stops)('st james').map(({ id }) => id)).toEqual(['2', '1']);
+});
