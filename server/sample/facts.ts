@@ -10,7 +10,7 @@ export const SAMPLE_SIGN_INS = {
 };
 
 export const SAMPLE_STOP_IDS = {
-  /** 100 m due east of the start, on routes 70 and 71, with a beacon and five clues. */
+  /** Just under 100 m due east of the start, on routes 70 and 71, with a beacon and five clues. */
   nearest: 'sample-1',
   /** Across the street from the nearest, with the same name. */
   twin: 'sample-2',

@@ -16,7 +16,8 @@ const stop = (number: number, name: string, street: string, east: number, north:
 
 // Harbor Street runs east and west, 8 m north of the start. Lantern Avenue crosses it 200 m to the east.
 export const SAMPLE_STOPS = [
-  stop(1, 'Harbor St @ Anchor Ln', 'Harbor Street', 100, 0),
+  // Just inside the range for writing a clue, so that a newcomer can try that from the start.
+  stop(1, 'Harbor St @ Anchor Ln', 'Harbor Street', 99.8, 0),
   stop(2, 'Harbor St @ Anchor Ln', 'Harbor Street', 122, 16),
   stop(3, 'Harbor St @ St Elmo Rd', 'Harbor Street', -170, 0),
   stop(4, 'Harbor St opp St Elmo Rd', 'Harbor Street', -215, 16),
