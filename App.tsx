@@ -1,4 +1,5 @@
 import './global.css';
+import '@/zod-settings';
 
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect, useState } from 'react';

@@ -30,6 +30,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const ios = Platform.OS === 'ios';
   return (
     <View
+      // A phone would flatten away a view that has only a role.
+      collapsable={false}
       accessibilityRole="tablist"
       className="flex-row flex-wrap border-t border-line bg-page"
       style={{ paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }}

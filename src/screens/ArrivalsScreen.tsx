@@ -26,12 +26,14 @@ export function ArrivalsScreen({ route }: ScreenProps<'Arrivals'>): ReactElement
     reached && (!nearby.fix || metersBetween(nearby.fix, reached) <= RADIUS_M) ? reached : undefined;
   const stops = first ? [first, ...nearby.stops.filter((stop) => stop !== first)] : nearby.stops;
   const groups = (
-    <ArrivalGroups stops={stops} first={first} from={nearby.fix} savedOnly={savedOnly} onOpen={openStop} />
+    <>
+      <Choice role="switch" label={t('arrivals.savedOnly')} value={savedOnly} onChange={setSavedOnly} />
+      <ArrivalGroups stops={stops} first={first} from={nearby.fix} savedOnly={savedOnly} onOpen={openStop} />
+    </>
   );
 
   return (
     <Screen title={t('arrivals.title')} headingRef={heading}>
-      <Choice role="switch" label={t('arrivals.savedOnly')} value={savedOnly} onChange={setSavedOnly} />
       {first ? (
         groups
       ) : (

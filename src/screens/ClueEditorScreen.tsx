@@ -1,4 +1,4 @@
-import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
+import { type NavigationAction, StackActions, usePreventRemove } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useEffect, useState } from 'react';
 
@@ -37,8 +37,10 @@ export function ClueEditorScreen({ navigation, route }: ScreenProps<'ClueEditor'
 
   usePreventRemove(form.dirty && !saved, ({ data }) => setLeaving(data.action));
   useEffect(() => {
-    if (saved) navigation.goBack();
-  }, [saved, navigation]);
+    // Sign-in may have opened on top, and must stay.
+    if (saved)
+      navigation.dispatch({ ...StackActions.pop(), source: route.key, target: navigation.getState().key });
+  }, [saved, navigation, route.key]);
 
   async function save(valid: ClueContent): Promise<void> {
     if (!stop) throw new Error(t('alert.removed'));

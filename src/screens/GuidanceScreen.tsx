@@ -91,6 +91,7 @@ export function GuidanceScreen({
     <Screen
       title={stopName ?? t('walk.practice')}
       headingRef={heading}
+      revealOn={`${view?.phase} ${view?.clueIndex} ${Boolean(view?.distance)} ${view?.warning}`}
       dock={<GuidanceControls onPress={press} onStop={leave} />}
       noBackButton
     >

@@ -1,11 +1,12 @@
 import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
-import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { GESTURE_ROOT_STYLE } from '@/components/ui/Reorderable';
+import { GestureRoot } from '@/components/ui/GestureRoot';
 import { Stepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
 import type { GuidancePress, GuidanceView } from '@/core/guidance';
+import { useLargeText } from '@/hooks/use-large-text';
 import { t } from '@/i18n';
 
 interface Props {
@@ -27,9 +28,11 @@ export function GuidancePanel({ view, onPress }: Props): ReactElement {
   const position = distance ? [distance, direction].filter(Boolean).join(', ') : t('walk.noPosition');
   const clue = clueText && `${cluePlace}. ${clueText}`;
   const clueLeads = phase === 'clues' && clue;
+  // Enlarged again, display sizes would break words in the middle.
+  const [biggest, big] = useLargeText() ? (['clue', 'strong'] as const) : (['display', 'clue'] as const);
 
   return (
-    <GestureHandlerRootView style={GESTURE_ROOT_STYLE}>
+    <GestureRoot>
       <GestureDetector gesture={doubleTap} touchAction="pan-y">
         <View collapsable={false} testID="guidance-panel">
           <Stepper
@@ -43,11 +46,11 @@ export function GuidancePanel({ view, onPress }: Props): ReactElement {
           >
             {!clueLeads && (
               <>
-                <Text variant={distance && direction ? 'display' : 'clue'} className="text-center">
+                <Text variant={distance && direction ? biggest : big} className="text-center">
                   {distance ?? position}
                 </Text>
                 {direction && (
-                  <Text variant="clue" className="text-center text-brand">
+                  <Text variant={big} className="text-center text-brand">
                     {direction}
                   </Text>
                 )}
@@ -58,12 +61,12 @@ export function GuidancePanel({ view, onPress }: Props): ReactElement {
                 <Text variant="strong" className="text-brand">
                   {cluePlace}
                 </Text>
-                <Text variant={clueLeads ? 'clue' : 'body'}>{clueText}</Text>
+                <Text variant={clueLeads ? big : 'body'}>{clueText}</Text>
               </>
             )}
           </Stepper>
         </View>
       </GestureDetector>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

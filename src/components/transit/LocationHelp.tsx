@@ -1,5 +1,5 @@
 import Settings from 'lucide-react-native/icons/settings';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
@@ -7,7 +7,6 @@ import { t } from '@/i18n';
 import { openLocationSettings } from '@/services/position/location-settings';
 import type { LocationAccess } from '@/services/position/position-source';
 import { speak } from '@/stores/notice';
-import { useState } from 'react';
 
 /** Why the app has no position, and the way to fix it. */
 export function LocationHelp({ access }: { access: Exclude<LocationAccess, 'granted'> }): ReactElement {

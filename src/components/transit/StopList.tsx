@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useDeferredValue } from 'react';
 
 import { CardLink } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
@@ -9,6 +9,8 @@ import { t } from '@/i18n';
 import { useSettings } from '@/stores/settings';
 
 import { RouteLine } from './RouteLine';
+
+const FIRST_SCREENFUL = 4;
 
 interface RowProps {
   stop: Stop;
@@ -39,7 +41,9 @@ interface Props {
 export function StopList({ stops, from, onOpen }: Props): ReactElement[] {
   const units = useSettings((settings) => settings.units);
   const words = distinctStopWords(t, stops);
-  return stops.map((stop, index) => {
+  // Drawing rows is most of a launch or a long search, so those out of sight wait for a second pass.
+  const complete = useDeferredValue(true, false);
+  return (complete ? stops : stops.slice(0, FIRST_SCREENFUL)).map((stop, index) => {
     const facts = [
       from && distanceToStop(t, from, stop, units),
       t('stop.clueCount', { count: stop.clueCount }),

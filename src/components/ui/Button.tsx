@@ -52,13 +52,16 @@ export function Button(props: Props): ReactElement {
   return (
     <Control
       name={name}
-      aria-busy={busy}
+      aria-busy={busy || undefined}
       className={frame({ variant, size, className })}
       contentClassName="flex-row items-center justify-center gap-2"
       {...rest}
     >
       {icon && !largeText && <Icon glyph={icon} color={ink.color} />}
-      <Text variant={size === 'large' ? 'title' : 'strong'} className={`text-center ${ink.className}`}>
+      <Text
+        variant={size === 'large' && !largeText ? 'title' : 'strong'}
+        className={`text-center ${ink.className}`}
+      >
         {busy ? t('common.working') : label}
       </Text>
     </Control>

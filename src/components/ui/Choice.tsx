@@ -63,7 +63,8 @@ interface RadioGroupProps<T> {
 
 export function RadioGroup<T>({ label, options, value, onChange }: RadioGroupProps<T>): ReactElement {
   return (
-    <View accessibilityRole="radiogroup" accessibilityLabel={label} className="gap-2">
+    // A phone would flatten away a view that has only a role.
+    <View collapsable={false} accessibilityRole="radiogroup" accessibilityLabel={label} className="gap-2">
       {options.map((option) => (
         <Choice
           key={option.label}

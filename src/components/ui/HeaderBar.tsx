@@ -25,7 +25,7 @@ export function HeaderBar({ title, headingRef, onBack }: Props): ReactElement {
       <Heading
         level={1}
         focusRef={headingRef}
-        className={`px-2 text-xl text-on-header ${stacked ? '' : 'flex-1'}`}
+        className={`px-2 text-on-header ${stacked ? '' : 'flex-1 text-xl'}`}
       >
         {title}
       </Heading>

@@ -1,10 +1,10 @@
-import type { LucideIcon } from 'lucide-react-native';
+import type AnyIcon from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { type ColorName, usePalette } from './use-palette';
 
-export type Glyph = LucideIcon;
+export type Glyph = typeof AnyIcon;
 
 interface Props {
   glyph: Glyph;

@@ -1,13 +1,12 @@
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
+import { GestureRoot } from './GestureRoot';
 import { Icon } from './Icon';
 
 const GAP = 12;
-/** The root's default of `flex: 1` would collapse inside a scrolling page. */
-export const GESTURE_ROOT_STYLE = { flexGrow: 0 };
 
 interface Props<T> {
   items: T[];
@@ -54,31 +53,33 @@ export function Reorderable<T extends { id: string }>({ items, onMove, children 
       .onFinalize(() => setDrag(null));
 
   return (
-    <GestureHandlerRootView style={{ ...GESTURE_ROOT_STYLE, gap: GAP }}>
-      {items.map((item, index) => (
-        <View
-          key={item.id}
-          onLayout={({ nativeEvent: { layout } }) =>
-            setHeights((known) => ({ ...known, [item.id]: layout.height }))
-          }
-          style={drag?.id === item.id && { zIndex: 1, transform: [{ translateY: drag.dy }] }}
-        >
-          {children(
-            item,
-            index,
-            <GestureDetector gesture={dragging(item, index)}>
-              <View
-                aria-hidden
-                collapsable={false}
-                testID="drag-handle"
-                className="min-h-12 min-w-12 items-center justify-center"
-              >
-                <Icon glyph={GripVertical} color="muted" />
-              </View>
-            </GestureDetector>,
-          )}
-        </View>
-      ))}
-    </GestureHandlerRootView>
+    <GestureRoot>
+      <View style={{ gap: GAP }}>
+        {items.map((item, index) => (
+          <View
+            key={item.id}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setHeights((known) => ({ ...known, [item.id]: layout.height }))
+            }
+            style={drag?.id === item.id && { zIndex: 1, transform: [{ translateY: drag.dy }] }}
+          >
+            {children(
+              item,
+              index,
+              <GestureDetector gesture={dragging(item, index)}>
+                <View
+                  aria-hidden
+                  collapsable={false}
+                  testID="drag-handle"
+                  className="min-h-12 min-w-12 items-center justify-center"
+                >
+                  <Icon glyph={GripVertical} color="muted" />
+                </View>
+              </GestureDetector>,
+            )}
+          </View>
+        ))}
+      </View>
+    </GestureRoot>
   );
 }

@@ -1,9 +1,10 @@
 import { useFocusEffect, useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, type RefObject, useCallback, useRef } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { type ReactElement, type ReactNode, type RefObject, useCallback, useEffect, useRef } from 'react';
+import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useEscapeKey } from '@/hooks/use-escape-key';
+import { useLargeText } from '@/hooks/use-large-text';
 import { type FocusTarget, moveFocus } from '@/services/focus';
 import { dismissOldNotice } from '@/stores/notice';
 
@@ -17,15 +18,17 @@ interface Props {
   title: string;
   /** For moving focus back to the top, as after deleting the last row. */
   headingRef?: RefObject<unknown>;
-  /** Controls that stay in one place at the foot of a screen that has no tab bar. */
+  /** Controls that stay in one place at the foot, or sideways at the side, of a screen with no tab bar. */
   dock?: ReactNode;
+  /** Each time this changes, the top of the content is scrolled into view. */
+  revealOn?: string;
   /** For a screen whose own controls are the way back. */
   noBackButton?: boolean;
   children: ReactNode;
 }
 
 /** Every screen: a heading that takes focus on arrival, a page that scrolls, and a way back. */
-export function Screen({ title, headingRef, dock, noBackButton, children }: Props): ReactElement {
+export function Screen({ title, headingRef, dock, revealOn, noBackButton, children }: Props): ReactElement {
   const navigation = useNavigation();
   const { key } = useRoute();
   const focused = useIsFocused();
@@ -33,6 +36,11 @@ export function Screen({ title, headingRef, dock, noBackButton, children }: Prop
   const ownHeading = useRef(null);
   const heading = headingRef ?? ownHeading;
   const returnTo = useRef<FocusTarget>(null);
+  const page = useRef<ScrollView>(null);
+  const contentTop = useRef(0);
+  const largeText = useLargeText();
+  const { width, height } = useWindowDimensions();
+  const sideways = width > height;
   const goBack = navigation.getState()?.routes[0]?.key === key ? undefined : navigation.goBack;
 
   useFocusEffect(
@@ -45,26 +53,42 @@ export function Screen({ title, headingRef, dock, noBackButton, children }: Prop
     }, [heading]),
   );
   useEscapeKey(focused ? goBack : undefined);
+  useEffect(() => {
+    // At large text the header alone can fill the page.
+    if (revealOn) page.current?.scrollTo({ y: largeText ? contentTop.current : 0, animated: false });
+  }, [revealOn, largeText]);
 
   return (
     <OwnerContext value={heading}>
-      <KeyboardAvoidingView behavior="padding" className="flex-1 bg-page">
+      {/* A browser keeps other tabs drawn underneath, where the Tab key would reach them. */}
+      <KeyboardAvoidingView behavior="padding" className={`flex-1 bg-page ${focused ? '' : 'web:invisible'}`}>
         <View className="bg-header" style={{ height: top }} />
         <View
           aria-hidden={!focused}
+          // A phone would flatten this view away, and the escape gesture with it.
+          collapsable={false}
           onAccessibilityEscape={goBack}
-          className="flex-1"
+          className={`flex-1 ${sideways ? 'flex-row' : ''}`}
           style={{ marginLeft: left, marginRight: right, marginBottom: dock ? bottom : 0 }}
         >
-          {/* The header scrolls too: at the largest text a long name is a screen tall. */}
-          <ScrollView className="flex-1" keyboardShouldPersistTaps="handled">
-            <HeaderBar title={title} headingRef={heading} onBack={noBackButton ? undefined : goBack} />
-            <ModeStrip />
-            <View className={`gap-3 p-4 ${COLUMN}`}>{children}</View>
-          </ScrollView>
-          {focused && <NoticeStrip onDismissed={() => moveFocus(heading)} />}
+          <View className="flex-1">
+            {/* The header scrolls too: at the largest text a long name is a screen tall. */}
+            <ScrollView ref={page} className="flex-1" keyboardShouldPersistTaps="handled">
+              <HeaderBar title={title} headingRef={heading} onBack={noBackButton ? undefined : goBack} />
+              <ModeStrip />
+              <View
+                className={`gap-3 p-4 ${COLUMN}`}
+                onLayout={({ nativeEvent }) => (contentTop.current = nativeEvent.layout.y)}
+              >
+                {children}
+              </View>
+            </ScrollView>
+            {focused && <NoticeStrip onDismissed={() => moveFocus(heading)} />}
+          </View>
           {dock && (
-            <ScrollView className="max-h-[55%] shrink-0 grow-0 border-t border-line bg-card">
+            <ScrollView
+              className={`shrink-0 grow-0 border-line bg-card ${sideways ? 'w-[48%] max-w-[420px] border-l' : 'max-h-[55%] border-t'}`}
+            >
               <View className={`gap-2 p-3 ${COLUMN}`}>{dock}</View>
             </ScrollView>
           )}

@@ -5,5 +5,5 @@ type Props = Pick<PressableProps, 'onPress' | 'style' | 'className' | 'testID' |
 
 /** A shortcut for sighted touch, such as a map marker. The same action must also exist as a named control. */
 export function TapArea(props: Props): ReactElement {
-  return <Pressable accessible={false} aria-hidden tabIndex={-1} hitSlop={8} {...props} />;
+  return <Pressable accessible={false} aria-hidden tabIndex={-1} {...props} />;
 }
