@@ -3,11 +3,11 @@ import { useCallback, useState } from 'react';
 import type { QueuedClue, Report, Verdict } from '@/core/models/moderation';
 import { t } from '@/i18n';
 import { api } from '@/services/backend/api';
-import { asFailure } from '@/services/backend/request';
+import { asFailure, CallFailure } from '@/services/backend/request';
 import { session, withAccount } from '@/stores/account';
 import { notify } from '@/stores/notice';
 
-import { useWhileVisible } from './use-while-visible';
+import { useRefreshed } from './use-refreshed';
 
 interface Queue {
   clues: QueuedClue[];
@@ -25,20 +25,15 @@ interface Moderation {
 /** The queue never refreshes on a timer, so a clue cannot change between reading it and approving it. */
 export function useModeration(onRemoved: (list: keyof Queue) => void): Moderation {
   const [queue, setQueue] = useState<Queue | null>(null);
-  const [failure, setFailure] = useState<string | null>(null);
 
-  const reload = useCallback(async () => {
+  const load = useCallback(async () => {
     // Coming back from the sign-in screen must not lead straight to it again.
-    if (session.get()?.user.role !== 'moderator') return setFailure(t('moderation.moderatorsOnly'));
-    try {
-      const [clues, reports] = await withAccount(() => Promise.all([api.queuedClues(), api.reports()]));
-      setQueue({ clues, reports });
-      setFailure(null);
-    } catch (error) {
-      setFailure(asFailure(error).message);
-    }
+    if (session.get()?.user.role !== 'moderator')
+      throw new CallFailure(403, 'forbidden', t('moderation.moderatorsOnly'));
+    const [clues, reports] = await withAccount(() => Promise.all([api.queuedClues(), api.reports()]));
+    setQueue({ clues, reports });
   }, []);
-  useWhileVisible(reload);
+  const { failure, refresh: reload } = useRefreshed(load);
 
   async function settle(
     list: keyof Queue,
@@ -59,7 +54,7 @@ export function useModeration(onRemoved: (list: keyof Queue) => void): Moderatio
 
   return {
     queue,
-    failure,
+    failure: failure?.message ?? null,
     reload,
     judge: (verdict) =>
       settle('clues', verdict.clueId, () => api.judgeClue(verdict), t(`moderation.done.${verdict.action}`)),

@@ -5,6 +5,7 @@ import { trueNow } from '@/services/backend/server-clock';
 import { useOnline } from '@/stores/connection';
 import { predictions, refreshPredictions } from '@/stores/predictions';
 
+import { useRefreshed } from './use-refreshed';
 import { useWhileVisible } from './use-while-visible';
 
 const REFRESH_MS = 30_000;
@@ -18,25 +19,21 @@ export interface LivePredictions {
 
 /** Predictions for these stops, cached ones first, refreshed silently while the screen is in view. */
 export function usePredictions(stopIds: string[]): LivePredictions {
-  const [outcome, setOutcome] = useState<RefreshOutcome>('waiting');
   const [nowMs, setNowMs] = useState(trueNow);
   const online = useOnline();
   const ids = [...stopIds].sort().join();
 
-  const refresh = useCallback(async () => {
-    if (!ids) return;
-    setOutcome(await refreshPredictions(ids.split(',')));
+  const load = useCallback(async () => {
+    if (ids) await refreshPredictions(ids.split(','));
     setNowMs(trueNow());
   }, [ids]);
-  useWhileVisible(refresh, REFRESH_MS);
+  const { settled, failure } = useRefreshed(load, REFRESH_MS);
   useWhileVisible(
     useCallback(() => setNowMs(trueNow()), []),
     COUNTDOWN_MS,
   );
 
-  return {
-    byStop: predictions.use(),
-    outcome: outcome === 'waiting' && !online ? 'offline' : outcome,
-    nowMs,
-  };
+  const unanswered = online ? 'waiting' : 'offline';
+  const answered = !failure ? 'fresh' : failure.status === null ? 'offline' : 'feedDown';
+  return { byStop: predictions.use(), outcome: settled ? answered : unanswered, nowMs };
 }

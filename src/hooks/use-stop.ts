@@ -1,13 +1,12 @@
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 
 import { t } from '@/i18n';
-import { asFailure, type CallFailure } from '@/services/backend/request';
 import { alerts, refreshAlerts } from '@/stores/alerts';
 import { refreshStop, useStopCache } from '@/stores/stop-cache';
 import type { CachedStop } from '@/stores/stop-files';
 import { stopWarnings } from '@/stores/stop-warnings';
 
-import { useWhileVisible } from './use-while-visible';
+import { useRefreshed } from './use-refreshed';
 
 const REFRESH_MS = 60_000;
 
@@ -26,20 +25,14 @@ interface OpenStop {
 
 /** A stop from the cache at once, with its clues and alerts refreshed whenever the backend can be reached. */
 export function useStop(id: string): OpenStop {
-  const [failure, setFailure] = useState<CallFailure | null>(null);
-  const [alertsFailed, setAlertsFailed] = useState(false);
-
-  const refresh = useCallback(() => {
-    refreshStop(id).then(
-      () => setFailure(null),
-      (error) => setFailure(asFailure(error)),
-    );
-    refreshAlerts(id).then((checked) => setAlertsFailed(!checked));
-  }, [id]);
-  useWhileVisible(refresh, REFRESH_MS);
+  const loadStop = useCallback(() => refreshStop(id), [id]);
+  const loadAlerts = useCallback(() => refreshAlerts(id), [id]);
+  const { failure, refresh: retryStop } = useRefreshed(loadStop, REFRESH_MS);
+  const { failure: alertsFailure, refresh: retryAlerts } = useRefreshed(loadAlerts, REFRESH_MS);
+  const refresh = (): void => void Promise.all([retryStop(), retryAlerts()]);
 
   const problem =
     failure &&
     (failure.status === 404 ? t('alert.removed') : t('stop.notCached', { cause: failure.message }));
-  return { stop: useCachedStop(id), problem, alertsFailed, refresh };
+  return { stop: useCachedStop(id), problem, alertsFailed: alertsFailure !== null, refresh };
 }

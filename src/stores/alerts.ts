@@ -12,12 +12,9 @@ export const alerts: Persisted<StopAlert[]> = persisted({
   initial: [],
 });
 
-/** Resolves to whether the stop's alerts could be checked. */
-export async function refreshAlerts(stopId: string): Promise<boolean> {
-  const answer = await api.alerts(stopId).catch(() => null);
-  if (!answer) return false;
+export async function refreshAlerts(stopId: string): Promise<void> {
+  const answer = await api.alerts(stopId);
   const others = alerts.get().filter((alert) => alert.stopId !== stopId);
   if (answer.length || others.length < alerts.get().length)
     alerts.set([...answer, ...others].slice(0, ALERTS_KEPT));
-  return true;
 }

@@ -12,6 +12,7 @@ import {
   stepGuidance,
   usesBeacon,
 } from '@/core/guidance';
+import type { RiderClue } from '@/core/models/clue';
 import { t } from '@/i18n';
 import { setPulses } from '@/services/pulses';
 import { openSensorFeed } from '@/services/sensor-feed';
@@ -49,13 +50,22 @@ function say(messages: Message[]): void {
   }));
 }
 
-/** Only the latest clue is worth waiting to hear. */
+/** Only the latest clue, and the latest position, are worth waiting to hear. */
 const messagesIn = (cues: Cue[]): Message[] =>
   cues.flatMap((cue) => {
     if (cue.kind !== 'say') return [];
-    const subject = cue.topic === 'clue' ? cue.topic : undefined;
+    const subject = cue.topic === 'clue' || cue.topic === 'approach' ? cue.topic : undefined;
     return [{ text: cue.text, priority: cue.priority, subject }];
   });
+
+/** Takes withdrawn clues out of what is waiting to be said and what is still on screen. */
+function unsay(before: RiderClue[], after: RiderClue[]): void {
+  const withdrawn = before.filter((clue) => !after.some(({ text }) => text === clue.text));
+  if (!withdrawn.length) return;
+  const isStale = (line: string): boolean => withdrawn.some(({ text }) => line.includes(text));
+  announcer.retract(isStale);
+  useGuidance.setState(({ transcript }) => ({ transcript: transcript.filter((line) => !isStale(line)) }));
+}
 
 /** Runs the engine on live sensors, and turns its cues into speech, pulses and the tone. */
 export function runGuidance(
@@ -80,10 +90,12 @@ export function runGuidance(
 
   function send(input: GuidanceInput): void {
     if (!listening) return;
+    const { clues } = step.state;
     step = stepGuidance(step.state, { ...input, atMs: Date.now() }, t);
     // A clue or distance left waiting would be out of date by the time the app is back.
     if (input.type === 'pause') announcer.silence();
     perform(step);
+    if (input.type === 'clues') unsay(clues, input.clues);
     onInput?.(input);
   }
 

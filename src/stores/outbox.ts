@@ -44,8 +44,11 @@ function deliver({ id, stopId, write }: QueuedWrite): Promise<void> {
   }
 }
 
-export const discardWrite = (id: string): Promise<boolean> =>
-  outbox.set(outbox.get().filter((entry) => entry.id !== id));
+export const discardWrite = (id: string, { quiet = false } = {}): Promise<boolean> =>
+  outbox.set(
+    outbox.get().filter((entry) => entry.id !== id),
+    { quiet },
+  );
 
 const setRefusal = (id: string, refusal: string | null): Promise<boolean> =>
   outbox.set(outbox.get().map((entry) => (entry.id === id ? { ...entry, refusal } : entry)));
@@ -61,7 +64,7 @@ export const flushOutbox = oneAtATime(async () => {
     const background = !awaited.has(entry.id);
     try {
       await (entry.authorId ? withAccount(() => deliver(sending), { background }) : deliver(entry));
-      await discardWrite(entry.id);
+      await discardWrite(entry.id, { quiet: true });
       useSentCount.setState((count) => count + 1);
       if (background) sent++;
     } catch (error) {
@@ -87,7 +90,7 @@ export async function submitWrite(stop: Stop, write: Write): Promise<void> {
   const id = randomUUID();
   awaited.add(id);
   const entry = { id, authorId, stopId: stop.id, stopName: stop.spokenName, write, refusal: null };
-  const stored = await outbox.set([...outbox.get(), entry]);
+  const stored = await outbox.set([...outbox.get(), entry], { quiet: true });
   if (useOnline.getState()) await flushOutbox();
   awaited.delete(id);
 
@@ -95,6 +98,6 @@ export async function submitWrite(stop: Stop, write: Write): Promise<void> {
   if (!left) return notify(t(`outbox.sent.${write.type}`));
   if (stored && !left.refusal)
     return notify(t(isSendableBy(left, currentUserId()) ? 'outbox.queued' : 'outbox.queuedSignedOut'));
-  await discardWrite(id);
+  await discardWrite(id, { quiet: true });
   throw new Error(left.refusal ?? t('outbox.notKept'));
 }

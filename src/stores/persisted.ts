@@ -10,8 +10,8 @@ import { decodeStored, encodeStored, salvage } from './stored-format';
 export interface Persisted<T> {
   use: UseBoundStore<StoreApi<T>>;
   get(): T;
-  /** Takes effect at once, and resolves to whether it also reached storage. */
-  set(value: T): Promise<boolean>;
+  /** Takes effect at once, and resolves to whether it also reached storage. A `quiet` caller says so itself. */
+  set(value: T, options?: { quiet?: boolean }): Promise<boolean>;
   load(): Promise<void>;
 }
 
@@ -57,10 +57,10 @@ export function persisted<T>({ name, schema, initial, own = false }: Options<T>)
     use,
     get: use.getState,
 
-    async set(value) {
+    async set(value, { quiet = false } = {}) {
       use.setState(value, true);
       const stored = await write();
-      if (!stored && own) reportTrouble('storage.notStored', name);
+      if (!stored && own && !quiet) reportTrouble('storage.notStored', name);
       return stored;
     },
 

@@ -1,9 +1,8 @@
 import * as z from 'zod';
 
-import type { RefreshOutcome, StopPredictions } from '@/core/arrivals';
+import { isOutOfDate, type StopPredictions } from '@/core/arrivals';
 import { predictionSchema } from '@/core/models/realtime';
 import { api } from '@/services/backend/api';
-import { asFailure } from '@/services/backend/request';
 import { trueNow } from '@/services/backend/server-clock';
 
 import { type Persisted, persisted } from './persisted';
@@ -18,20 +17,24 @@ export const predictions: Persisted<Record<string, StopPredictions>> = persisted
   initial: {},
 });
 
-export async function refreshPredictions(stopIds: string[]): Promise<RefreshOutcome> {
-  try {
-    const answer = await api.predictions(stopIds);
-    const asOfMs = answer[0] ? Date.parse(answer[0].fetchedAt) : trueNow();
-    const fresh = stopIds.map((id): [string, StopPredictions] => [
-      id,
-      { predictions: answer.filter(({ stopId }) => stopId === id).slice(0, BUSES_KEPT_PER_STOP), asOfMs },
-    ]);
-    const others = Object.entries(predictions.get())
-      .filter(([id]) => !stopIds.includes(id))
-      .sort(([, a], [, b]) => b.asOfMs - a.asOfMs);
-    predictions.set(Object.fromEntries([...fresh, ...others].slice(0, STOPS_KEPT)));
-    return 'fresh';
-  } catch (error) {
-    return asFailure(error).status === null ? 'offline' : 'feedDown';
-  }
+/** Times stored "in the future" mean that the phone's clock is slow, and every wait would sound too long. */
+export async function loadPredictions(): Promise<void> {
+  await predictions.load();
+  const datable = Object.entries(predictions.get()).filter(
+    ([, { asOfMs }]) => !isOutOfDate(trueNow(), asOfMs),
+  );
+  predictions.use.setState(Object.fromEntries(datable), true);
+}
+
+export async function refreshPredictions(stopIds: string[]): Promise<void> {
+  const answer = await api.predictions(stopIds);
+  const asOfMs = answer[0] ? Date.parse(answer[0].fetchedAt) : trueNow();
+  const fresh = stopIds.map((id): [string, StopPredictions] => [
+    id,
+    { predictions: answer.filter(({ stopId }) => stopId === id).slice(0, BUSES_KEPT_PER_STOP), asOfMs },
+  ]);
+  const others = Object.entries(predictions.get())
+    .filter(([id]) => !stopIds.includes(id))
+    .sort(([, a], [, b]) => b.asOfMs - a.asOfMs);
+  predictions.set(Object.fromEntries([...fresh, ...others].slice(0, STOPS_KEPT)));
 }

@@ -10,7 +10,7 @@ import { alerts } from './alerts';
 import { useOnline } from './connection';
 import { flushOutbox, outbox } from './outbox';
 import { usePosition } from './position';
-import { predictions } from './predictions';
+import { loadPredictions } from './predictions';
 import { loadResumableWalk } from './resumable-walk';
 import { backUpSavedRoutes, savedRoutes } from './saved-routes';
 import { settings } from './settings';
@@ -23,11 +23,12 @@ const OUTBOX_RETRY_MS = 60_000;
 /** Reads everything that the phone has stored. It never touches the network. */
 export async function loadStoredData(): Promise<void> {
   supplyToken(() => session.get()?.token);
-  const stores = [settings, session, savedRoutes, outbox, predictions, alerts, volunteerClues];
+  const stores = [settings, session, savedRoutes, outbox, alerts, volunteerClues];
   await Promise.all([
     loadFonts(),
     loadStopCache(),
     loadResumableWalk(),
+    loadPredictions(),
     ...stores.map((store) => store.load()),
   ]);
 }
@@ -40,9 +41,13 @@ export function startSpeech(): () => void {
   };
 }
 
-function catchUp(): void {
+function topUpCache(): void {
   const { fix } = usePosition.getState();
   if (fix) fillStopCache(fix, { retryNow: true });
+}
+
+function catchUp(): void {
+  topUpCache();
   flushOutbox();
   backUpSavedRoutes();
 }
@@ -56,6 +61,7 @@ export function keepInSync(): () => void {
     useOnline.subscribe((online) => online && catchUp()),
     watchConnectivity((online) => useOnline.setState(online, true)),
     watchForeground((inFront) => inFront && catchUp()),
+    savedRoutes.use.subscribe(topUpCache),
     session.use.subscribe((now, before) => now && now.token !== before?.token && catchUp()),
   ];
   return () => stops.forEach((stop) => stop());

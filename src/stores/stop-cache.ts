@@ -24,8 +24,8 @@ interface StopCache {
   stops: Map<string, CachedStop>;
   /** Stops opened lately, which stay cached however far away they are. */
   recentIds: string[];
-  /** The latest attempt to fill the cache. */
-  fill: { busy: boolean; atMs: number; failure: string | null };
+  /** The latest attempt to fill the cache, and the stops that it asked for by id. */
+  fill: { busy: boolean; atMs: number; failure: string | null; pinned: string[] };
   /** When each stop's latest answer was asked for, so that a slow answer cannot undo a newer one. */
   askedAt: Map<string, number>;
   storageFailed: boolean;
@@ -34,7 +34,7 @@ interface StopCache {
 export const useStopCache = create<StopCache>(() => ({
   stops: new Map(),
   recentIds: [],
-  fill: { busy: false, atMs: -Infinity, failure: null },
+  fill: { busy: false, atMs: -Infinity, failure: null, pinned: [] },
   askedAt: new Map(),
   storageFailed: false,
 }));
@@ -96,18 +96,24 @@ export async function loadStopCache(): Promise<void> {
 export const isBeyondCache = (here: LatLon, area: LatLon | null): boolean =>
   !area || metersBetween(here, area) > CACHE_RADIUS_M;
 
-/** Fills the cache at launch, and again once the rider has moved or it has aged. Cheap to call on every fix. */
+/**
+ * Fills the cache at launch, and again once the rider has moved, it has aged, or a backup has brought
+ * a saved stop that it lacks. Cheap to call on every fix.
+ */
 export async function fillStopCache(here: LatLon, { retryNow = false } = {}): Promise<void> {
-  const { fill } = useStopCache.getState();
+  const { fill, stops } = useStopCache.getState();
   const area = cachedArea.get();
   const sinceMs = performance.now() - fill.atMs;
   const moved = !area || metersBetween(here, area) > AREA_RADIUS_M - CACHE_RADIUS_M;
   const aged = !area || Math.abs(Date.now() - area.filledAtMs) > MAX_AGE_MS;
   const center = coarsePosition(here);
   const sameCell = area?.lat === center.lat && area.lon === center.lon;
+  const lacking = savedRoutes
+    .get()
+    .some(({ stopId, deleted }) => !deleted && !stops.has(stopId) && !fill.pinned.includes(stopId));
   const due = fill.failure
     ? retryNow || sinceMs > RETRY_MS
-    : (moved && !sameCell) || aged || sinceMs === Infinity;
+    : (moved && !sameCell) || aged || lacking || sinceMs === Infinity;
   if (fill.busy || !due) return;
 
   useStopCache.setState({ fill: { ...fill, busy: true } });
@@ -128,7 +134,7 @@ export async function fillStopCache(here: LatLon, { retryNow = false } = {}): Pr
   } catch (error) {
     failure = asFailure(error).message;
   }
-  useStopCache.setState({ fill: { busy: false, atMs: performance.now(), failure } });
+  useStopCache.setState({ fill: { busy: false, atMs: performance.now(), failure, pinned } });
 }
 
 /** Fetches one stop and its clues. It rejects if the stop is gone or there is no answer. */

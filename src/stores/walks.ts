@@ -1,3 +1,5 @@
+import { shallow } from 'zustand/shallow';
+
 import { type GuidanceSetup, practiceSetup } from '@/core/guidance';
 import { t } from '@/i18n';
 import { practiceSensors, sensorsFor } from '@/services/sensors';
@@ -22,12 +24,11 @@ function keepResumable(stop: CachedStop): () => void {
   const startedAtMs = Date.now();
   const store = (): void => {
     const { view } = useGuidance.getState();
-    const stored = resumableWalk.get();
-    if (!view || view.phase === 'arrived' || view.phase === 'ended') resumableWalk.set(null);
-    else if (stored?.startedAtMs !== startedAtMs || stored.clueId !== view.clueId) {
-      const { bearingDeg, clueId } = view;
-      resumableWalk.set({ stopId: stop.id, startedAtMs, bearingDeg, clueId });
-    }
+    if (!view || view.phase === 'arrived' || view.phase === 'ended') return void resumableWalk.set(null);
+    // A clue resumes the clue phase, so one that the rider is only reading ahead is not kept.
+    const { bearingDeg, clueId } = view.phase === 'clues' ? view : { bearingDeg: null, clueId: null };
+    const walk = { stopId: stop.id, startedAtMs, bearingDeg, clueId };
+    if (!shallow(walk, resumableWalk.get())) resumableWalk.set(walk);
   };
   store();
   return useGuidance.subscribe(store);
@@ -59,8 +60,8 @@ export function beginWalk(
   }
 
   function askForNews(): void {
-    refreshStop(stop.id).catch(() => {});
-    refreshAlerts(stop.id);
+    // With no answer, guidance goes on from the cache.
+    Promise.allSettled([refreshStop(stop.id), refreshAlerts(stop.id)]);
   }
 
   const stops = [

@@ -15,6 +15,8 @@ export interface SpeechQueue {
   say(...messages: Message[]): void;
   /** Keeps all but urgent speech waiting, while a screen reader reads a newly focused element. */
   holdFor(ms: number): void;
+  /** Drops waiting messages that have turned out to be wrong. */
+  retract(isWrong: (text: string) => boolean): void;
   silence(): void;
 }
 
@@ -79,13 +81,17 @@ export function createSpeechQueue(voice: Voice): SpeechQueue {
 
       const outdated = (old: Queued): boolean =>
         (old.priority === 'routine' && (cutsIn || has('routine'))) ||
-        (old.subject !== undefined && messages.some((message) => message.subject === old.subject));
+        messages.some(({ text, subject }) => text === old.text || (subject && subject === old.subject));
       const now = performance.now();
       waiting = [
         ...waiting.filter((old) => !outdated(old)),
         ...messages.map((message) => ({ ...message, staleAt: now + SHELF_LIFE_MS[message.priority] })),
       ].sort((a, b) => RANK[b.priority] - RANK[a.priority]);
       if (cutsIn || !current) advance();
+    },
+
+    retract(isWrong) {
+      waiting = waiting.filter(({ text }) => !isWrong(text));
     },
 
     silence() {
