@@ -1,0 +1,123 @@
+import VERSION_1 from './fixtures/version-1-store.json';
+import * as app from './support';
+
+const { heard, launch, lines, openTab, page, phone, press, savedRoute, store, stored } = app;
+
+app.withBackend();
+
+/** The fixture is frozen: every later release must open it. */
+function installVersion1() {
+  for (const [key, value] of Object.entries(VERSION_1)) phone.storage.set(key, JSON.stringify(value));
+  jest.setSystemTime(VERSION_1['navigator/area'].data.filledAtMs + 5 * 60_000);
+}
+
+const routes = () => lines(/^Route \d+,/).map((line) => line.split(',')[0]);
+
+test('a version 1 store opens whole', async () => {
+  installVersion1();
+  phone.connection = 'offline';
+  await launch();
+  expect(page()).toMatch(/Elm Street at Oak Street, 70 to Old Town\. 25 meters, 2 clues/);
+  expect(lines(/^Route/)).toEqual(['Route 70 to Old Town, from Elm Street at Oak Street']);
+  await press('Resume guidance');
+  expect(page()).toMatch(/Clue 2 of 2.* The picket fence ends/);
+  await press('Stop guidance');
+  expect(page()).toMatch(/This stop has moved\. Board past the gate\.[^]*Route 70 inbound, 7 minutes/);
+  await press('Add or check clues');
+  expect(page()).toMatch(
+    /begins on your right\. Approved\. You wrote this\.[^]*wooden pole\. Waiting to send/,
+  );
+  await openTab('Account');
+  expect(page()).toContain('Robin, robin@example.org. Role: volunteer');
+  expect(await heard()).not.toContain('damaged');
+});
+
+test('the version 1 fixture has every kind of entry that the app stores', async () => {
+  await app.launchNear(7);
+  await app.signIn(app.SAMPLE_SIGN_INS.volunteer);
+  await app.openVolunteerStop();
+  await openTab('Settings');
+  await press('Meters');
+  await openTab('Home');
+  await app.openNearestStop();
+  await app.reportProblem('The sign is bent.');
+  await press('Start guidance');
+  await press('Guide me there anyway');
+  const kinds = (keys) => new Set(keys.map((key) => key.split('/')[1]));
+  expect(kinds([...phone.storage.keys()])).toEqual(kinds(Object.keys(VERSION_1)));
+});
+
+test('known fault: a cached, saved stop that was removed warns first and shows no arrivals', async () => {
+  installVersion1();
+  for (const name of ['session', 'outbox', 'walk']) phone.storage.delete(`navigator/${name}`);
+  await launch();
+  await app.connect('offline');
+  await launch();
+  expect(lines(/Elm Street/)).toEqual(['Stop removed. Route 70 to Old Town, from Elm Street at Oak Street']);
+  await press(/^Stop removed/);
+  expect(page()).toMatch(/^Elm Street at Oak Street\nBack\nOffline\.\nThis stop has been removed\..*\nHome/);
+});
+
+test("damage costs only what was damaged, and the rider's own data is set aside, not dropped", async () => {
+  await launch();
+  await app.kill();
+  store('savedRoutes', [savedRoute(1), { id: 7 }, savedRoute(3)]);
+  store('settings', { verbosity: 'full', haptics: 'maybe', units: 'm', beaconAlerts: true });
+  phone.storage.set('navigator/stops/sample-1', '{"version":1,"da');
+  phone.storage.set('navigator/predictions', 'not json');
+  phone.storage.set('navigator/outbox', '[{"half');
+  phone.connection = 'offline';
+  await launch();
+  expect(routes()).toEqual(['Route 1', 'Route 3']);
+  expect(page()).toMatch(/Nearest stops\nHarbor Street at Anchor Lane, 70 to Tidewater.* meters/);
+  expect((await heard(60)).match(/Your .* were damaged/g)).toHaveLength(3);
+  expect([...phone.storage.values()]).toContain('[{"half');
+  await launch();
+  expect(await heard()).toBe('');
+});
+
+test('storage that cannot be read is reported, and never written over', async () => {
+  store('savedRoutes', [savedRoute(1)]);
+  phone.storageFault = 'unreadable';
+  await launch();
+  phone.storageFault = null;
+  await app.openNearestStop();
+  await press(/^Save route 70/);
+  expect(await heard(120)).toContain('Your saved routes could not be read');
+  await launch();
+  expect(routes()).toEqual(['Route 1']);
+});
+
+test('with storage full, a failed save is reported and guidance still works', async () => {
+  phone.storageFault = 'full';
+  await launch();
+  await app.openNearestStop();
+  await press(/^Save route 70/);
+  const said = await heard();
+  expect(said.match(/Stops could not be stored/g)).toHaveLength(1);
+  expect(said).toContain('Your saved routes could not be stored');
+  expect(said).not.toContain('Saved route 70');
+  await press('Start guidance');
+  await app.walk(90, 70);
+  expect(await heard()).toContain('An iron fence');
+});
+
+test("the cache stays inside Android's limits, and keeps the stops that come first", async () => {
+  await launch();
+  const { CACHE_BUDGET_BYTES, readStopFiles, writeStopFiles } = jest.requireActual('@/stores/stop-files');
+  const stop = stored('stops/sample-1');
+  const withClues = (id, count) => ({
+    ...stop,
+    id,
+    clues: Array(count).fill({ ...stop.clues[0], text: 'é'.repeat(200) }),
+  });
+  await writeStopFiles([
+    withClues('huge', 4000),
+    ...Array.from({ length: 400 }, (_, i) => withClues(`s${i}`, 20)),
+  ]);
+  const ids = (await readStopFiles()).map(({ id }) => id);
+  expect(ids).toEqual(ids.map((_, index) => `s${index}`));
+  const bytes = Buffer.byteLength([...phone.storage.values()].join(''));
+  expect(bytes / CACHE_BUDGET_BYTES).toBeCloseTo(1, 1);
+  expect(bytes).toBeLessThan(4_000_000);
+});

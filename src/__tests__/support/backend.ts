@@ -1,0 +1,49 @@
+// The real backend, and what other people do to it while the app is running.
+import { randomUUID } from 'node:crypto';
+
+import { create } from 'axios';
+
+import { type Backend, type BackendOptions, startBackend } from '../../../server/__tests__/support/spawn';
+import { SAMPLE_SIGN_INS } from '../../../server/sample/facts';
+
+export const backend = {} as Backend;
+const http = create({ adapter: 'http', proxy: false });
+
+/** Runs a backend of this file's own, on the sample unless told otherwise. */
+export function withBackend(options?: BackendOptions) {
+  beforeAll(async () => {
+    Object.assign(backend, await startBackend(options));
+    process.env.EXPO_PUBLIC_API_URL = backend.url;
+  });
+  afterAll(() => backend.stop());
+}
+
+export async function call(method, path, who?, data?) {
+  const headers = {
+    Authorization: who && `Bearer ${who.token}`,
+    'Content-Type': data ? 'application/json' : false,
+  };
+  return (await http.request({ method, url: backend.url + path, headers, data })).data;
+}
+
+export async function newAccount(role = 'volunteer') {
+  const details = { email: `${randomUUID()}@example.org`, password: 'a long password' };
+  return {
+    ...details,
+    ...(await call('POST', '/auth/signup', null, { ...details, displayName: 'Pat', role })),
+  };
+}
+
+export const moderator = () => call('POST', '/auth/login', null, SAMPLE_SIGN_INS.moderator);
+
+export async function addClue(author, stopId, text, content = {}) {
+  const { lat, lon } = await call('GET', `/stops/${stopId}`);
+  const usual = { kind: 'curb', approachBearingDeg: 90, distanceFromSignFt: 30, permanent: true };
+  return call('POST', '/clues', author, { id: randomUUID(), stopId, lat, lon, text, ...usual, ...content });
+}
+
+export const judge = async ({ id, updatedAt }, action) =>
+  call('POST', '/moderation/clues', await moderator(), { clueId: id, action, updatedAt });
+
+export const queuedClues = async () => call('GET', '/moderation/clues', await moderator());
+export const reports = async () => call('GET', '/moderation/reports', await moderator());

@@ -1,0 +1,49 @@
+// The pretend phone: what a test can set about it, and what the app has done to it.
+import { EventEmitter } from 'node:events';
+
+import { SAMPLE_START } from '../../../server/sample/facts';
+
+const newPhone = () => ({
+  /** Everything that the app listens to. */
+  events: new EventEmitter().setMaxListeners(0),
+  position: SAMPLE_START as { lat: number; lon: number } | null,
+  location: 'granted',
+  bluetooth: 'on',
+  screenReader: true,
+  storage: new Map<string, string>(),
+  storageFault: null as 'full' | 'unreadable' | null,
+  connection: 'online',
+
+  announced: [] as string[],
+  ownVoice: [] as string[],
+  pulses: [] as { atMs: number; style: string }[],
+  tones: 0,
+  players: 0,
+  keptAwake: 0,
+  scanning: false,
+  settingsOpened: 0,
+  focus: null as string | null,
+  netInfo: null as any,
+});
+
+export const phone = newPhone();
+export const resetPhone = () => Object.assign(phone, newPhone());
+
+export function watch(event, listener) {
+  const { events } = phone;
+  events.on(event, listener);
+  return { remove: () => void events.off(event, listener) };
+}
+
+/** The phone's position, as expo-location reports it. */
+export const reading = (coords = {}) => ({
+  timestamp: Date.now(),
+  coords: {
+    latitude: phone.position?.lat,
+    longitude: phone.position?.lon,
+    accuracy: 4,
+    heading: null,
+    speed: 0,
+    ...coords,
+  },
+});
