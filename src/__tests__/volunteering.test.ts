@@ -59,6 +59,7 @@ test('offline writes survive a restart and go out in order on reconnecting', asy
   await volunteerAtStop();
   await connect('offline');
   await writeClue(first);
+  expect(await heard()).toContain('Kept on this phone.');
   await press(`Edit clue ${numberOf(first)}`);
   await app.type('Clue text', fixed);
   await press('Save clue');

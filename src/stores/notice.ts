@@ -18,9 +18,8 @@ export const speak = (text: string): void => announcer.say({ text, priority: 'no
 
 export function notify(text: string, tone: Notice['tone'] = 'done'): void {
   useNotice.setState({ text, tone, postedAt: Date.now() }, true);
-  // A problem has no subject, so a later notice cannot push it out unheard.
-  if (tone === 'problem') announcer.say({ text, priority: 'normal' });
-  else speak(text);
+  // Only a later result can push a result out unheard, and nothing can push out a problem.
+  announcer.say({ text, priority: 'normal', subject: tone === 'problem' ? undefined : 'result' });
 }
 
 export const dismissNotice = (): void => useNotice.setState(null, true);
