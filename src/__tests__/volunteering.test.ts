@@ -156,6 +156,7 @@ test('a problem report needs no account and no signal', async () => {
 test('with no signal and no storage, the editor says so and keeps what was typed', async () => {
   const text = newText();
   await volunteerAtStop();
+  await heard();
   await connect('offline');
   phone.storageFault = 'full';
   await writeClue(text);
