@@ -1,0 +1,86 @@
+import { call, newModerator, newVolunteer } from './support/api';
+import { expect, MBTA_FEED, test } from './support/fixtures';
+import { placeRider } from './support/walk';
+
+const CLUE = 'A granite curb begins on your left, after a driveway.';
+const STOP_ID = '2050';
+
+test.skip(Boolean(MBTA_FEED.skip), String(MBTA_FEED.skip));
+
+test('a clue written offline is sent, approved, heard by a rider, and taken away by three flags', async ({
+  app,
+  page,
+  context,
+  mbta,
+}) => {
+  const stop = await call(mbta, `/stops/${STOP_ID}`);
+  const [author, moderator, ...flaggers] = await Promise.all(
+    [newVolunteer, newModerator, newVolunteer, newVolunteer, newVolunteer].map((create) => create(mbta)),
+  );
+  const approved = () => call(mbta, `/stops/${STOP_ID}/clues`);
+  const rider = await placeRider(app, stop, 90, 20);
+  const row = (clues) => app.button(new RegExp(`^${stop.spokenName}.*, ${clues}$`)).first();
+
+  /** A fresh install, as on another person's phone. */
+  async function pickUpPhone(account?) {
+    await page.goto(`${mbta.url}/health`);
+    await page.evaluate(() => localStorage.clear());
+    await app.open(mbta.url);
+    if (account) await app.signIn(account);
+  }
+
+  await test.step('a volunteer writes it offline and reconnects', async () => {
+    await pickUpPhone(author);
+    await app.press('Volunteer map');
+    await row('no clues').click();
+    await app.press('Add clue');
+    await context.setOffline(true);
+    await app.writeClue(CLUE, 'Walking east', '30 ft');
+    await app.press('Save clue');
+    await app.hear('Kept on this phone');
+    await app.expectText('Waiting to send.');
+    expect(await call(mbta, '/moderation/clues', undefined, moderator.token)).toEqual([]);
+
+    await context.setOffline(false);
+    await app.expectText('Pending review.');
+    await app.hear('1 waiting change was sent.');
+    expect(await approved()).toEqual([]);
+  });
+
+  await test.step('a moderator approves it', async () => {
+    await pickUpPhone(moderator);
+    await app.press('Moderation queue');
+    await app.expectText(CLUE);
+    await app.press('Approve clue 1');
+    await app.hear('Clue approved.');
+    await expect(app.heading('Clues to review: 0')).toBeFocused();
+  });
+
+  await test.step('a rider hears it', async () => {
+    await pickUpPhone();
+    await row('1 clue').click();
+    await app.stopClock();
+    await app.press('Start guidance');
+    await expect(app.button('Next clue')).toBeVisible();
+    await rider.walkUntil(12);
+    await app.hear(`Clue 1 of 1, 30 feet before the sign. ${CLUE}`);
+    await page.clock.resume();
+  });
+
+  await test.step('three volunteers flag it', async () => {
+    for (const flagger of flaggers) {
+      expect(await approved()).toHaveLength(1);
+      await pickUpPhone(flagger);
+      await app.press('Volunteer map');
+      await row('1 clue').click();
+      await app.press('Flag clue 1');
+      await app.field('What is wrong with it?').fill('The curb is on the right.');
+      await app.press('Send flag');
+      await app.hear('Flag sent.');
+    }
+    expect(await approved()).toEqual([]);
+    await pickUpPhone();
+    await row('no clues').click();
+    await app.expectText('This stop has no clues yet');
+  });
+});
