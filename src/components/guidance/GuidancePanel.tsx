@@ -28,8 +28,9 @@ export function GuidancePanel({ view, onPress }: Props): ReactElement {
   const position = distance ? [distance, direction].filter(Boolean).join(', ') : t('walk.noPosition');
   const clue = clueText && `${cluePlace}. ${clueText}`;
   const clueLeads = phase === 'clues' && clue;
+  const largeText = useLargeText();
   // Enlarged again, display sizes would break words in the middle.
-  const [biggest, big] = useLargeText() ? (['clue', 'strong'] as const) : (['display', 'clue'] as const);
+  const [biggest, big] = largeText ? (['clue', 'strong'] as const) : (['display', 'clue'] as const);
 
   return (
     <GestureRoot>
@@ -56,13 +57,14 @@ export function GuidancePanel({ view, onPress }: Props): ReactElement {
                 )}
               </>
             )}
+            {/* At large text only a few lines show, so the clue comes before its place. */}
             {clue && (
-              <>
+              <View className={`gap-2 ${largeText ? 'flex-col-reverse' : ''}`}>
                 <Text variant="strong" className="text-brand">
                   {cluePlace}
                 </Text>
                 <Text variant={clueLeads ? big : 'body'}>{clueText}</Text>
-              </>
+              </View>
             )}
           </Stepper>
         </View>

@@ -1,5 +1,13 @@
 import { useFocusEffect, useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, type RefObject, useCallback, useEffect, useRef } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -37,7 +45,7 @@ export function Screen({ title, headingRef, dock, revealOn, noBackButton, childr
   const heading = headingRef ?? ownHeading;
   const returnTo = useRef<FocusTarget>(null);
   const page = useRef<ScrollView>(null);
-  const contentTop = useRef(0);
+  const [contentTop, setContentTop] = useState(0);
   const largeText = useLargeText();
   const { width, height } = useWindowDimensions();
   const sideways = width > height;
@@ -55,8 +63,8 @@ export function Screen({ title, headingRef, dock, revealOn, noBackButton, childr
   useEscapeKey(focused ? goBack : undefined);
   useEffect(() => {
     // At large text the header alone can fill the page.
-    if (revealOn) page.current?.scrollTo({ y: largeText ? contentTop.current : 0, animated: false });
-  }, [revealOn, largeText]);
+    if (revealOn) page.current?.scrollTo({ y: largeText ? contentTop : 0, animated: false });
+  }, [revealOn, largeText, contentTop]);
 
   return (
     <OwnerContext value={heading}>
@@ -78,7 +86,7 @@ export function Screen({ title, headingRef, dock, revealOn, noBackButton, childr
               <ModeStrip />
               <View
                 className={`gap-3 p-4 ${COLUMN}`}
-                onLayout={({ nativeEvent }) => (contentTop.current = nativeEvent.layout.y)}
+                onLayout={revealOn ? ({ nativeEvent }) => setContentTop(nativeEvent.layout.y) : undefined}
               >
                 {children}
               </View>
