@@ -40,7 +40,6 @@ test.describe('on the real stops', () => {
     await app.hear(NEAR_CLUE);
 
     const said = (await app.spoken()).join('\n');
-    console.log(said);
     const approach = said.slice(0, said.indexOf('Clue 1'));
     const feet = [...approach.matchAll(/(\d+) feet(?: away)?, (?:12 o'clock|to the east)/g)].map((found) =>
       Number(found[1]),
