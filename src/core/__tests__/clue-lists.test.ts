@@ -4,16 +4,14 @@ import { groupByDirection, withWritesApplied } from '../clue-lists';
 import { degreesApart } from '../geometry';
 
 const RUNS = { seed: 70 };
-const clues = fc
-  .array(fc.tuple(fc.nat(359), fc.nat(300)))
-  .map((rows) =>
-    rows.map(([deg, ft], id) => ({
-      id,
-      approachBearingDeg: deg,
-      distanceFromSignFt: ft,
-      status: 'approved',
-    })),
-  );
+const clues = fc.array(fc.tuple(fc.nat(359), fc.nat(300))).map((rows) =>
+  rows.map(([deg, ft], id) => ({
+    id,
+    approachBearingDeg: deg,
+    distanceFromSignFt: ft,
+    status: 'approved',
+  })),
+);
 
 test('each clue is listed once, under its nearest direction, farthest first', () => {
   fc.assert(
