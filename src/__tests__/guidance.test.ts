@@ -214,6 +214,16 @@ test('a closure is read first and asked about, and one that arrives late interru
   expect(await heard()).toMatch(/^Guidance to Lantern/);
 });
 
+test('a closure that could not be fetched at the start is spoken later in the walk', async () => {
+  await launchNear(7);
+  network.slow = /alerts/;
+  await startGuidance();
+  network.slow = null;
+  expect(await heard()).not.toContain('This stop is closed.');
+  await pass(125);
+  expect(await heard()).toContain('This stop is closed.');
+});
+
 test('the practice walk has speech, pulses and the tone, with no location, radio or network', async () => {
   Object.assign(phone, { location: 'denied', bluetooth: 'off', connection: 'offline' });
   await launch();

@@ -14,6 +14,9 @@ import { refreshStop, useStopCache } from './stop-cache';
 import type { CachedStop } from './stop-files';
 import { stopWarnings } from './stop-warnings';
 
+/** Ticks come each second, and stop with guidance, so this needs no timer of its own. */
+const TICKS_BETWEEN_CHECKS = 120;
+
 export function beginPractice(): RunningGuidance {
   const { stop, clues, start } = practiceSetup(t);
   return runGuidance({ stop, clues }, practiceSensors(start, stop));
@@ -43,8 +46,11 @@ export function beginWalk(
   heard: string[],
   resumeAt?: GuidanceSetup['resumeAt'],
 ): RunningGuidance {
+  let ticks = 0;
   const guidance = runGuidance({ stop, clues: stop.clues, resumeAt }, sensorsFor(stop), (input) => {
     if (input.type === 'fix') noteFix(input.fix);
+    const due = input.type === 'tick' && ++ticks % TICKS_BETWEEN_CHECKS === 0;
+    if (due || input.type === 'resume') askForNews();
   });
   const warned = new Set(heard);
   let latest = stop;
