@@ -3,7 +3,7 @@ import * as z from 'zod';
 import type { Api, Context } from '../http/context';
 import { NO_CONTENT } from './shapes';
 
-export const healthSchema = z.object({ status: z.literal('ok'), stops: z.int(), sample: z.boolean() });
+const healthSchema = z.object({ status: z.literal('ok'), stops: z.int(), sample: z.boolean() });
 
 export function healthRoutes(api: Api, { directory, settings }: Context): void {
   api.get(

@@ -19,7 +19,7 @@ export const routeAndDirection = (t: Translate, route: StopRoute): string =>
   t('stop.routeDirection', { route: route.routeName, direction: route.directionName.toLowerCase() }).trim();
 
 /** A name alone is not enough: 1,376 MBTA stops share theirs with another within 100 m. */
-export const stopWords = (t: Translate, stop: Stop): string =>
+const stopWords = (t: Translate, stop: Stop): string =>
   [stop.spokenName, ...stop.routes.map((route) => routeWords(t, route))].join(', ');
 
 /** Labels for a list of stops, with the stop number added to any that would still sound alike. */

@@ -12,8 +12,8 @@ export const userSchema = z.object({
 });
 export type User = z.infer<typeof userSchema>;
 
-export const emailField = z.string().trim().toLowerCase().max(LIMITS.emailMax).check(z.email());
-export const passwordField = z.string().min(LIMITS.passwordMin).max(LIMITS.passwordMax);
+const emailField = z.string().trim().toLowerCase().max(LIMITS.emailMax).check(z.email());
+const passwordField = z.string().min(LIMITS.passwordMin).max(LIMITS.passwordMax);
 const displayNameField = z.string().trim().min(1).max(LIMITS.displayNameMax);
 /** Only the operator's command makes a moderator. */
 const chosenRoleField = z.enum(['rider', 'volunteer']);

@@ -4,7 +4,7 @@ import { riderClueSchema } from './clue';
 import { directionField, idField, latField, lonField } from './fields';
 
 /** One route and direction that can be boarded at a stop. */
-export const stopRouteSchema = z.object({
+const stopRouteSchema = z.object({
   routeId: idField,
   /** What the bus shows: route 741 is "SL1". */
   routeName: z.string(),
@@ -18,7 +18,7 @@ export const stopRouteSchema = z.object({
 });
 export type StopRoute = z.infer<typeof stopRouteSchema>;
 
-export const beaconSchema = z.object({
+const beaconSchema = z.object({
   id: idField,
   stopId: idField,
   /** Lower case, with dashes. */
