@@ -1,3 +1,5 @@
+import { screen } from '@testing-library/react-native';
+
 import * as app from './support';
 
 const { heard, hearBeacon, page, phone, press } = app;
@@ -43,4 +45,15 @@ test('with beacon alerts off, Bluetooth is left alone', async () => {
     0,
     false,
   ]);
+});
+
+test('screens stop sliding when the phone asks for reduced motion', async () => {
+  const animations = () =>
+    new Set(
+      screen.container.queryAll(({ props }) => props.stackAnimation).map(({ props }) => props.stackAnimation),
+    );
+  await app.launch();
+  expect(animations()).toEqual(new Set(['default']));
+  await app.happen(() => app.phone.events.emit('reduceMotionChanged', true));
+  expect(animations()).toEqual(new Set(['none']));
 });
