@@ -88,6 +88,13 @@ test('with no screen reader, guidance uses the phone’s own voice, and never bo
   expect([await heard(), phone.ownVoice]).toEqual([expect.stringContaining('330 feet'), []]);
 });
 
+test('a rider who sets off during the briefing still hears a position, then that it may point across traffic', async () => {
+  await launchNear(1, 130);
+  await startGuidance();
+  await walk(90, 15);
+  expect(await heard()).toMatch(/Guidance to [^]*\d+ feet.*12 o'clock\.\s+Directions are straight lines/);
+});
+
 test('only the latest position is spoken once the briefing is over', async () => {
   await launch();
   await startGuidance();

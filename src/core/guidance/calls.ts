@@ -63,5 +63,7 @@ export function callIfDue(draft: Draft): void {
   // An owed call follows a briefing or a notice, which a routine one would not outlast.
   const caution =
     !state.lastCall && state.sighting?.compassDeg !== null && hint(draft, 'guidance.position.straightLine');
-  say(draft, 'approach', 'normal', callPosition(draft, 'named'), caution);
+  say(draft, 'approach', 'normal', callPosition(draft, 'named'));
+  // A cue of its own, so that it is still heard when a newer position replaces this one.
+  say(draft, 'notice', 'normal', caution);
 }

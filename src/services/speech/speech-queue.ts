@@ -69,10 +69,19 @@ export function createSpeechQueue(voice: Voice): SpeechQueue {
     heldUntil = Math.max(heldUntil, performance.now() + ms);
   }
 
+  /** A routine message takes over the turn of a weightier one on its subject, or both could go unheard. */
+  function updatesWaiting({ text, priority, subject }: Message): boolean {
+    const old = waiting.find((message) => message.subject === subject && message.priority === 'normal');
+    if (!old || !subject || priority !== 'routine') return false;
+    old.text = text;
+    return true;
+  }
+
   return {
     holdFor,
 
-    say(...messages) {
+    say(...given) {
+      const messages = given.filter((message) => !updatesWaiting(message));
       const has = (priority: SpeechPriority): boolean => messages.some((m) => m.priority === priority);
       const cutsIn = current?.priority !== 'urgent' && (has('urgent') || has('reply'));
       // A clue that a warning cuts off is read again. One that the rider cuts off is not.
