@@ -1,5 +1,6 @@
+import { compassWord } from './compass-word';
 import { distanceWords } from './distance-words';
-import { compassPoint, METERS_PER_FOOT, metersBetween } from './geometry';
+import { METERS_PER_FOOT, metersBetween } from './geometry';
 import type { RiderClue } from './models/clue';
 import type { Fix } from './models/position';
 import type { StopAlert } from './models/realtime';
@@ -63,7 +64,7 @@ export const distanceToStop = (t: Translate, from: Fix, stop: Stop, units: Setti
 
 /** "Walking east" */
 export const walkingWords = (t: Translate, bearingDeg: number): string =>
-  t('clues.walking', { point: t(`compass.${compassPoint(bearingDeg)}`) });
+  t('clues.walking', { point: compassWord(t, bearingDeg) });
 
 /** "Clue 2, curb, 30 feet before the sign", as volunteers and moderators see it. */
 export const cluePlacement = (

@@ -1,9 +1,9 @@
+import { compassWord } from '../../compass-word';
 import { wrapDegrees } from '../../geometry';
 import type { SpeechPriority } from '../../models/speech';
 import { type Draft, hint, say, type Sentence } from '../draft';
 import { travelOf } from '../position/motion';
 import { bearingFrom, gapM, STOP, stopAheadM } from '../position/plane';
-import { compassWord } from '../position/words';
 import type { ClueList, GuidanceState } from '../state';
 import { orderClues } from './order';
 import { asSentence, cluePlace } from './words';

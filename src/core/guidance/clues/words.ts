@@ -1,9 +1,9 @@
+import { compassWord } from '../../compass-word';
 import { distanceWords } from '../../distance-words';
 import { METERS_PER_FOOT } from '../../geometry';
 import type { RiderClue } from '../../models/clue';
 import type { Settings } from '../../models/settings';
 import type { Translate } from '../../translate';
-import { compassWord } from '../position/words';
 import { type ClueOrder, orderClues } from './order';
 
 /** "Clue 1 of 3, 60 feet before the sign", with any caveat. */

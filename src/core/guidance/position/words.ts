@@ -1,13 +1,11 @@
+import { compassWord } from '../../compass-word';
 import { distanceWords } from '../../distance-words';
-import { compassPoint } from '../../geometry';
 import type { Settings } from '../../models/settings';
 import type { Translate } from '../../translate';
 import type { Sighting } from './sighting';
 
 /** Far off, the last few feet are noise to the ear even when GPS knows them. */
 const ROUNDING_PER_METER = 0.04;
-
-export const compassWord = (t: Translate, deg: number): string => t(`compass.${compassPoint(deg)}`);
 
 export function distancePhrase(t: Translate, sighting: Sighting, units: Settings['units']): string {
   const { distanceM, accuracyM } = sighting;
