@@ -5,7 +5,7 @@ import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
-import { ROOT, TO_STDERR } from './setup.mjs';
+import { EXPO_ENV, ROOT, TO_STDERR } from './setup.mjs';
 
 const OUTPUT = join(ROOT, 'dist/web');
 const STAMP = join(ROOT, 'dist/web.stamp');
@@ -34,7 +34,7 @@ export function buildWeb() {
   if (built && readFileSync(STAMP, 'utf8') === digest) return;
 
   console.error('Building the web app.');
-  const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_DOTENV: '1' };
+  const env = { ...EXPO_ENV, EXPO_NO_DOTENV: '1' };
   // The web app calls the origin that served it, whatever address is set for phone builds.
   delete env.EXPO_PUBLIC_API_URL;
   const draft = `${OUTPUT}-${process.pid}`;

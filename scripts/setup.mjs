@@ -8,6 +8,9 @@ export const ROOT = fileURLToPath(new URL('..', import.meta.url));
 /** Standard output is left to the command itself: `npm pack` prints its file name there. */
 export const TO_STDERR = ['ignore', 2, 2];
 
+/** Keeps Expo's commands off the network. */
+export const EXPO_ENV = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+
 const changedAt = (path) => statSync(join(ROOT, path), { throwIfNoEntry: false })?.mtimeMs ?? 0;
 
 /** Runs `npm ci` when node_modules is missing or older than the lockfile. */

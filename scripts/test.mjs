@@ -4,7 +4,7 @@ import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { chromiumPath } from './chromium.cjs';
-import { ensureInstalled, ROOT } from './setup.mjs';
+import { ensureInstalled, EXPO_ENV, ROOT } from './setup.mjs';
 
 const SCORER = '../shared/walks/score.mjs';
 const noScorer = !existsSync(join(ROOT, SCORER)) && `${SCORER} is missing`;
@@ -26,8 +26,7 @@ const CHECKS = [
 function outcomeOf({ name, command, skip }) {
   console.log(`\n== ${name}`);
   if (skip) return process.env.CI ? `FAILED: ${skip}, and nothing may skip in CI` : `skipped: ${skip}`;
-  const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
-  return spawnSync(command, { cwd: ROOT, shell: true, stdio: 'inherit', env }).status === 0
+  return spawnSync(command, { cwd: ROOT, shell: true, stdio: 'inherit', env: EXPO_ENV }).status === 0
     ? 'passed'
     : 'FAILED';
 }
