@@ -29,6 +29,15 @@ test.each([
   expect(page()).toContain('Next clue');
 });
 
+test('while the rider is being asked for location, Home does not say that it is refused', async () => {
+  let allow;
+  Object.assign(phone, { location: 'undetermined', prompt: new Promise((resolve) => (allow = resolve)) });
+  await launch();
+  expect(page()).toMatch(/Nearest stops\nFinding/);
+  await app.happen(allow);
+  expect([stopRows().length, phone.events.listenerCount('fix')]).toEqual([10, 1]);
+});
+
 test('the backend learns only a coarse position, and NetInfo probes nobody else', async () => {
   phone.position = { lat: 42.40123, lon: -70.70187 };
   await launch();

@@ -76,6 +76,54 @@ test("damage costs only what was damaged, and the rider's own data is set aside,
   expect(await heard()).toBe('');
 });
 
+test.each([{ routes: 'none' }, { clues: [{}] }, { lat: null }, { outdoor: false }])(
+  'a cached stop with %j is not offered, and the next ten are',
+  async (change) => {
+    await launch();
+    const [first, ...others] = lines(/clues?$/);
+    await app.connect('offline');
+    store('stops/sample-1', { ...stored('stops/sample-1'), ...change });
+    await launch();
+    expect(lines(/clues?$/)).toEqual([...others, expect.any(String)]);
+
+    await app.connect('online');
+    expect(lines(/clues?$/)[0]).toBe(first);
+  },
+);
+
+test('only the stops that changed are stored again', async () => {
+  await launch();
+  store('stops/sample-2', { ...stored('stops/sample-2'), name: 'An old name' });
+  phone.written = [];
+  await launch();
+  await app.openNearestStop();
+  expect(phone.written.filter((key) => key.includes('stops/'))).toEqual(['navigator/stops/sample-2']);
+});
+
+test('stops that did not fit in full storage are stored once there is room', async () => {
+  phone.storageFault = 'full';
+  await launch();
+  const rows = lines(/clues?$/);
+  phone.storageFault = null;
+  await app.openNearestStop();
+  await app.connect('offline');
+  await launch();
+  expect([rows.length, lines(/clues?$/)]).toEqual([10, rows]);
+});
+
+test('Home does not wait for the outbox, and every other screen does', async () => {
+  installVersion1();
+  phone.connection = 'offline';
+  let finishReading;
+  phone.slowReads['navigator/outbox'] = new Promise((resolve) => (finishReading = resolve));
+  await launch();
+  expect(page()).toContain('25 meters, 2 clues');
+  await openTab('Account');
+  expect(page()).not.toContain('Robin');
+  await app.happen(finishReading);
+  expect(page()).toMatch(/Robin[^]*wooden pole/);
+});
+
 test('storage that cannot be read is reported, and never written over', async () => {
   store('savedRoutes', [savedRoute(1)]);
   phone.storageFault = 'unreadable';
@@ -104,17 +152,19 @@ test('with storage full, a failed save is reported and guidance still works', as
 
 test("the cache stays inside Android's limits, and keeps the stops that come first", async () => {
   await launch();
-  const { CACHE_BUDGET_BYTES, readStopFiles, writeStopFiles } = jest.requireActual('@/stores/stop-files');
+  const { CACHE_BUDGET_BYTES, readStopFiles, toStopFile, writeStopFiles } =
+    jest.requireActual('@/stores/stop-files');
   const stop = stored('stops/sample-1');
   const withClues = (id, count) => ({
     ...stop,
     id,
     clues: Array(count).fill({ ...stop.clues[0], text: 'é'.repeat(200) }),
   });
-  await writeStopFiles([
-    withClues('huge', 4000),
-    ...Array.from({ length: 400 }, (_, i) => withClues(`s${i}`, 20)),
-  ]);
+  await writeStopFiles(
+    [withClues('huge', 4000), ...Array.from({ length: 400 }, (_, i) => withClues(`s${i}`, 20))].map(
+      toStopFile,
+    ),
+  );
   const ids = (await readStopFiles()).map(({ id }) => id);
   expect(ids).toEqual(ids.map((_, index) => `s${index}`));
   const bytes = Buffer.byteLength([...phone.storage.values()].join(''));

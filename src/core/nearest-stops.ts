@@ -1,5 +1,4 @@
 import { type LatLon, metersBetween } from './geometry';
-import type { Stop } from './models/stop';
 
 /** The phone can guide to any stop this close with no signal. */
 export const CACHE_RADIUS_M = 2000;
@@ -12,11 +11,11 @@ const snap = (degrees: number): number => Number((Math.round(degrees / GRID_DEG)
 
 export const coarsePosition = ({ lat, lon }: LatLon): LatLon => ({ lat: snap(lat), lon: snap(lon) });
 
-/** Outdoor stops within `radiusM`, nearest first. */
-export function stopsAround<S extends Stop>(stops: S[], here: LatLon, radiusM: number): S[] {
+/** The stops within `radiusM`, nearest first. */
+export function stopsAround<S extends LatLon>(stops: S[], here: LatLon, radiusM: number): S[] {
   return stops
     .map((stop) => ({ stop, meters: metersBetween(here, stop) }))
-    .filter(({ stop, meters }) => stop.outdoor && meters <= radiusM)
+    .filter(({ meters }) => meters <= radiusM)
     .sort((a, b) => a.meters - b.meters)
     .map(({ stop }) => stop);
 }

@@ -34,7 +34,7 @@ export function useNearbyStops(radiusM: number, limit: number): NearbyStops {
   if (fix && (!anchor || movedM > FAR_MOVE_M || (isPoor(anchor) && !isPoor(fix)))) setAnchor(fix);
 
   const stops = useMemo(
-    () => (anchor ? stopsAround(listedStops(cached), anchor, radiusM).slice(0, limit) : []),
+    () => (anchor ? listedStops(stopsAround([...cached.values()], anchor, radiusM), limit) : []),
     [cached, anchor, radiusM, limit],
   );
   return { access, fix, radiusM, stops, reorder: movedM > SHORT_MOVE_M ? () => setAnchor(fix) : null };

@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 
 import { t } from '@/i18n';
 import { alerts, refreshAlerts } from '@/stores/alerts';
-import { refreshStop, useStopCache } from '@/stores/stop-cache';
+import { cachedStop, refreshStop, useStopCache } from '@/stores/stop-cache';
 import type { CachedStop } from '@/stores/stop-files';
 import { stopWarnings } from '@/stores/stop-warnings';
 
@@ -11,7 +11,7 @@ import { useRefreshed } from './use-refreshed';
 const REFRESH_MS = 60_000;
 
 export const useCachedStop = (id: string): CachedStop | undefined =>
-  useStopCache((cache) => cache.stops.get(id));
+  useStopCache((cache) => cachedStop(cache, id));
 
 export const useStopWarnings = (stop: CachedStop | undefined): string[] => stopWarnings(stop, alerts.use());
 

@@ -1,5 +1,5 @@
 import SearchIcon from 'lucide-react-native/icons/search';
-import { type ReactElement, useRef, useState } from 'react';
+import { memo, type ReactElement, useDeferredValue, useRef, useState } from 'react';
 
 import { NearbyGate } from '@/components/transit/NearbyGate';
 import { ResumeOffer } from '@/components/transit/ResumeOffer';
@@ -21,6 +21,8 @@ import { useOpenStop } from './use-open-stop';
 
 const NEAREST_SHOWN = 10;
 
+type Props = ScreenProps<'Home'>;
+
 function SearchEntry({ onSearch }: { onSearch(query: string): void }): ReactElement {
   const [query, setQuery] = useState('');
   const search = (): void => onSearch(query);
@@ -35,11 +37,29 @@ function SearchEntry({ onSearch }: { onSearch(query: string): void }): ReactElem
   );
 }
 
-export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
+const MostUsedRoutes = memo(function MostUsedRoutes({ navigation }: Pick<Props, 'navigation'>): ReactElement {
+  const saved = byUse(savedRoutes.use());
+  // These lie below the nearest stops, so launch does not wait for them.
+  const complete = useDeferredValue(true, false);
+  return (
+    <Section title={t('saved.title')}>
+      {saved.length === 0 && <Text>{t('saved.none')}</Text>}
+      {complete &&
+        saved.map((entry) => (
+          <SavedRouteRow
+            key={entry.id}
+            entry={entry}
+            onOpen={(stop) => navigation.navigate('StopDetail', stop)}
+          />
+        ))}
+    </Section>
+  );
+});
+
+export function HomeScreen({ navigation }: Props): ReactElement {
   const heading = useRef(null);
   const nearestHeading = useRef(null);
   const nearby = useNearbyStops(CACHE_RADIUS_M, NEAREST_SHOWN);
-  const saved = byUse(savedRoutes.use());
   const openStop = useOpenStop('StopDetail');
 
   return (
@@ -54,18 +74,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
           <StopList stops={nearby.stops} from={nearby.fix} onOpen={openStop} />
         </NearbyGate>
       </Section>
-      {(nearby.access ?? 'granted') === 'granted' && (
-        <Section title={t('saved.title')}>
-          {saved.length === 0 && <Text>{t('saved.none')}</Text>}
-          {saved.map((entry) => (
-            <SavedRouteRow
-              key={entry.id}
-              entry={entry}
-              onOpen={(stop) => navigation.navigate('StopDetail', stop)}
-            />
-          ))}
-        </Section>
-      )}
+      {(nearby.access ?? 'granted') === 'granted' && <MostUsedRoutes navigation={navigation} />}
     </Screen>
   );
 }

@@ -6,8 +6,6 @@ import { watchForeground } from '@/services/app-state';
 import type { LocationAccess } from '@/services/position/position-source';
 import { riderPosition } from '@/services/sensors';
 
-import { fillStopCache } from './stop-cache';
-
 /** Lists show rounded distances, so smaller changes would only re-render them and re-trigger screen readers. */
 const NOTICEABLE_M = 5;
 /** After this long with no watch running, the rider could be anywhere. */
@@ -34,16 +32,15 @@ export function noteFix(fix: Fix): void {
   const sharper = Math.abs((last?.accuracyM ?? 0) - (fix.accuracyM ?? 0)) >= NOTICEABLE_M;
   if (!last || sharper || metersBetween(last, fix) >= NOTICEABLE_M) usePosition.setState({ fix });
   usePosition.setState({ watchedUntilMs: Date.now() });
-  fillStopCache(fix);
 }
 
-function watchPosition(): () => void {
+function watchPosition(checkAccess: () => Promise<LocationAccess>): () => void {
   let active = true;
   let stopFixes = (): void => {};
   if (Date.now() - usePosition.getState().watchedUntilMs > FORGET_AFTER_MS)
     usePosition.setState({ fix: null });
 
-  checkLocationAccess({ ask: true }).then(async (access) => {
+  checkAccess().then(async (access) => {
     if (!active || access !== 'granted') return;
     stopFixes = riderPosition().watchFixes(noteFix, checkLocationAccess);
     const recent = await riderPosition().recentFix();
@@ -57,12 +54,16 @@ function watchPosition(): () => void {
   };
 }
 
+/** Gets a fix ready for Home. It asks for nothing and records no refusal, since the rider may not have been asked yet. */
+export const warmUpPosition = (): (() => void) => watchPosition(() => riderPosition().access(false));
+
 /** Follows the rider while the app is in front. Coming back from Settings checks access again. */
 export function followRider(): () => void {
-  let stop = watchPosition();
+  const ask = (): Promise<LocationAccess> => checkLocationAccess({ ask: true });
+  let stop = watchPosition(ask);
   const stopListening = watchForeground((inFront) => {
     stop();
-    stop = inFront ? watchPosition() : () => {};
+    stop = inFront ? watchPosition(ask) : () => {};
   });
   return () => {
     stop();

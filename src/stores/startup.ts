@@ -8,6 +8,7 @@ import { deviceVoice } from '@/services/speech/device-voice';
 import { session } from './account';
 import { alerts } from './alerts';
 import { useOnline } from './connection';
+import { useLaunched } from './launched';
 import { flushOutbox, outbox } from './outbox';
 import { usePosition } from './position';
 import { loadPredictions } from './predictions';
@@ -20,17 +21,14 @@ import { volunteerClues } from './volunteer-clues';
 /** A backend that was up but failing gives NetInfo nothing to report when it recovers. */
 const OUTBOX_RETRY_MS = 60_000;
 
-/** Reads everything that the phone has stored. It never touches the network. */
-export async function loadStoredData(): Promise<void> {
+/** Reads what Home shows from the phone's storage. */
+export async function loadForHome(): Promise<void> {
+  await Promise.all([loadFonts(), loadStopCache(), loadResumableWalk(), settings.load(), savedRoutes.load()]);
+}
+
+async function loadTheRest(): Promise<void> {
   supplyToken(() => session.get()?.token);
-  const stores = [settings, session, savedRoutes, outbox, alerts, volunteerClues];
-  await Promise.all([
-    loadFonts(),
-    loadStopCache(),
-    loadResumableWalk(),
-    loadPredictions(),
-    ...stores.map((store) => store.load()),
-  ]);
+  await Promise.all([loadPredictions(), session.load(), outbox.load(), alerts.load(), volunteerClues.load()]);
 }
 
 export function startSpeech(): () => void {
@@ -53,7 +51,7 @@ function catchUp(): void {
 }
 
 /** Catches up with the backend at launch, on reconnecting, on returning to the app and on signing in. */
-export function keepInSync(): () => void {
+function keepInSync(): () => void {
   catchUp();
   const retrying = setInterval(flushOutbox, OUTBOX_RETRY_MS);
   const stops = [
@@ -61,8 +59,18 @@ export function keepInSync(): () => void {
     useOnline.subscribe((online) => online && catchUp()),
     watchConnectivity((online) => useOnline.setState(online, true)),
     watchForeground((inFront) => inFront && catchUp()),
+    usePosition.subscribe(({ fix }) => fix && fillStopCache(fix)),
     savedRoutes.use.subscribe(topUpCache),
     session.use.subscribe((now, before) => now && now.token !== before?.token && catchUp()),
   ];
   return () => stops.forEach((stop) => stop());
+}
+
+/** All that Home's first drawing does not wait for: the rest of storage, and then the backend. */
+export function finishLaunch(): () => void {
+  const syncing = loadTheRest().then(() => {
+    useLaunched.setState(true, true);
+    return keepInSync();
+  });
+  return () => void syncing.then((stop) => stop());
 }

@@ -3,7 +3,6 @@ import { create } from 'zustand';
 
 import { type LatLon, metersBetween } from '@/core/geometry';
 import { latField, lonField } from '@/core/models/fields';
-import type { Stop } from '@/core/models/stop';
 import { AREA_RADIUS_M, CACHE_RADIUS_M, coarsePosition } from '@/core/nearest-stops';
 import { inRiderOrder } from '@/core/saved-routes';
 import { t } from '@/i18n';
@@ -14,14 +13,14 @@ import { notify } from './notice';
 import { oneAtATime } from './one-at-a-time';
 import { persisted } from './persisted';
 import { savedRoutes } from './saved-routes';
-import { type CachedStop, readStopFiles, writeStopFiles } from './stop-files';
+import { type CachedStop, readStopFiles, type StopFile, toStopFile, writeStopFiles } from './stop-files';
 
 const MAX_AGE_MS = 15 * 60_000;
 const RETRY_MS = 15_000;
 const RECENT_STOPS = 10;
 
 interface StopCache {
-  stops: Map<string, CachedStop>;
+  stops: Map<string, StopFile>;
   /** Stops opened lately, which stay cached however far away they are. */
   recentIds: string[];
   /** The latest attempt to fill the cache, and the stops that it asked for by id. */
@@ -46,6 +45,19 @@ export const cachedArea = persisted({
   initial: null,
 });
 
+export const cachedStop = ({ stops }: StopCache, id: string): CachedStop | undefined => stops.get(id)?.open();
+
+/** The first of these stops that riders may be offered. No more are opened than it takes. */
+export function listedStops(files: Iterable<StopFile>, limit = Infinity): CachedStop[] {
+  const listed: CachedStop[] = [];
+  for (const file of files) {
+    if (listed.length === limit) break;
+    const stop = file.open();
+    if (stop?.outdoor && !stop.removed) listed.push(stop);
+  }
+  return listed;
+}
+
 let requests = 0;
 
 const pinnedIds = (): string[] => [
@@ -59,7 +71,7 @@ const store = oneAtATime(async () => {
   const { stops, storageFailed } = useStopCache.getState();
   const pinned = pinnedIds();
   const center = cachedArea.get();
-  const rank = (stop: Stop): number =>
+  const rank = (stop: StopFile): number =>
     pinned.includes(stop.id) || !center ? -1 : metersBetween(center, stop);
   await writeStopFiles([...stops.values()].sort((a, b) => rank(a) - rank(b))).catch(() => {
     if (!storageFailed) notify(t('storage.cacheNotStored'), 'problem');
@@ -75,15 +87,17 @@ function accept(asked: number, answers: [id: string, stop: CachedStop | undefine
   for (const [id, stop] of answers) {
     if ((askedAt.get(id) ?? 0) > asked) continue;
     askedAt.set(id, asked);
-    if (stop) stops.set(id, stop);
-    else stops.delete(id);
+    const file = stop && toStopFile(stop);
+    // An unchanged stop keeps its identity, so it is neither stored nor drawn again.
+    if (!file) stops.delete(id);
+    else if (file.text !== stops.get(id)?.text) stops.set(id, file);
   }
   useStopCache.setState({ stops, askedAt });
   store();
 }
 
 function asRemoved(id: string): CachedStop | undefined {
-  const stop = useStopCache.getState().stops.get(id);
+  const stop = cachedStop(useStopCache.getState(), id);
   return stop && { ...stop, clues: [], clueCount: 0, removed: true };
 }
 
@@ -149,6 +163,3 @@ export async function refreshStop(id: string): Promise<void> {
     throw error;
   }
 }
-
-export const listedStops = (stops: StopCache['stops']): CachedStop[] =>
-  [...stops.values()].filter((stop) => !stop.removed);

@@ -1,16 +1,15 @@
-import * as z from 'zod';
+import type * as z from 'zod';
 
 /** Raise this only with a migration from every released version, and a fixture for each. */
 const FORMAT_VERSION = 1;
-
-const envelope = z.object({ version: z.literal(FORMAT_VERSION), data: z.unknown() });
 
 export const encodeStored = (data: unknown): string => JSON.stringify({ version: FORMAT_VERSION, data });
 
 /** What `encodeStored` was given, or undefined if the text is damaged. */
 export function decodeStored(text: string): unknown {
   try {
-    return envelope.parse(JSON.parse(text)).data;
+    const { version, data } = JSON.parse(text);
+    return version === FORMAT_VERSION ? data : undefined;
   } catch {
     return undefined;
   }

@@ -10,7 +10,7 @@ import { runGuidance, type RunningGuidance, useGuidance } from './guidance';
 import { noteFix } from './position';
 import { resumableWalk } from './resumable-walk';
 import { countUse } from './saved-routes';
-import { refreshStop, useStopCache } from './stop-cache';
+import { cachedStop, refreshStop, useStopCache } from './stop-cache';
 import type { CachedStop } from './stop-files';
 import { stopWarnings } from './stop-warnings';
 
@@ -56,7 +56,7 @@ export function beginWalk(
   let latest = stop;
 
   function takeNews(): void {
-    const cached = useStopCache.getState().stops.get(stop.id) ?? latest;
+    const cached = cachedStop(useStopCache.getState(), stop.id) ?? latest;
     if (cached !== latest) guidance.send({ type: 'clues', clues: cached.clues });
     latest = cached;
     for (const warning of stopWarnings(cached, alerts.get())) {

@@ -22,7 +22,11 @@ fake('expo-location', {
   Accuracy: { BestForNavigation: 6 },
   hasServicesEnabledAsync: async () => phone.location !== 'off',
   getForegroundPermissionsAsync: permission,
-  requestForegroundPermissionsAsync: () => ((phone.location = 'granted'), permission()),
+  requestForegroundPermissionsAsync: async () => (
+    await phone.prompt,
+    (phone.location = 'granted'),
+    permission()
+  ),
   getLastKnownPositionAsync: async () => phone.position && reading(),
   watchPositionAsync: async (_options, listener) => watch('fix', listener),
   watchHeadingAsync: async (listener) => watch('heading', listener),
@@ -79,10 +83,11 @@ function read(key) {
 function write(key, text) {
   if (phone.storageFault === 'full') throw new Error('database or disk is full');
   phone.storage.set(key, text);
+  phone.written.push(key);
 }
 fake('@react-native-async-storage/async-storage', {
   default: {
-    getItem: async (key) => read(key),
+    getItem: async (key) => (await phone.slowReads[key], read(key)),
     setItem: async (key, text) => write(key, text),
     getAllKeys: async () => [...phone.storage.keys()],
     multiGet: async (keys) => keys.map((key) => [key, read(key)]),
@@ -113,7 +118,7 @@ fake('react-native/Libraries/Linking/Linking', {
 });
 
 fake('expo-crypto', { randomUUID });
-fake('expo-font', { loadAsync: nothing, FontDisplay: {} });
+fake('expo-font', { loadAsync: nothing });
 fake('react-native-maps', { default: 'MapView', Marker: 'Marker' });
 fake('react-native-reanimated', {});
 fake(

@@ -8,12 +8,17 @@ const newPhone = () => ({
   events: new EventEmitter().setMaxListeners(0),
   position: SAMPLE_START as { lat: number; lon: number } | null,
   location: 'granted',
+  /** The rider allows location once this settles. */
+  prompt: null as Promise<void> | null,
   bluetooth: 'on',
   screenReader: true,
   storage: new Map<string, string>(),
   storageFault: null as 'full' | 'unreadable' | null,
+  /** Reading one of these keys waits for its promise. */
+  slowReads: {} as Record<string, Promise<void>>,
   connection: 'online',
 
+  written: [] as string[],
   announced: [] as string[],
   ownVoice: [] as string[],
   pulses: [] as { atMs: number; style: string }[],

@@ -18,14 +18,14 @@ test('the area asked for covers 2 km around the rider, and names only a grid cel
   );
 });
 
-test('the stops around are the outdoor ones in range, nearest first', () => {
-  const places = fc.uniqueArray(fc.tuple(fc.nat(80), fc.nat(359), fc.boolean()), {
+test('the stops around are those in range, nearest first', () => {
+  const places = fc.uniqueArray(fc.tuple(fc.nat(80), fc.nat(359)), {
     selector: ([tens]) => tens,
   });
   fc.assert(
     fc.property(aroundBoston, places, (here, rows) => {
-      const stops = rows.map(([tens, deg, outdoor]) => ({ ...moveBy(here, deg, tens * 10), tens, outdoor }));
-      const wanted = stops.filter(({ tens, outdoor }) => outdoor && tens <= 40);
+      const stops = rows.map(([tens, deg]) => ({ ...moveBy(here, deg, tens * 10), tens }));
+      const wanted = stops.filter(({ tens }) => tens <= 40);
       expect(stopsAround(stops, here, 405)).toEqual(wanted.sort((a, b) => a.tens - b.tens));
     }),
     RUNS,
