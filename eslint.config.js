@@ -1,6 +1,8 @@
 const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 
+const { UNUSED_COMPONENTS } = require('./scripts/metro/unused-parts.cjs');
+
 // Top to bottom: a layer imports only those below it.
 const LAYERS = ['navigation', 'screens', 'components', 'hooks', 'stores', 'services', 'core'];
 
@@ -38,13 +40,18 @@ const restrictedImports = [
     importNames: DEAD_UNDER_TALKBACK,
     message: 'These do not respond under TalkBack. Use the kit in components/ui.',
   },
+  {
+    name: 'react-native',
+    importNames: UNUSED_COMPONENTS,
+    message: 'The web build leaves this out. See scripts/metro/unused-parts.cjs.',
+  },
   { name: 'lucide-react-native', message: 'Import icons one by one; the barrel adds 2.6 MB.' },
   { name: 'date-fns', message: 'Import functions one by one, to keep the bundle small.' },
 ];
 
 const kitOnly = {
   name: 'react-native',
-  importNames: [...DEAD_UNDER_TALKBACK, 'Button', 'Text', 'TextInput', 'Switch', 'StyleSheet', 'Alert'],
+  importNames: ['Pressable', 'Text', 'TextInput', 'StyleSheet', 'Alert'],
   message: 'Use the kit in components/ui, which requires an accessible name.',
 };
 
