@@ -60,7 +60,7 @@ test('an import killed inside its transaction leaves the stops whole, and riders
   const env = { ...process.env, ...localSettings(store.dataDir) };
   const importer = spawn(
     process.execPath,
-    ['--import', 'tsx', 'server/admin.ts', 'import', await renamedFeed()],
+    ['-r', 'tsx/cjs', 'server/admin.ts', 'import', await renamedFeed()],
     { cwd: ROOT, env },
   );
   t.after(() => importer.kill('SIGKILL'));

@@ -6,7 +6,8 @@ import { SERVER_LIMITS } from '../limits';
 import { upTo } from './source';
 import { type Columns, findHeader, type TableHeader } from './table-header';
 
-const OPENING_CHARS = 16 * 1024;
+/** Text is parsed this much at a time, so that its cells are garbage before V8 would move them to its old heap. */
+const SLICE_BYTES = 16 * 1024;
 const MAX_ROW_CHARS = 1024 * 1024;
 
 /** `row` is reused for the next row, so copy what you keep. An error thrown here is given the row's number. */
@@ -79,14 +80,19 @@ export async function readTable<Name extends string>(
   };
   try {
     for await (const chunk of upTo(SERVER_LIMITS.tableBytes, bytes)) {
-      text += decoder.write(Buffer.from(chunk.buffer, chunk.byteOffset, chunk.length));
-      if (text.length >= OPENING_CHARS) flush(false);
+      for (let start = 0; start < chunk.length; start += SLICE_BYTES) {
+        text += decoder.write(chunk.subarray(start, start + SLICE_BYTES) as Buffer);
+        if (text.length >= SLICE_BYTES) flush(false);
+      }
     }
     flush(true);
   } catch (cause) {
     throw new Error(fileName, { cause });
   }
 }
+
+/** V8 keeps a whole slice of the file alive for as long as one cell cut from it, so copy a cell to keep many. */
+export const detached = (cell: string): string => Buffer.from(cell).toString();
 
 /** A cell's number, within a range. A decimal comma is read as a point. */
 export function numberIn<Name extends string>(

@@ -3,7 +3,6 @@ import { once } from 'node:events';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { pathToFileURL } from 'node:url';
 
 import type { FastifyBaseLogger } from 'fastify';
 
@@ -24,7 +23,8 @@ interface ImportJob {
 /** In a process of its own, so that riders are served meanwhile and its memory is given back. */
 async function runImport({ store, source, log, signal }: ImportJob): Promise<void> {
   const child = fork(join(__dirname, '../admin.ts'), ['import', source], {
-    execArgv: ['--import', pathToFileURL(require.resolve('tsx')).href],
+    // tsx's default loader runs in a second thread, which costs 30 MB.
+    execArgv: ['-r', require.resolve('tsx/cjs')],
     env: { ...process.env, DATA_DIR: store.dataDir },
     stdio: ['ignore', 'pipe', 'pipe', 'ipc'],
     signal,

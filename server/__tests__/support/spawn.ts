@@ -75,7 +75,7 @@ export async function startBackend(options: BackendOptions = {}): Promise<Backen
   };
   const run = { cwd: ROOT, env: { ...process.env, ...settings } };
   const flags = [...(sample ? ['--sample'] : []), ...(web ? ['--web'] : [])];
-  const child = spawn(process.execPath, ['--import', 'tsx', 'server/main.ts', ...flags], run);
+  const child = spawn(process.execPath, ['-r', 'tsx/cjs', 'server/main.ts', ...flags], run);
 
   let output = '';
   let exited = false;
@@ -89,8 +89,7 @@ export async function startBackend(options: BackendOptions = {}): Promise<Backen
     if (!options.env?.DATA_DIR) rmSync(dataDir, { recursive: true, force: true });
   };
   const admin = async (...args: string[]) =>
-    (await promisify(execFile)(process.execPath, ['--import', 'tsx', 'server/admin.ts', ...args], run))
-      .stdout;
+    (await promisify(execFile)(process.execPath, ['-r', 'tsx/cjs', 'server/admin.ts', ...args], run)).stdout;
 
   for (let tries = 0; tries < START_TRIES && !exited; tries++) {
     const url = / at (http:\/\/127\.0\.0\.1:\d+)\n/.exec(output.replace(/^\{.*\n/gm, ''))?.[1];

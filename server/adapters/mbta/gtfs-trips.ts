@@ -1,7 +1,9 @@
-import { numberIn } from '../../files/table';
+import { detached, numberIn } from '../../files/table';
+import { obtain } from '../../group';
 import { requireWhole, type TableReader } from './feed-tables';
 import type { BusRoute, RouteTable } from './gtfs-routes';
 
+/** Trips that are alike in all of this share one object. */
 export interface BusTrip {
   route: BusRoute;
   /** The routes that riders know it by: its own, unless that is hidden. */
@@ -13,8 +15,21 @@ export interface BusTrip {
   typicality: number;
 }
 
-/** Every trip by id; null for one that is not a regular bus. */
-export type TripTable = Map<string, BusTrip | null>;
+/** Every trip by id. `bus` is null for one that is not a regular bus. `calls` comes from stop_times.txt. */
+export type TripTable = Map<string, { bus: BusTrip | null; calls: number[] | null }>;
+
+function sharing(): (trip: BusTrip) => BusTrip {
+  const known = new Map<string, BusTrip>();
+  return (trip) => {
+    const { route, publicRoutes, directionId, headsign, shapeId, typicality } = trip;
+    const routeIds = [route, ...publicRoutes].map(({ id }) => id);
+    return obtain(known, JSON.stringify([routeIds, directionId, headsign, shapeId, typicality]), () => ({
+      ...trip,
+      headsign: detached(headsign),
+      shapeId: detached(shapeId),
+    }));
+  };
+}
 
 export async function readTripTable(read: TableReader, routes: RouteTable): Promise<TripTable> {
   const grades = new Map<string, number>();
@@ -25,6 +40,7 @@ export async function readTripTable(read: TableReader, routes: RouteTable): Prom
   );
 
   const trips: TripTable = new Map();
+  const share = sharing();
   let routeless = 0;
   await read(
     'trips.txt',
@@ -35,22 +51,25 @@ export async function readTripTable(read: TableReader, routes: RouteTable): Prom
     (row) => {
       const route = routes.get(row.route_id);
       if (route === undefined) routeless++;
-      if (!route) return void trips.set(row.trip_id, null);
-      trips.set(row.trip_id, {
-        route,
-        publicRoutes: route.hidden ? [] : [route],
-        directionId: numberIn(row, 'direction_id', 0, 1) === 1 ? 1 : 0,
-        headsign: row.trip_headsign,
-        shapeId: row.shape_id,
-        typicality: grades.get(row.route_pattern_id) || 1,
-      });
+      const bus =
+        route &&
+        share({
+          route,
+          publicRoutes: route.hidden ? [] : [route],
+          directionId: numberIn(row, 'direction_id', 0, 1) === 1 ? 1 : 0,
+          headsign: row.trip_headsign,
+          shapeId: row.shape_id,
+          typicality: grades.get(row.route_pattern_id) || 1,
+        });
+      trips.set(detached(row.trip_id), { bus: bus ?? null, calls: null });
     },
   );
   requireWhole('routes.txt', "trips' routes", routeless, trips.size);
 
   await read('multi_route_trips.txt', { required: ['added_route_id', 'trip_id'] }, (row) => {
     const [trip, route] = [trips.get(row.trip_id), routes.get(row.added_route_id)];
-    if (trip?.route.hidden && route && !route.hidden) trip.publicRoutes.push(route);
+    if (!trip?.bus?.route.hidden || !route || route.hidden) return;
+    trip.bus = share({ ...trip.bus, publicRoutes: [...trip.bus.publicRoutes, route] });
   });
   return trips;
 }

@@ -6,10 +6,9 @@ import type { BusNetwork, NetworkStop } from '../../stops/network';
 import type { FeedFiles } from './feed-files';
 import { type Progress, tableReader } from './feed-tables';
 import { type Pattern, readPatterns } from './gtfs-patterns';
-import { type BusRoute, readRouteTable } from './gtfs-routes';
+import type { BusRoute } from './gtfs-routes';
 import { readPaths } from './gtfs-shapes';
-import { type Place, readStopTable } from './gtfs-stops';
-import { readTripTable } from './gtfs-trips';
+import type { Place } from './gtfs-stops';
 import { ridingOrder } from './riding-order';
 import { headingAtStop, streetSideWords } from './street-side';
 
@@ -43,11 +42,12 @@ function routesByStop(patterns: Pattern[]): Map<Place, StopRoute[]> {
   return routes;
 }
 
-function headingsByStop(patterns: Pattern[], paths: Map<string, LatLon[]>): Map<Place, number[]> {
+function headingsByStop(patterns: Pattern[], pathOf: (shapeId: string) => LatLon[]): Map<Place, number[]> {
   const headings = new Map<Place, number[]>();
   for (const { boardings, shapeId } of patterns) {
+    const path = pathOf(shapeId);
     for (const place of boardings) {
-      const heading = headingAtStop(place, paths.get(shapeId) ?? []);
+      const heading = headingAtStop(place, path);
       if (heading !== null) addTo(headings, place, heading);
     }
   }
@@ -57,10 +57,12 @@ function headingsByStop(patterns: Pattern[], paths: Map<string, LatLon[]>): Map<
 /** Reads the MBTA's GTFS down to the bus stops where a rider can board. */
 export async function readBusNetwork(files: FeedFiles, report: Progress): Promise<BusNetwork> {
   const read = tableReader(files, report);
-  const trips = await readTripTable(read, await readRouteTable(read));
-  const patterns = await readPatterns(read, trips, await readStopTable(read));
-  const paths = await readPaths(read, new Set(patterns.map((pattern) => pattern.shapeId)));
-  const headings = headingsByStop(patterns, paths);
+  const patterns = await readPatterns(read);
+  const pathOf = await readPaths(
+    read,
+    patterns.map((pattern) => pattern.shapeId),
+  );
+  const headings = headingsByStop(patterns, pathOf);
 
   const stops = [...routesByStop(patterns)].map(([place, routes]): NetworkStop => {
     const { street, ...facts } = place;
