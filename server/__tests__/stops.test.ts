@@ -5,6 +5,7 @@ import * as fc from 'fast-check';
 
 import { metersBetween } from '../../src/core/geometry';
 import { stopWithCluesSchema } from '../../src/core/models/stop';
+import { areaSchema } from '../../src/core/models/stop-columns';
 import { SAMPLE_START } from '../sample/facts';
 import { indexByPlace } from '../stops/nearby-grid';
 import { assertRefused, client, feedFolder, startService, STOP } from './support/service';
@@ -87,6 +88,19 @@ test('the cache fill is compressed, and is a 304 until a clue changes', async (t
   assert.equal((await again(fill)).status, 304);
   await addApproved();
   assert.equal((await again(fill)).body[0].clues.length, 26);
+});
+
+test('the columns layout holds just what the plain list does', async (t) => {
+  const { anyone, addApproved, add } = await startService(t);
+  await addApproved();
+  await addApproved({ stopId: 'sample-2', text: 'Across the street.' });
+  await addApproved({ text: 'A second one here.' });
+  await add({ text: 'Not yet approved.' });
+  for (const query of ['', '&radiusM=1', '&limit=2&alsoIds=sample-14']) {
+    const { body } = await anyone(`${NEARBY}${query}&layout=columns`);
+    assert.deepEqual(Object.keys(body), ['stops', 'clues']);
+    assert.deepEqual(areaSchema.parse(body), (await anyone(`${NEARBY}${query}&include=clues`)).body);
+  }
 });
 
 test('a bad parameter gets a 400 that names it', async (t) => {

@@ -67,7 +67,7 @@ export async function createApi({ logLevel, trustProxy }: Pick<ServerSettings, '
     threshold: COMPRESS_FROM_BYTES,
     encodings: ['br', 'gzip'],
     globalDecompression: false,
-    brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 5 } },
+    brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 7 } },
   });
   return api;
 }

@@ -4,6 +4,7 @@ import * as z from 'zod';
 import { LIMITS } from '../../src/core/limits';
 import { latField, lonField } from '../../src/core/models/fields';
 import { type Stop, stopWithCluesSchema } from '../../src/core/models/stop';
+import { stopColumnsSchema, toStopColumns } from '../../src/core/models/stop-columns';
 import type { Api, Context } from '../http/context';
 import { SERVER_LIMITS } from '../limits';
 import type { Catalog } from '../stops/catalog';
@@ -16,6 +17,7 @@ const nearbyQuery = includeQuery.extend({
   radiusM: queryNumber(z.number().min(1).max(SERVER_LIMITS.radiusM)).default(2000),
   limit: queryNumber(z.int().min(1).max(SERVER_LIMITS.nearbyStops)).optional(),
   alsoIds: idList(SERVER_LIMITS.alsoIds).optional(),
+  layout: z.literal('columns').optional(),
 });
 const searchQuery = includeQuery.extend({ q: z.string().trim().min(1).max(LIMITS.searchTextMax) });
 
@@ -34,15 +36,21 @@ export function stopRoutes(api: Api, { directory }: Context): void {
   api.get(
     '/stops/nearby',
     {
-      schema: { summary: 'Stops near a point, nearest first', querystring: nearbyQuery, response: stopList },
+      schema: {
+        summary: 'Stops near a point, nearest first',
+        querystring: nearbyQuery,
+        response: { 200: stopList[200].or(stopColumnsSchema) },
+      },
     },
     async ({ query }, reply) => {
       const catalog = await directory.catalog();
       // Asking for clues is filling a cache, which wants every stop in the radius.
-      const limit = query.limit ?? (query.include ? SERVER_LIMITS.nearbyStops : HOME_LIST_STOPS);
+      const withClues = Boolean(query.include ?? query.layout);
+      const limit = query.limit ?? (withClues ? SERVER_LIMITS.nearbyStops : HOME_LIST_STOPS);
       const near = catalog.nearest(query, query.radiusM, limit);
       const stops = query.alsoIds ? [...new Set([...near, ...catalog.findAll(query.alsoIds)])] : near;
-      return sendJson(reply, listJson(catalog, stops, !!query.include));
+      if (!query.layout) return sendJson(reply, listJson(catalog, stops, withClues));
+      return sendJson(reply, JSON.stringify(toStopColumns(stops.map((stop) => catalog.withClues(stop)))));
     },
   );
 

@@ -1,6 +1,6 @@
 import { bearingBetween, metersBetween } from '../../src/core/geometry';
 import type { RiderClue } from '../../src/core/models/clue';
-import { type Beacon, servesPilotRoute, type Stop } from '../../src/core/models/stop';
+import { type Beacon, servesPilotRoute, type Stop, type StopWithClues } from '../../src/core/models/stop';
 import { createStopFinder } from '../../src/core/search';
 import { spokenName } from '../../src/core/spoken-names';
 import { addTo } from '../group';
@@ -94,11 +94,19 @@ export class Catalog {
     this.written.delete(stop);
   }
 
+  withClues(stop: Stop): StopWithClues {
+    return { ...stop, clues: this.cluesAt(stop) };
+  }
+
   /** Writing JSON would be most of a request's work, so each stop's is kept. */
   toJson(stop: Stop, withClues: boolean): string {
     let json = this.written.get(stop);
     if (json === undefined) this.written.set(stop, (json = JSON.stringify(stop)));
     if (!withClues) return json;
-    return `${json.slice(0, -1)},"clues":${JSON.stringify(this.source.clues.get(stop.id) ?? [])}}`;
+    return `${json.slice(0, -1)},"clues":${JSON.stringify(this.cluesAt(stop))}}`;
+  }
+
+  private cluesAt(stop: Stop): RiderClue[] {
+    return this.source.clues.get(stop.id) ?? [];
   }
 }

@@ -16,7 +16,17 @@ export const goodRequests = ({ own, others, account = signUp() }) => ({
   'GET /ping': ['anyone'],
   'GET /stops/nearby': [
     'anyone',
-    { query: { lat: STOP.lat, lon: STOP.lon, radiusM: 500, limit: 5, include: 'clues', alsoIds: 'a' } },
+    {
+      query: {
+        lat: STOP.lat,
+        lon: STOP.lon,
+        radiusM: 500,
+        limit: 5,
+        include: 'clues',
+        alsoIds: 'a',
+        layout: 'columns',
+      },
+    },
   ],
   'GET /stops/search': ['anyone', { query: { q: 'harbor' } }],
   'GET /stops/{id}': ['anyone', { id: STOP.id }],

@@ -20,6 +20,7 @@ import {
 import { type Prediction, predictionSchema, type StopAlert, stopAlertSchema } from '@/core/models/realtime';
 import { type SavedRoute, savedRouteSchema } from '@/core/models/saved-route';
 import { type Stop, stopSchema, type StopWithClues, stopWithCluesSchema } from '@/core/models/stop';
+import { areaSchema } from '@/core/models/stop-columns';
 
 import { request } from './request';
 
@@ -37,9 +38,10 @@ export const api = {
         radiusM,
         limit: MOST_STOPS,
         include: 'clues',
+        layout: 'columns',
         alsoIds: alsoIds.join() || undefined,
       },
-      schema: stopWithCluesSchema.array(),
+      schema: areaSchema,
     }),
   search: (q: string): Promise<Stop[]> =>
     request({ path: '/stops/search', query: { q }, schema: stopSchema.array() }),
