@@ -32,9 +32,13 @@ function firstNotBefore(sorted: string[], word: string): number {
   return low;
 }
 
-/** 0 for a miss, 1 for the start of a word, 3 for a whole word. */
+const POINTS = { start: 1, whole: 3, inPlace: 1 };
+
 const fit = (term: Term, word: number): number =>
-  term.whole.includes(word) ? 3 : word >= term.from && word < term.to ? 1 : 0;
+  term.whole.includes(word) ? POINTS.whole : word >= term.from && word < term.to ? POINTS.start : 0;
+
+const topScore = (terms: Term[]): number =>
+  terms.reduce((sum, term) => sum + (term.whole.length ? POINTS.whole : POINTS.start) + POINTS.inPlace, 0);
 
 /** 0 unless every term is in the name. Terms that stand together as typed score more. */
 function scoreName(terms: Term[], words: number[]): number {
@@ -45,7 +49,7 @@ function scoreName(terms: Term[], words: number[]): number {
       const points = fit(terms[t]!, words[w]!);
       if (points === 0) continue;
       const inPlace = t === 0 ? w === 0 : w > 0 && fit(terms[t - 1]!, words[w - 1]!) > 0;
-      best = Math.max(best, points + (inPlace ? 1 : 0));
+      best = Math.max(best, points + (inPlace ? POINTS.inPlace : 0));
     }
     if (best === 0) return 0;
     total += best;
@@ -67,7 +71,7 @@ export function indexByName<S extends Stop>(stops: readonly S[]): (query: string
   const wordIds = new Map(vocabulary.map((word, id) => [word, id]));
   const wordsOfName = names.map((name) => name.words.map((word) => wordIds.get(word)!));
   const namesWithWord = vocabulary.map((): number[] => []);
-  wordsOfName.forEach((words, name) => words.forEach((word) => namesWithWord[word]!.push(name)));
+  wordsOfName.forEach((words, name) => new Set(words).forEach((word) => namesWithWord[word]!.push(name)));
   const ranked = names.map((name) => name.stop);
 
   const toTerm = (word: string): Term => ({
@@ -88,10 +92,14 @@ export function indexByName<S extends Stop>(stops: readonly S[]): (query: string
     if (terms.length === 0) return [];
     const rarest = terms.map(listsFor).reduce((a, b) => (sizeOf(b) < sizeOf(a) ? b : a));
     const keys: number[] = [];
+    const top = topScore(terms);
     for (const list of rarest) {
+      let unbeatable = 0;
       for (const name of list) {
         const score = scoreName(terms, wordsOfName[name]!);
-        if (score > 0) keys.push((4 * terms.length - score) * ranked.length + name);
+        if (score > 0) keys.push((top - score) * ranked.length + name);
+        // The rest of this list could only tie with these, and ties go to the earlier name.
+        if (score === top && ++unbeatable === limit) break;
       }
     }
     const best = new Set<S>();

@@ -108,3 +108,21 @@ test('"St" before a name puts the saint first', () => {
   const stops = [stop('1', 'River St @ James Rd'), stop('2', 'St James Ave @ Arlington St')];
   expect(createStopFinder(stops)('st james').map(({ id }) => id)).toEqual(['2', '1']);
 });
+
+test('a short list of matches is the start of the long one', () => {
+  const word = fc.constantFrom('Main', 'Maine', 'Elm', 'St', 'W', 'West', 'Ave');
+  const phrase = (maxLength) => fc.array(word, { minLength: 1, maxLength }).map((words) => words.join(' '));
+  const query = fc.tuple(phrase(2), fc.integer({ min: 1, max: 10 })).map(([text, end]) => text.slice(0, end));
+  fc.assert(
+    fc.property(
+      fc.array(phrase(4), { size: 'medium' }),
+      query,
+      fc.integer({ min: 1, max: 6 }),
+      (names, text, limit) => {
+        const findAmong = createStopFinder(names.map((name, index) => stop(`id-${index}`, name)));
+        expect(findAmong(text, limit)).toEqual(findAmong(text, Infinity).slice(0, limit));
+      },
+    ),
+    { seed: 2, numRuns: 300 },
+  );
+});
