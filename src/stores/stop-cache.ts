@@ -3,7 +3,7 @@ import { create } from 'zustand';
 
 import { type LatLon, metersBetween } from '@/core/geometry';
 import { latField, lonField } from '@/core/models/fields';
-import { AREA_RADIUS_M, CACHE_RADIUS_M, coarsePosition } from '@/core/nearest-stops';
+import { AREA_RADIUS_M } from '@/core/nearest-stops';
 import { inRiderOrder } from '@/core/saved-routes';
 import { t } from '@/i18n';
 import { api } from '@/services/backend/api';
@@ -15,16 +15,12 @@ import { persisted } from './persisted';
 import { savedRoutes } from './saved-routes';
 import { type CachedStop, readStopFiles, type StopFile, toStopFile, writeStopFiles } from './stop-files';
 
-const MAX_AGE_MS = 15 * 60_000;
-const RETRY_MS = 15_000;
 const RECENT_STOPS = 10;
 
 interface StopCache {
   stops: Map<string, StopFile>;
   /** Stops opened lately, which stay cached however far away they are. */
   recentIds: string[];
-  /** The latest attempt to fill the cache, and the stops that it asked for by id. */
-  fill: { busy: boolean; atMs: number; failure: string | null; pinned: string[] };
   /** When each stop's latest answer was asked for, so that a slow answer cannot undo a newer one. */
   askedAt: Map<string, number>;
   storageFailed: boolean;
@@ -33,7 +29,6 @@ interface StopCache {
 export const useStopCache = create<StopCache>(() => ({
   stops: new Map(),
   recentIds: [],
-  fill: { busy: false, atMs: -Infinity, failure: null, pinned: [] },
   askedAt: new Map(),
   storageFailed: false,
 }));
@@ -60,7 +55,8 @@ export function listedStops(files: Iterable<StopFile>, limit = Infinity): Cached
 
 let requests = 0;
 
-const pinnedIds = (): string[] => [
+/** Stops that stay cached wherever the rider is. */
+export const pinnedIds = (): string[] => [
   ...new Set([
     ...useStopCache.getState().recentIds,
     ...inRiderOrder(savedRoutes.get()).map((entry) => entry.stopId),
@@ -106,49 +102,19 @@ export async function loadStopCache(): Promise<void> {
   useStopCache.setState({ stops: new Map(stops.map((stop) => [stop.id, stop])) });
 }
 
-/** Whether the cache was filled for somewhere else, so that the nearest stops may be missing from it. */
-export const isBeyondCache = (here: LatLon, area: LatLon | null): boolean =>
-  !area || metersBetween(here, area) > CACHE_RADIUS_M;
-
-/**
- * Fills the cache at launch, and again once the rider has moved, it has aged, or a backup has brought
- * a saved stop that it lacks. Cheap to call on every fix.
- */
-export async function fillStopCache(here: LatLon, { retryNow = false } = {}): Promise<void> {
-  const { fill, stops } = useStopCache.getState();
-  const area = cachedArea.get();
-  const sinceMs = performance.now() - fill.atMs;
-  const moved = !area || metersBetween(here, area) > AREA_RADIUS_M - CACHE_RADIUS_M;
-  const aged = !area || Math.abs(Date.now() - area.filledAtMs) > MAX_AGE_MS;
-  const center = coarsePosition(here);
-  const sameCell = area?.lat === center.lat && area.lon === center.lon;
-  const lacking = savedRoutes
-    .get()
-    .some(({ stopId, deleted }) => !deleted && !stops.has(stopId) && !fill.pinned.includes(stopId));
-  const due = fill.failure
-    ? retryNow || sinceMs > RETRY_MS
-    : (moved && !sameCell) || aged || lacking || sinceMs === Infinity;
-  if (fill.busy || !due) return;
-
-  useStopCache.setState({ fill: { ...fill, busy: true } });
+/** Replaces the cache with the stops around `center` and the `pinned` ones. It rejects if there is no answer. */
+export async function refreshArea(center: LatLon, pinned: string[]): Promise<void> {
   const asked = ++requests;
-  const pinned = pinnedIds();
-  let failure: string | null = null;
-  try {
-    const answer = new Map((await api.area(center, AREA_RADIUS_M, pinned)).map((stop) => [stop.id, stop]));
-    const missing = [...useStopCache.getState().stops.keys()].filter((id) => !answer.has(id));
-    const opened = pinnedIds().filter((id) => !pinned.includes(id));
-    cachedArea.set({ ...center, filledAtMs: Date.now() });
-    accept(asked, [
-      ...answer,
-      ...missing
-        .filter((id) => !opened.includes(id))
-        .map((id): [string, CachedStop | undefined] => [id, pinned.includes(id) ? asRemoved(id) : undefined]),
-    ]);
-  } catch (error) {
-    failure = asFailure(error).message;
-  }
-  useStopCache.setState({ fill: { busy: false, atMs: performance.now(), failure, pinned } });
+  const answer = new Map((await api.area(center, AREA_RADIUS_M, pinned)).map((stop) => [stop.id, stop]));
+  const missing = [...useStopCache.getState().stops.keys()].filter((id) => !answer.has(id));
+  const opened = pinnedIds().filter((id) => !pinned.includes(id));
+  cachedArea.set({ ...center, filledAtMs: Date.now() });
+  accept(asked, [
+    ...answer,
+    ...missing
+      .filter((id) => !opened.includes(id))
+      .map((id): [string, CachedStop | undefined] => [id, pinned.includes(id) ? asRemoved(id) : undefined]),
+  ]);
 }
 
 /** Fetches one stop and its clues. It rejects if the stop is gone or there is no answer. */

@@ -6,9 +6,10 @@ import { distanceWords } from '@/core/distance-words';
 import type { NearbyStops } from '@/hooks/use-nearby-stops';
 import { t } from '@/i18n';
 import { type FocusTarget, moveFocus } from '@/services/focus';
+import { fillStopCache, isBeyondCache, useCacheFill } from '@/stores/cache-fill';
 import { speak } from '@/stores/notice';
 import { useSettings } from '@/stores/settings';
-import { cachedArea, fillStopCache, isBeyondCache, useStopCache } from '@/stores/stop-cache';
+import { cachedArea } from '@/stores/stop-cache';
 
 import { LocationHelp } from './LocationHelp';
 
@@ -22,7 +23,7 @@ interface Props {
 /** Shows a list of nearby stops, or says why there is none and what to do. */
 export function NearbyGate({ nearby, heading, children }: Props): ReactElement {
   const { access, fix, stops, radiusM, reorder } = nearby;
-  const failure = useStopCache((cache) => cache.fill.failure);
+  const failure = useCacheFill((fill) => fill.failure);
   const area = cachedArea.use();
   const units = useSettings((settings) => settings.units);
 
@@ -32,7 +33,7 @@ export function NearbyGate({ nearby, heading, children }: Props): ReactElement {
 
   async function retry(): Promise<void> {
     await fillStopCache(fix!, { retryNow: true });
-    const again = useStopCache.getState().fill.failure;
+    const again = useCacheFill.getState().failure;
     if (again) speak(again);
     else moveFocus(heading);
   }
