@@ -4,7 +4,7 @@ import type { App } from './app';
 import { expect } from './fixtures';
 
 export const NEAREST = /^Harbor Street at Anchor Lane.*5 clues$/;
-export const WITHOUT_CLUES = /^Harbor Street at Mount Gull/;
+const WITHOUT_CLUES = /^Harbor Street at Mount Gull/;
 const CLOSED = /^Lantern Avenue at Harbor Street/;
 
 type Check = (state: string) => Promise<void>;

@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 
+import { addTo } from '../../src/core/maps';
 import type { User } from '../../src/core/models/account';
 import type { Clue, RiderClue } from '../../src/core/models/clue';
-import { addTo } from '../group';
 import type { Db, Tables } from './tables';
 
 /** Clue rows with their flag counts. Pass each through `toClue`. */

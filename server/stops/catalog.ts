@@ -1,9 +1,9 @@
 import { bearingBetween, metersBetween } from '../../src/core/geometry';
+import { addTo, obtain } from '../../src/core/maps';
 import type { RiderClue } from '../../src/core/models/clue';
 import { type Beacon, servesPilotRoute, type Stop, type StopWithClues } from '../../src/core/models/stop';
 import { createStopFinder } from '../../src/core/search';
 import { spokenName } from '../../src/core/spoken-names';
-import { addTo } from '../group';
 import { Refused } from '../refusal';
 import { indexByPlace, type NearestFinder } from './nearby-grid';
 import type { BusNetwork, NetworkStop } from './network';
@@ -100,8 +100,7 @@ export class Catalog {
 
   /** Writing JSON would be most of a request's work, so each stop's is kept. */
   toJson(stop: Stop, withClues: boolean): string {
-    let json = this.written.get(stop);
-    if (json === undefined) this.written.set(stop, (json = JSON.stringify(stop)));
+    const json = obtain(this.written, stop, () => JSON.stringify(stop));
     if (!withClues) return json;
     return `${json.slice(0, -1)},"clues":${JSON.stringify(this.cluesAt(stop))}}`;
   }

@@ -1,4 +1,5 @@
 import { type LatLon, METERS_PER_DEGREE, metersBetween, RADIANS_PER_DEGREE } from '../../src/core/geometry';
+import { addTo, obtain } from '../../src/core/maps';
 
 const CELL_DEGREES = 0.0025;
 const FIRST_REACH_M = 300;
@@ -11,10 +12,8 @@ const cellOf = (degrees: number): number => Math.floor(degrees / CELL_DEGREES);
 export function indexByPlace<T extends LatLon>(points: readonly T[]): NearestFinder<T> {
   const rows = new Map<number, Map<number, T[]>>();
   for (const point of points) {
-    const row = rows.get(cellOf(point.lat)) ?? new Map<number, T[]>();
-    const cell = row.get(cellOf(point.lon)) ?? [];
-    cell.push(point);
-    rows.set(cellOf(point.lat), row.set(cellOf(point.lon), cell));
+    const row = obtain(rows, cellOf(point.lat), () => new Map<number, T[]>());
+    addTo(row, cellOf(point.lon), point);
   }
 
   function within(origin: LatLon, radiusM: number): { point: T; meters: number }[] {

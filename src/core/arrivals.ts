@@ -1,7 +1,9 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
+import { obtain } from './maps';
 import type { Prediction } from './models/realtime';
 import type { Stop, StopRoute } from './models/stop';
+import { joinSentences } from './sentences';
 import { routeAndDirection } from './stop-words';
 import type { Translate } from './translate';
 
@@ -62,14 +64,12 @@ export function routeTimes(
   const none =
     outcome === 'fresh' && known && !stale ? 'noneDue' : outcome === 'waiting' ? 'checking' : 'noTimes';
   const first = next ?? t(`arrivals.${none}`);
-  const rest = [
-    later.length ? t('arrivals.then', { waits: later.join(', ') }) : '',
-    next && stale ? t('arrivals.outOfDate') : '',
-  ]
-    .filter(Boolean)
-    .join(' ');
+  const rest = joinSentences([
+    later.length > 0 && t('arrivals.then', { waits: later.join(', ') }),
+    next && stale && t('arrivals.outOfDate'),
+  ]);
   const heading = route.destination && t('arrivals.to', { destination: route.destination });
-  const spoken = [`${routeAndDirection(t, route)}, ${first}.`, heading, rest].filter(Boolean).join(' ');
+  const spoken = joinSentences([`${routeAndDirection(t, route)}, ${first}.`, heading, rest]);
   return { first, rest, hasBuses: next !== undefined, spoken };
 }
 
@@ -105,8 +105,7 @@ export function groupByRoute<S extends Stop>(
   for (const stop of stops) {
     for (const route of stop.routes.filter((candidate) => wanted(stop, candidate))) {
       const { routeId, routeName } = route;
-      if (!groups.has(routeId)) groups.set(routeId, { routeId, routeName, calls: [] });
-      groups.get(routeId)?.calls.push({ stop, route });
+      obtain(groups, routeId, () => ({ routeId, routeName, calls: [] })).calls.push({ stop, route });
     }
   }
   return [...groups.values()];

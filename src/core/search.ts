@@ -1,4 +1,5 @@
 import { LIMITS } from './limits';
+import { obtain } from './maps';
 import type { Stop } from './models/stop';
 import { indexByName } from './name-index';
 import { joinAsDigits, plainWords } from './search-words';
@@ -51,10 +52,7 @@ export function createStopFinder<S extends Stop>(
 
   return (query, limit = LIMITS.searchResults) => {
     const routeId = routeIds.get(routeKey(query));
-    if (routeId !== undefined) {
-      if (!routeLists.has(routeId)) routeLists.set(routeId, stopsAlong(routeId, outdoors));
-      return [...routeLists.get(routeId)!];
-    }
+    if (routeId !== undefined) return [...obtain(routeLists, routeId, () => stopsAlong(routeId, outdoors))];
     const id = query.replace(STOP_ID_PREFIX, '').replace(/[\s.]+$/, '');
     const numbered = stopsById.get(id.toLowerCase());
     const named = findByName(query, limit);

@@ -11,6 +11,7 @@ import { Section } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { stopBriefing } from '@/core/guidance';
+import { joinSentences } from '@/core/sentences';
 import { useSpoken } from '@/hooks/use-spoken';
 import { useStop, useStopWarnings } from '@/hooks/use-stop';
 import { t } from '@/i18n';
@@ -51,7 +52,7 @@ export function StopDetailScreen({ navigation, route }: ScreenProps<'StopDetail'
       ))}
       {!stop.removed && (
         <>
-          <Text>{summary.filter(Boolean).join(' ')}</Text>
+          <Text>{joinSentences(summary)}</Text>
           <StartGuidanceButton
             label={t('stop.start')}
             warnings={warnings}

@@ -7,8 +7,10 @@ import { Section } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { LIMITS } from '@/core/limits';
+import { addTo } from '@/core/maps';
 import type { Stop } from '@/core/models/stop';
 import { routeAskedFor } from '@/core/search';
+import { joinSentences } from '@/core/sentences';
 import { routeAndDirection } from '@/core/stop-words';
 import { useRiderPosition } from '@/hooks/use-rider-position';
 import { type SearchResult, useSearch } from '@/hooks/use-search';
@@ -27,7 +29,7 @@ function sectionsOf({ query, stops }: SearchResult): [title: string, stops: Stop
       .filter((r) => r.routeId === routeId)
       .sort((a, b) => a.directionId - b.directionId);
     const title = route ? routeAndDirection(t, route) : t('search.results');
-    sections.set(title, [...(sections.get(title) ?? []), stop]);
+    addTo(sections, title, stop);
   }
   return [...sections];
 }
@@ -43,9 +45,10 @@ export function StopSearchScreen({ route }: ScreenProps<'Search'>): ReactElement
       : undefined;
   const summary =
     result &&
-    [t('search.count', { count: result.stops.length }), result.fromCache && t('search.cacheOnly')]
-      .filter(Boolean)
-      .join(' ');
+    joinSentences([
+      t('search.count', { count: result.stops.length }),
+      result.fromCache && t('search.cacheOnly'),
+    ]);
   useSpoken(error ?? summary, result?.query);
 
   return (

@@ -121,7 +121,7 @@ export function runGuidance(
     send,
     warn: (text) => listening && say([{ text, priority: 'urgent' }]),
     close() {
-      stopListening();
+      send({ type: 'end' });
       useGuidance.setState({ view: null, transcript: [] });
     },
   };

@@ -1,7 +1,7 @@
 import { transit_realtime as realtime } from 'gtfs-realtime-bindings';
 
 import { LIMITS } from '../../../src/core/limits';
-import { addTo } from '../../group';
+import { addTo } from '../../../src/core/maps';
 import type { Snapshot, StopNotice } from '../../realtime/snapshots';
 import { decodeMessage, given, toMs } from './realtime-message';
 

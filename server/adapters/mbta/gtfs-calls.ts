@@ -1,5 +1,5 @@
+import { obtain } from '../../../src/core/maps';
 import { detached, numberIn } from '../../files/table';
-import { obtain } from '../../group';
 import { requireWhole, type TableReader } from './feed-tables';
 import type { Place, StopTable } from './gtfs-stops';
 import type { TripTable } from './gtfs-trips';

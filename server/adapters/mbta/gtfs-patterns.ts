@@ -1,4 +1,4 @@
-import { obtain } from '../../group';
+import { obtain } from '../../../src/core/maps';
 import type { TableReader } from './feed-tables';
 import { readCalls } from './gtfs-calls';
 import { readRouteTable } from './gtfs-routes';

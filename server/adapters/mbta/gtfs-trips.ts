@@ -1,5 +1,5 @@
+import { obtain } from '../../../src/core/maps';
 import { detached, numberIn } from '../../files/table';
-import { obtain } from '../../group';
 import { requireWhole, type TableReader } from './feed-tables';
 import type { BusRoute, RouteTable } from './gtfs-routes';
 

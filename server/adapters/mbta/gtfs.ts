@@ -1,7 +1,7 @@
 import type { LatLon } from '../../../src/core/geometry';
+import { addTo } from '../../../src/core/maps';
 import type { StopRoute } from '../../../src/core/models/stop';
 import { spokenName } from '../../../src/core/spoken-names';
-import { addTo } from '../../group';
 import type { BusNetwork, NetworkStop } from '../../stops/network';
 import type { FeedFiles } from './feed-files';
 import { type Progress, tableReader } from './feed-tables';

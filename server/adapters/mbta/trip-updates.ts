@@ -1,6 +1,6 @@
 import { transit_realtime as realtime } from 'gtfs-realtime-bindings';
 
-import { addTo } from '../../group';
+import { addTo } from '../../../src/core/maps';
 import type { BusCall, Snapshot } from '../../realtime/snapshots';
 import { decodeMessage, given, toMs } from './realtime-message';
 

@@ -24,7 +24,6 @@ export function ClueFields({ form, content }: ClueForm): ReactElement {
   }));
   const [preview] = content
     ? readClues([{ ...content, id: 'preview', status: 'approved' }], content.approachBearingDeg, units, t)
-        .lines
     : [];
 
   return (

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Phrase } from '@/components/ui/Phrase';
 import { Text } from '@/components/ui/Text';
+import { joinSentences } from '@/core/sentences';
 import { t } from '@/i18n';
 import { useGuidance } from '@/stores/guidance';
 
@@ -10,10 +11,10 @@ export function Transcript(): ReactElement {
   const [latest = '', ...earlier] = useGuidance((guidance) => guidance.transcript);
   const spoken = [
     `${t('walk.lastSaid')}: ${latest}`,
-    earlier.length && `${t('walk.earlier')}: ${earlier.join(' ')}`,
+    earlier.length > 0 && `${t('walk.earlier')}: ${earlier.join(' ')}`,
   ];
   return (
-    <Phrase spoken={spoken.filter(Boolean).join(' ')} className="gap-1">
+    <Phrase spoken={joinSentences(spoken)} className="gap-1">
       <Text variant="detail">{t('walk.lastSaid')}</Text>
       <Text>{latest}</Text>
       {earlier.map((line) => (

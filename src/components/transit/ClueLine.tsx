@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Phrase } from '@/components/ui/Phrase';
 import { Text } from '@/components/ui/Text';
+import { asSentence } from '@/core/sentences';
 
 interface Props {
   place: string;
@@ -13,10 +14,7 @@ interface Props {
 /** A clue and where it stands, as one swipe. */
 export function ClueLine({ place, text, notes = [] }: Props): ReactElement {
   return (
-    <Phrase
-      spoken={[`${place}.`, /[.!?]$/.test(text) ? text : `${text}.`, ...notes].join(' ')}
-      className="gap-1"
-    >
+    <Phrase spoken={[`${place}.`, asSentence(text), ...notes].join(' ')} className="gap-1">
       <Text variant="detail">{place}</Text>
       <Text variant="strong">{text}</Text>
       {notes.map((note, index) => (

@@ -16,8 +16,8 @@ import { DirectionChoice } from './DirectionChoice';
 export function CluePreview({ clues }: { clues: RiderClue[] }): ReactElement {
   const [bearingDeg, setBearingDeg] = useState<number | null>(null);
   const units = useSettings((settings) => settings.units);
-  const linesFor = (bearing: number | null): ReturnType<typeof readClues>['lines'] =>
-    bearing === null ? [] : readClues(clues, bearing, units, t).lines;
+  const linesFor = (bearing: number | null): ReturnType<typeof readClues> =>
+    bearing === null ? [] : readClues(clues, bearing, units, t);
 
   function choose(bearing: number | null): void {
     setBearingDeg(bearing);

@@ -4,6 +4,7 @@ import { CardLink } from '@/components/ui/Card';
 import type { ControlAction } from '@/components/ui/Control';
 import { Text } from '@/components/ui/Text';
 import type { SavedRoute } from '@/core/models/saved-route';
+import { joinSentences } from '@/core/sentences';
 import { savedRouteWords } from '@/core/stop-words';
 import { useCachedStop } from '@/hooks/use-stop';
 import { t } from '@/i18n';
@@ -35,11 +36,7 @@ export function SavedRouteRow({ entry, actions, onOpen }: Props): ReactElement {
   }
 
   return (
-    <CardLink
-      name={[removed, savedRouteWords(t, entry)].filter(Boolean).join(' ')}
-      actions={actions}
-      onPress={open}
-    >
+    <CardLink name={joinSentences([removed, savedRouteWords(t, entry)])} actions={actions} onPress={open}>
       {removed && (
         <Text variant="strong" className="text-danger">
           {removed}

@@ -12,13 +12,12 @@ import { LocationHelp } from './LocationHelp';
 
 interface Props {
   label: string;
-  name?: string;
   /** Reasons why this is the wrong place to wait. The rider is asked before going there. */
   warnings: string[];
   onStart(): void;
 }
 
-export function StartGuidanceButton({ label, name, warnings, onStart }: Props): ReactElement {
+export function StartGuidanceButton({ label, warnings, onStart }: Props): ReactElement {
   const [obstacle, setObstacle] = useState<Exclude<LocationAccess, 'granted'> | 'warnings' | null>(null);
   const { run } = useAction();
   const close = (): void => setObstacle(null);
@@ -32,14 +31,7 @@ export function StartGuidanceButton({ label, name, warnings, onStart }: Props): 
 
   return (
     <>
-      <Button
-        label={label}
-        name={name}
-        icon={Navigation}
-        variant="primary"
-        size="large"
-        onPress={() => run(start)}
-      />
+      <Button label={label} icon={Navigation} variant="primary" size="large" onPress={() => run(start)} />
       {obstacle === 'warnings' && (
         <Confirm
           title={t('stop.warningTitle')}

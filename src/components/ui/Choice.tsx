@@ -56,7 +56,7 @@ export function Choice({ role, label, detail, value, error, onChange, focusRef }
 
 interface RadioGroupProps<T> {
   label: string;
-  options: { value: T; label: string; detail?: string }[];
+  options: { value: T; label: string }[];
   value: T;
   onChange(value: T): void;
 }
@@ -70,7 +70,6 @@ export function RadioGroup<T>({ label, options, value, onChange }: RadioGroupPro
           key={option.label}
           role="radio"
           label={option.label}
-          detail={option.detail}
           value={option.value === value}
           onChange={() => onChange(option.value)}
         />

@@ -4,6 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { joinSentences } from '@/core/sentences';
 import { useLargeText } from '@/hooks/use-large-text';
 import { t } from '@/i18n';
 import { sampleStart } from '@/services/environment';
@@ -17,7 +18,7 @@ import { Text } from './Text';
 /** Says under the header that the data is made up, or that the app is offline. */
 export function ModeStrip(): ReactElement | null {
   const online = useOnline();
-  const text = [sampleStart() && t('mode.sample'), !online && t('mode.offline')].filter(Boolean).join(' ');
+  const text = joinSentences([sampleStart() && t('mode.sample'), !online && t('mode.offline')]);
   return text ? (
     <View className="bg-badge px-4 py-1">
       <Text className="text-center font-strong text-sm text-on-badge">{text}</Text>

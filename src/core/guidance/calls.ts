@@ -1,4 +1,5 @@
-import { type Draft, hint, say, type Sentence } from './draft';
+import type { Sentence } from '../sentences';
+import { type Draft, hint, say } from './draft';
 import { isMoving, isRiding } from './position/motion';
 import { gapM, STOP } from './position/plane';
 import { sightStop } from './position/sighting';

@@ -1,4 +1,5 @@
 import type { SpeechPriority } from '../models/speech';
+import { joinSentences, type Sentence } from '../sentences';
 import type { Translate } from '../translate';
 import type { GuidanceStep } from './state';
 import type { CueTopic, GuidancePhase } from './types';
@@ -10,11 +11,6 @@ import type { CueTopic, GuidancePhase } from './types';
 export interface Draft extends GuidanceStep {
   t: Translate;
 }
-
-/** A sentence, or one left out. */
-export type Sentence = string | null | false;
-
-export const joinSentences = (sentences: Sentence[]): string => sentences.filter(Boolean).join(' ');
 
 export function say(draft: Draft, topic: CueTopic, priority: SpeechPriority, ...sentences: Sentence[]): void {
   const text = joinSentences(sentences);

@@ -1,6 +1,6 @@
+import { joinSentences } from '../sentences';
 import type { Translate } from '../translate';
 import { cluePlace } from './clues/words';
-import { joinSentences } from './draft';
 import { directionPhrase, distancePhrase } from './position/words';
 import { usesBeacon } from './proximity';
 import { signalWarningKey } from './signal';
@@ -15,7 +15,7 @@ function warningLine(state: GuidanceState, t: Translate): string | null {
   const signalKey = signalWarningKey(state);
   const gpsOvershoot = signal !== 'lost' && overshoot?.warned && t(`guidance.overshoot.${overshoot.warned}`);
   const passed = beacon.level === 'passed' ? t('guidance.beacon.passed') : gpsOvershoot;
-  return joinSentences([passed ?? null, signalKey && t(signalKey)]) || null;
+  return joinSentences([passed, signalKey && t(signalKey)]) || null;
 }
 
 export function guidanceView(state: GuidanceState, t: Translate): GuidanceView {

@@ -10,4 +10,3 @@ export const directionField = z.literal([0, 1]);
 export const reasonField = z.string().trim().min(1).max(LIMITS.reasonMax);
 
 export const refusalSchema = z.object({ code: z.string(), message: z.string() });
-export type Refusal = z.infer<typeof refusalSchema>;

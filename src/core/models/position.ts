@@ -8,3 +8,7 @@ export interface Fix extends LatLon {
   /** When the phone says it was measured, in epoch milliseconds. */
   timestampMs: number;
 }
+
+/** iOS marks an unknown value as negative, and a browser as null or NaN. */
+export const knownOrNull = (value: number | null): number | null =>
+  value !== null && Number.isFinite(value) && value >= 0 ? value : null;

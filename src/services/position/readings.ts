@@ -2,16 +2,14 @@ import type { LocationHeadingObject, LocationObject } from 'expo-location';
 import { Platform } from 'react-native';
 
 import { wrapDegrees } from '@/core/geometry';
-import type { Fix } from '@/core/models/position';
+import { type Fix, knownOrNull } from '@/core/models/position';
 
 /** On a scale of 0 to 3. Below this, iOS puts the error over 20 degrees, most of a clock hour. */
 const CALIBRATED = 3;
 
-/** iOS marks an unknown value as negative, Android as 0, and a browser as null or NaN. */
-function known(value: number | null): number | null {
-  if (value === null || !(value >= 0)) return null;
-  return value === 0 && Platform.OS === 'android' ? null : value;
-}
+/** Android marks an unknown value as 0. */
+const known = (value: number | null): number | null =>
+  value === 0 && Platform.OS === 'android' ? null : knownOrNull(value);
 
 /** Null for a position that the phone itself calls invalid. */
 export function toFix({ coords, timestamp }: LocationObject): Fix | null {
@@ -22,7 +20,7 @@ export function toFix({ coords, timestamp }: LocationObject): Fix | null {
     accuracyM: known(coords.accuracy),
     courseDeg: known(coords.heading),
     // A speed of 0 passes through: the engine tells standing from Android's "unknown".
-    speedMps: coords.speed === 0 ? 0 : known(coords.speed),
+    speedMps: knownOrNull(coords.speed),
     timestampMs: timestamp,
   };
 }

@@ -4,7 +4,7 @@ import { t } from '@/i18n';
 import { readClues } from '..';
 import { clue, CLUES, NO_COURSE, rider, STOP } from './rider';
 
-const idsFor = (clues, bearingDeg) => readClues(clues, bearingDeg, 'ft', t).lines.map((line) => line.id);
+const idsFor = (clues, bearingDeg) => readClues(clues, bearingDeg, 'ft', t).map((line) => line.id);
 const inClues = (options) => rider({ fromM: 50, ...options }).walk(12);
 
 test('acceptance 4: walking east, the 60 foot clue is read, then the 20 foot clue, and never the westbound one', () => {
@@ -34,7 +34,7 @@ describe('ordering', () => {
   });
 
   test('a clue at 0 feet describes the sign, and units follow the setting', () => {
-    const { lines } = readClues([clue('pole', 90, 0), clue('fence', 90, 60)], 90, 'm', t);
+    const lines = readClues([clue('pole', 90, 0), clue('fence', 90, 60)], 90, 'm', t);
     expect(lines.map((line) => line.place)).toEqual([
       'Clue 1 of 2, 18 meters before the sign',
       'Clue 2 of 2, at the sign',

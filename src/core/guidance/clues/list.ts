@@ -1,12 +1,13 @@
 import { compassWord } from '../../compass-word';
 import { wrapDegrees } from '../../geometry';
 import type { SpeechPriority } from '../../models/speech';
-import { type Draft, hint, say, type Sentence } from '../draft';
+import { asSentence, type Sentence } from '../../sentences';
+import { type Draft, hint, say } from '../draft';
 import { travelOf } from '../position/motion';
 import { bearingFrom, gapM, STOP, stopAheadM } from '../position/plane';
 import type { ClueList, GuidanceState } from '../state';
 import { orderClues } from './order';
-import { asSentence, cluePlace } from './words';
+import { cluePlace } from './words';
 
 export type ListDirection = Pick<ClueList, 'bearingDeg' | 'guessed'>;
 

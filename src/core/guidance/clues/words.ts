@@ -26,19 +26,13 @@ export function cluePlace(
   return meters > (list.behindBeyondM ?? Infinity) ? t('guidance.clue.behind', { place }) : place;
 }
 
-/** A volunteer may leave off the full stop, and speech would then run on into the next sentence. */
-export const asSentence = (text: string): string => (/[.!?]["'”’)]?$/.test(text) ? text : `${text}.`);
-
 /** The clues for one direction, ordered and worded as guidance will read them. */
 export function readClues(
   clues: RiderClue[],
   bearingDeg: number,
   units: Settings['units'],
   t: Translate,
-): { matched: boolean; lines: { id: string; place: string; text: string }[] } {
+): { id: string; place: string; text: string }[] {
   const order = orderClues(clues, bearingDeg);
-  return {
-    matched: order.matched,
-    lines: order.clues.map(({ id, text }, index) => ({ id, place: cluePlace(t, order, index, units), text })),
-  };
+  return order.clues.map(({ id, text }, index) => ({ id, place: cluePlace(t, order, index, units), text }));
 }

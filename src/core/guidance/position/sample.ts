@@ -1,5 +1,5 @@
 import { type LatLon, type Offset, offsetFrom, wrapDegrees } from '../../geometry';
-import type { Fix } from '../../models/position';
+import { type Fix, knownOrNull } from '../../models/position';
 
 /** A valid fix, in metres from the stop and on the engine's clock. */
 export interface Sample extends Offset {
@@ -16,10 +16,6 @@ const BEST_ACCURACY_M = 3;
 /** A fix worse than this names no more than the city. */
 const USELESS_ACCURACY_M = 10_000;
 
-/** iOS marks an unknown value as negative, and a browser as null or NaN. */
-const known = (value: number | null): number | null =>
-  value !== null && Number.isFinite(value) && value >= 0 ? value : null;
-
 export const isValidFix = ({ lat, lon, accuracyM, timestampMs }: Fix): boolean =>
   Math.abs(lat) <= 90 &&
   Math.abs(lon) <= 180 &&
@@ -28,13 +24,13 @@ export const isValidFix = ({ lat, lon, accuracyM, timestampMs }: Fix): boolean =
   (accuracyM === null || (accuracyM >= 0 && accuracyM <= USELESS_ACCURACY_M));
 
 export function toSample(fix: Fix, stop: LatLon, atMs: number): Sample {
-  const courseDeg = known(fix.courseDeg);
+  const courseDeg = knownOrNull(fix.courseDeg);
   return {
     ...offsetFrom(stop, fix),
     atMs,
     // Android marks an unknown accuracy as 0.
     accuracyM: Math.max(BEST_ACCURACY_M, fix.accuracyM || UNKNOWN_ACCURACY_M),
     courseDeg: courseDeg === null ? null : wrapDegrees(courseDeg),
-    speedMps: known(fix.speedMps),
+    speedMps: knownOrNull(fix.speedMps),
   };
 }
