@@ -1,5 +1,6 @@
 import { median } from '../median';
 import { type BeaconLevel, LEVEL_EDGE_M, levelAt } from './levels';
+import { createLossMeter } from './packet-loss';
 import { AWAY_FROM_SIGN, detectSign } from './sign-detector';
 
 export interface RangeEstimator {
@@ -33,7 +34,7 @@ function levelAwayFromSign(was: BeaconLevel, distanceM: number): BeaconLevel {
 
 /** Turns one beacon's raw packets into a distance a second, whose level changes only when the rider moves. */
 export function createRangeEstimator(txPowerDbm: number): RangeEstimator {
-  let packets: number[] = [];
+  const meter = createLossMeter();
   let losses: number[] = [];
   let silentS = 0;
   let detector = AWAY_FROM_SIGN;
@@ -42,19 +43,18 @@ export function createRangeEstimator(txPowerDbm: number): RangeEstimator {
   return {
     hear(rssi) {
       // iOS reports a beacon that it has stopped hearing as 0, and Android as 127.
-      if (rssi < 0 && rssi >= WEAKEST_DBM) packets.push(txPowerDbm - rssi);
+      if (rssi < 0 && rssi >= WEAKEST_DBM) meter.add(txPowerDbm - rssi);
     },
 
     read() {
-      if (!packets.length) {
+      const loss = meter.take();
+      if (!loss) {
         if (++silentS === FORGET_AFTER_S) [losses, detector, level] = [[], AWAY_FROM_SIGN, 'none'];
         return null;
       }
-      const lossDb = median(packets);
-      packets = [];
       silentS = 0;
-      losses = [...losses.slice(1 - SMOOTHING_S), lossDb];
-      detector = detectSign(detector, lossDb);
+      losses = [...losses.slice(1 - SMOOTHING_S), loss.lossDb];
+      detector = detectSign(detector, loss);
 
       const distanceM = 10 ** (median(losses) / DB_PER_DECADE);
       level = detector.atSign ? 'immediate' : levelAwayFromSign(level, distanceM);

@@ -1,7 +1,8 @@
+import type { Loss } from './packet-loss';
+
 /**
- * Decides whether the rider is at the sign, from each second's loss: the decibels by which the signal is
- * weaker than the beacon's power at 1 m. One second is too noisy to act on, so it adds up evidence
- * (a CUSUM test): a clear change is believed at once, and a marginal one only when it lasts.
+ * Decides whether the rider is at the sign, from each second's loss. One second is too noisy to act on, so it
+ * adds up evidence (a CUSUM test): a clear change is believed at once, and a marginal one only when it lasts.
  */
 export interface SignDetector {
   atSign: boolean;
@@ -25,11 +26,14 @@ const LEAVE_EVIDENCE_DB = 4;
 /** A fade passes. A milder loss that lasts this long is a step or two away. */
 const LEAVE_AFTER_WEAK_S = 8;
 
-export function detectSign(detector: SignDetector, lossDb: number): SignDetector {
+/** A scattered signal is strong now and then by chance, so its decibels count for less. */
+const trustIn = (scatterDb: number): number => Math.min(1, 2 / (1 + scatterDb));
+
+export function detectSign(detector: SignDetector, { lossDb, scatterDb }: Loss): SignDetector {
   if (!detector.atSign) {
     const evidenceDb = Math.max(
       0,
-      detector.evidenceDb + Math.min(ARRIVE_MAX_STEP_DB, ARRIVE_BELOW_DB - lossDb),
+      detector.evidenceDb + Math.min(ARRIVE_MAX_STEP_DB, (ARRIVE_BELOW_DB - lossDb) * trustIn(scatterDb)),
     );
     return evidenceDb >= ARRIVE_EVIDENCE_DB
       ? { ...AWAY_FROM_SIGN, atSign: true, leastLossDb: lossDb }

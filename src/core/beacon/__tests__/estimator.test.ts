@@ -56,3 +56,10 @@ test('a signal that wavers around 3 m keeps one level', () => {
 test('a long silence forgets that the rider was at the sign', () => {
   expect(levels([...times(4, 0.5), ...times(6, null), 2]).at(-1)).toBe('near');
 });
+
+test('a signal that leaps about must stay strong for longer than a steady one', () => {
+  const secondsToArrive = (before) =>
+    levels([...before, ...times(10, 0.7)]).indexOf('immediate') + 1 - before.length;
+  expect(secondsToArrive(times(8, 2))).toBe(2);
+  expect(secondsToArrive([3, 1.4, 3, 1.4, 3, 1.4, 3, 1.4])).toBe(8);
+});
