@@ -1,3 +1,5 @@
+import * as fc from 'fast-check';
+
 import { moveBy } from '@/core/geometry';
 
 import { NO_COURSE, rider, STOP } from './rider';
@@ -123,4 +125,16 @@ describe('passing the stop', () => {
     expect(r.cuesOf('tone')).toEqual([]);
     expect(r.view().phase).toBe('clues');
   });
+});
+
+test('a straight walk on scattered fixes with no course gets no wrong hour', () => {
+  const throws = fc.sample(fc.noBias(fc.tuple(fc.nat(359), fc.nat(7))), { seed: 3, numRuns: 3000 });
+  const r = rider({ fromM: 3200, phone: NO_COURSE });
+  const hours = throws.flatMap(([deg, meters]) => {
+    r.at = moveBy(r.at, r.headingDeg, 1);
+    r.fix(moveBy(r.at, deg, meters));
+    return /(\d+) o'clock/.exec(r.view().direction)?.[1] ?? [];
+  });
+  expect(hours.filter((hour) => !['11', '12', '1'].includes(hour))).toEqual([]);
+  expect(hours.length / throws.length).toBeGreaterThan(0.4);
 });

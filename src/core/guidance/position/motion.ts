@@ -21,6 +21,8 @@ const COURSE_WINDOW_MS = 8000;
 const COURSE_DOUBT_DEG = 15;
 const MIN_LEG_M = 3;
 const LEG_PER_ACCURACY = 0.75;
+/** Slow drift moves both ends of a leg alike. Scatter does not, so it calls for longer legs. */
+const LEG_PER_JITTER = 4;
 const STRAIGHT_DEG = 30;
 
 function reportedSpeed({ recent }: Track): number | null {
@@ -32,7 +34,7 @@ export const isRiding = (track: Track): boolean => (reportedSpeed(track) ?? 0) >
 
 /** The latest trail point before `end` that is far enough from it to be movement and not jitter. */
 function legStart(track: Track, end: TrailPoint): TrailPoint | undefined {
-  const legM = Math.max(MIN_LEG_M, LEG_PER_ACCURACY * track.accuracyM);
+  const legM = Math.max(MIN_LEG_M, LEG_PER_ACCURACY * track.accuracyM, LEG_PER_JITTER * track.jitterM);
   const start = track.trail.findLast((point) => point.atMs <= end.atMs && gapM(point, end) >= legM);
   return start && gapM(start, end) >= (WALKING_MPS * (end.atMs - start.atMs)) / 1000 ? start : undefined;
 }
