@@ -47,6 +47,8 @@ export async function createService({
     predictions: new PolledFeed(feeds.predictions, now),
     alerts: new PolledFeed(feeds.alerts, now),
   };
+  // Loading holds up all else, so it comes before the feeds' timeouts start. With no stops yet it is refused.
+  await context.directory.catalog().catch(() => undefined);
   const api = await createApi(settings);
   await api.register(rateLimit, { global: false });
   await serveOpenApi(api);

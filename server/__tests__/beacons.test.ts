@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { test } from 'node:test';
 
 import { replaceBeacons } from '../db/beacons';
+import { openStore } from '../db/store';
 import { describeError } from '../refusal';
 import { SAMPLE_STOPS } from '../sample/neighborhood';
 import { readBeaconFile } from '../stops/beacon-file';
@@ -64,7 +65,8 @@ test('a bad row is named', async () => {
 test('a stop is in the pilot only with an active beacon, route 70 or 71, and the setting', async (t) => {
   async function pilotStops(env) {
     const { store, anyone } = await startService(t, { env });
-    await replaceBeacons(store.db, await read(CLEAN));
+    const operator = await openStore(store.dataDir);
+    await replaceBeacons(operator.db, await read(CLEAN)).finally(operator.close);
     const { body } = await anyone('GET /stops/nearby?lat=42.4&lon=-70.7&limit=99');
     return body
       .filter((stop) => stop.beaconPilot || stop.beacons.length > 0)

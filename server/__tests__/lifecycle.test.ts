@@ -99,6 +99,13 @@ test('stops a day old are imported again, and serve until that is done', async (
   await eventually(() => /Reading stop_times.txt.*Imported 14 stops/s.test(backend.output()));
 });
 
+test('the stops are in memory before the first request', async (t) => {
+  const { anyone, store } = await startService(t);
+  // A write on the server's own connection does not make it load again.
+  await store.db.updateTable('stops').set({ name: 'Read too late' }).execute();
+  assert.equal(await stopName(anyone), STOP.name);
+});
+
 test('a bad feed or setting is named, and there is no falling back to the sample', async () => {
   await assert.rejects(startBackend({ sample: false }), /no such file or folder/);
   await assert.rejects(startBackend({ env: { PORT: 'eighty' } }), /The setting PORT is wrong/);
