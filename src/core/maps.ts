@@ -1,5 +1,11 @@
+/** A Map or a WeakMap. */
+interface Keyed<K, V> {
+  get(key: K): V | undefined;
+  set(key: K, value: V): unknown;
+}
+
 /** The value under `key`, which `make` supplies the first time. */
-export function obtain<K, V>(known: Map<K, V>, key: K, make: () => V): V {
+export function obtain<K, V>(known: Keyed<K, V>, key: K, make: () => V): V {
   let value = known.get(key);
   if (value === undefined) known.set(key, (value = make()));
   return value;

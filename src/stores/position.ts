@@ -30,8 +30,8 @@ export async function checkLocationAccess({ ask = false } = {}): Promise<Locatio
 export function noteFix(fix: Fix): void {
   const last = usePosition.getState().fix;
   const sharper = Math.abs((last?.accuracyM ?? 0) - (fix.accuracyM ?? 0)) >= NOTICEABLE_M;
-  if (!last || sharper || metersBetween(last, fix) >= NOTICEABLE_M) usePosition.setState({ fix });
-  usePosition.setState({ watchedUntilMs: Date.now() });
+  const noticeable = !last || sharper || metersBetween(last, fix) >= NOTICEABLE_M;
+  usePosition.setState({ fix: noticeable ? fix : last, watchedUntilMs: Date.now() });
 }
 
 function watchPosition(checkAccess: () => Promise<LocationAccess>): () => void {

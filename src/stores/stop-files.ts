@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import type { LatLon } from '@/core/geometry';
+import { obtain } from '@/core/maps';
 import { stopWithCluesSchema } from '@/core/models/stop';
 import { storage } from '@/services/storage';
 
@@ -28,10 +29,8 @@ const ENTRY_LIMIT_BYTES = 500_000;
 let onDisk = new Map<string, StopFile>();
 const sizes = new WeakMap<StopFile, number>();
 
-function bytesOf(file: StopFile): number {
-  if (!sizes.has(file)) sizes.set(file, new TextEncoder().encode(file.text).length);
-  return sizes.get(file)!;
-}
+const bytesOf = (file: StopFile): number =>
+  obtain(sizes, file, () => new TextEncoder().encode(file.text).length);
 
 export function toStopFile(stop: CachedStop): StopFile {
   return { id: stop.id, lat: stop.lat, lon: stop.lon, text: encodeStored(stop), open: () => stop };
@@ -62,8 +61,9 @@ export async function writeStopFiles(files: StopFile[]): Promise<void> {
   const wanted = new Map<string, StopFile>();
   let room = CACHE_BUDGET_BYTES;
   for (const file of files) {
-    if (bytesOf(file) > Math.min(room, ENTRY_LIMIT_BYTES)) continue;
-    room -= bytesOf(file);
+    const bytes = bytesOf(file);
+    if (bytes > Math.min(room, ENTRY_LIMIT_BYTES)) continue;
+    room -= bytes;
     wanted.set(FOLDER + file.id, file);
   }
   const names = await storage.namesUnder(FOLDER);

@@ -24,7 +24,7 @@ function callKeeper(): (earlier: number[] | null, more: number[]) => number[] {
   const byBytes = new Map<string, number[]>();
   const own = new WeakSet<number[]>();
   return (earlier, more) => {
-    if (!earlier) return obtain(byBytes, bytesOf(more), () => [...more]);
+    if (!earlier) return obtain(byBytes, bytesOf(more), () => more);
     const calls = own.has(earlier) ? earlier : [...earlier];
     own.add(calls);
     for (const call of more) calls.push(call);

@@ -12,6 +12,8 @@ import { useAction } from '@/hooks/use-action';
 import { t } from '@/i18n';
 import { useSettings } from '@/stores/settings';
 
+import { clueAction } from './clue-action';
+
 interface Props {
   clue: QueuedClue;
   number: number;
@@ -25,10 +27,6 @@ export function QueuedClueCard({ clue, number, onJudge }: Props): ReactElement {
   const close = (): void => setDialog(null);
   const judge = (action: Verdict['action'], reason?: string): Promise<void> =>
     onJudge({ clueId: clue.id, action, reason, updatedAt: clue.updatedAt });
-  const named = (action: Verdict['action']): { label: string; name: string } => {
-    const label = t(`moderation.${action}`);
-    return { label, name: t('clues.action', { action: label, number }) };
-  };
   const notes = [
     t('moderation.where', {
       walking: walkingWords(t, clue.approachBearingDeg),
@@ -44,9 +42,17 @@ export function QueuedClueCard({ clue, number, onJudge }: Props): ReactElement {
     <Card>
       <ClueLine place={cluePlacement(t, clue, number, units)} text={clue.text} notes={notes} />
       <ButtonRow>
-        <Button {...named('approve')} variant="primary" onPress={() => run(() => judge('approve'))} />
-        <Button {...named('reject')} onPress={() => setDialog('reject')} />
-        <Button {...named('retire')} variant="danger" onPress={() => setDialog('retire')} />
+        <Button
+          {...clueAction('moderation.approve', number)}
+          variant="primary"
+          onPress={() => run(() => judge('approve'))}
+        />
+        <Button {...clueAction('moderation.reject', number)} onPress={() => setDialog('reject')} />
+        <Button
+          {...clueAction('moderation.retire', number)}
+          variant="danger"
+          onPress={() => setDialog('retire')}
+        />
       </ButtonRow>
       {dialog === 'reject' && (
         <ReasonDialog

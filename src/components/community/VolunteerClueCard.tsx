@@ -16,6 +16,8 @@ import { useUser } from '@/stores/account';
 import { submitWrite } from '@/stores/outbox';
 import { useSettings } from '@/stores/settings';
 
+import { clueAction } from './clue-action';
+
 interface Props {
   stop: Stop;
   clue: ListedClue;
@@ -32,10 +34,6 @@ export function VolunteerClueCard({ stop, clue, number, heading, onEdit }: Props
   const userId = useUser()?.id;
   const own = userId !== undefined && clue.authorId === userId;
   const close = (): void => setDialog(null);
-  const named = (key: string): { label: string; name: string } => ({
-    label: t(key),
-    name: t('clues.action', { action: t(key), number }),
-  });
   const notes = [
     t(`clues.status.${clue.unsent ? 'unsent' : clue.status}`),
     clue.rejectReason && t('clues.reason', { reason: clue.rejectReason }),
@@ -56,12 +54,16 @@ export function VolunteerClueCard({ stop, clue, number, heading, onEdit }: Props
       />
       {own && (
         <ButtonRow>
-          {clue.status !== 'retired' && <Button {...named('clues.edit')} onPress={onEdit} />}
-          <Button {...named('common.delete')} variant="danger" onPress={() => setDialog('delete')} />
+          {clue.status !== 'retired' && <Button {...clueAction('clues.edit', number)} onPress={onEdit} />}
+          <Button
+            {...clueAction('common.delete', number)}
+            variant="danger"
+            onPress={() => setDialog('delete')}
+          />
         </ButtonRow>
       )}
       {!own && clue.status !== 'retired' && clue.status !== 'rejected' && (
-        <Button {...named('clues.flag')} onPress={() => setDialog('flag')} />
+        <Button {...clueAction('clues.flag', number)} onPress={() => setDialog('flag')} />
       )}
       {dialog === 'delete' && (
         <Confirm

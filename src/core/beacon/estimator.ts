@@ -1,6 +1,6 @@
 import { median } from '../median';
 import { type BeaconLevel, LEVEL_EDGE_M, levelAt } from './levels';
-import { createLossMeter } from './packet-loss';
+import { createLossMeter } from './path-loss';
 import { AWAY_FROM_SIGN, detectSign } from './sign-detector';
 
 export interface RangeEstimator {

@@ -1,4 +1,4 @@
-import type { Loss } from './packet-loss';
+import type { Loss } from './path-loss';
 
 /**
  * Decides whether the rider is at the sign, from each second's loss. One second is too noisy to act on, so it
