@@ -102,7 +102,7 @@ test('a far stop that a backup brings to this phone is cached for use with no si
   await connect('offline');
   await launch();
   await press(entry(1));
-  expect(page()).toContain('It has 2 clues.');
+  expect(page()).toContain('This stop has 2 clues.');
 });
 
 test('Arrivals can be narrowed to saved routes', async () => {
