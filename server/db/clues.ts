@@ -35,18 +35,26 @@ export async function listCluesAt(db: Db, stopId: string, viewer: User | null): 
   return rows.map(toClue).filter((clue) => maySee(viewer, clue));
 }
 
-/** Approved clues by stop id: all of them, or those of one stop. */
-export async function loadRiderClues(db: Db, onlyStopId?: string): Promise<Map<string, RiderClue[]>> {
-  const rows = await db
-    .selectFrom('clues')
+const approvedClues = (db: Db) => db.selectFrom('clues').where('status', '=', 'approved');
+
+/** The approved clues of each of these stops. */
+export async function loadRiderClues(db: Db, stopIds: string[]): Promise<Map<string, RiderClue[]>> {
+  const rows = await approvedClues(db)
     .select(['stopId', 'id', 'status', 'kind', 'approachBearingDeg', 'distanceFromSignFt', 'text'])
-    .where('status', '=', 'approved')
-    .$if(onlyStopId !== undefined, (query) => query.where('stopId', '=', onlyStopId!))
+    .where('stopId', 'in', stopIds)
     .orderBy(WALKING_ORDER)
     .execute();
-  const clues = new Map<string, RiderClue[]>();
+  const clues = new Map(stopIds.map((id): [string, RiderClue[]] => [id, []]));
   for (const { stopId, ...clue } of rows) addTo(clues, stopId, clue);
   return clues;
+}
+
+export async function countRiderClues(db: Db): Promise<Map<string, number>> {
+  const rows = await approvedClues(db)
+    .select(['stopId', db.fn.countAll<number>().as('count')])
+    .groupBy('stopId')
+    .execute();
+  return new Map(rows.map((row) => [row.stopId, row.count]));
 }
 
 /** Changes a clue. `updatedAt` is also its version, so it moves on even within one millisecond. */

@@ -1,5 +1,5 @@
 import { metersBetween } from '../../src/core/geometry';
-import type { BusNetwork, NetworkStop } from '../stops/network';
+import type { BusNetwork, NetworkStop, StoredNetwork } from '../stops/network';
 import { inBatches } from './batches';
 import { reviseClue } from './clues';
 import { readMeta, writeMeta } from './meta';
@@ -53,7 +53,7 @@ export function replaceStops(
   });
 }
 
-export async function loadNetwork(db: Db): Promise<BusNetwork & { removedIds: Set<string> }> {
+export async function loadNetwork(db: Db): Promise<StoredNetwork> {
   const rows = await db.selectFrom('stops').selectAll().orderBy('id').execute();
   const stops = rows
     .filter((row) => !row.removed)

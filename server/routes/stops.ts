@@ -11,6 +11,7 @@ import type { Catalog } from '../stops/catalog';
 import { idList, idParams, queryNumber } from './shapes';
 
 const includeQuery = z.object({ include: z.literal('clues').optional() });
+type Included = z.infer<typeof includeQuery>;
 const nearbyQuery = includeQuery.extend({
   lat: queryNumber(latField),
   lon: queryNumber(lonField),
@@ -29,10 +30,14 @@ const HOME_LIST_STOPS = 10;
 const sendJson = (reply: FastifyReply, json: string): FastifyReply =>
   reply.type('application/json; charset=utf-8').send(json);
 
-const listJson = (catalog: Catalog, stops: Stop[], withClues: boolean): string =>
-  `[${stops.map((stop) => catalog.toJson(stop, withClues)).join()}]`;
+const sendList = (reply: FastifyReply, items: string[]): FastifyReply => sendJson(reply, `[${items.join()}]`);
 
 export function stopRoutes(api: Api, { directory }: Context): void {
+  const toJson = async (catalog: Catalog, stops: Stop[], { include }: Included): Promise<string[]> =>
+    include
+      ? (await directory.withClues(stops)).map((stop) => JSON.stringify(stop))
+      : stops.map((stop) => catalog.toJson(stop));
+
   api.get(
     '/stops/nearby',
     {
@@ -49,8 +54,8 @@ export function stopRoutes(api: Api, { directory }: Context): void {
       const limit = query.limit ?? (withClues ? SERVER_LIMITS.nearbyStops : HOME_LIST_STOPS);
       const near = catalog.nearest(query, query.radiusM, limit);
       const stops = query.alsoIds ? [...new Set([...near, ...catalog.findAll(query.alsoIds)])] : near;
-      if (!query.layout) return sendJson(reply, listJson(catalog, stops, withClues));
-      return sendJson(reply, JSON.stringify(toStopColumns(stops.map((stop) => catalog.withClues(stop)))));
+      if (!query.layout) return sendList(reply, await toJson(catalog, stops, query));
+      return sendJson(reply, JSON.stringify(toStopColumns(await directory.withClues(stops))));
     },
   );
 
@@ -65,7 +70,7 @@ export function stopRoutes(api: Api, { directory }: Context): void {
     },
     async ({ query }, reply) => {
       const catalog = await directory.catalog();
-      return sendJson(reply, listJson(catalog, catalog.search(query.q), !!query.include));
+      return sendList(reply, await toJson(catalog, catalog.search(query.q), query));
     },
   );
 
@@ -81,7 +86,8 @@ export function stopRoutes(api: Api, { directory }: Context): void {
     },
     async ({ params, query }, reply) => {
       const catalog = await directory.catalog();
-      return sendJson(reply, catalog.toJson(catalog.require(params.id), !!query.include));
+      const [json] = await toJson(catalog, [catalog.require(params.id)], query);
+      return sendJson(reply, json!);
     },
   );
 }

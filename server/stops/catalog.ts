@@ -1,36 +1,23 @@
 import { bearingBetween, metersBetween } from '../../src/core/geometry';
 import { addTo, obtain } from '../../src/core/maps';
-import type { RiderClue } from '../../src/core/models/clue';
-import { type Beacon, servesPilotRoute, type Stop, type StopWithClues } from '../../src/core/models/stop';
+import { type Beacon, servesPilotRoute, type Stop } from '../../src/core/models/stop';
 import { createStopFinder } from '../../src/core/search';
 import { spokenName } from '../../src/core/spoken-names';
 import { Refused } from '../refusal';
 import { indexByPlace, type NearestFinder } from './nearby-grid';
-import type { BusNetwork, NetworkStop } from './network';
+import type { NetworkStop, StoredNetwork } from './network';
 
 const NEIGHBOR_M = 40;
 
-export interface CatalogSource extends BusNetwork {
-  removedIds: Set<string>;
-  /** Active beacons; none while the pilot is off. */
-  beacons: Beacon[];
-  clues: Map<string, RiderClue[]>;
-}
-
-function toStop(stop: NetworkStop, itsBeacons: Beacon[], clueCount: number): Stop {
-  const routeIds = [...new Set(stop.routes.map((route) => route.routeId))];
-  const beacons = servesPilotRoute({ routeIds }) ? itsBeacons : [];
-  const beaconPilot = beacons.length > 0;
-  return {
-    ...stop,
-    spokenName: spokenName(stop.name),
-    routeIds,
-    beaconPilot,
-    beacons,
-    clueCount,
-    neighbor: null,
-  };
-}
+const toStop = (stop: NetworkStop): Stop => ({
+  ...stop,
+  spokenName: spokenName(stop.name),
+  routeIds: [...new Set(stop.routes.map((route) => route.routeId))],
+  beaconPilot: false,
+  beacons: [],
+  clueCount: 0,
+  neighbor: null,
+});
 
 function neighborOf(stop: Stop, nearest: NearestFinder<Stop>): Stop['neighbor'] {
   const other = nearest(stop, NEIGHBOR_M, 2).find((candidate) => candidate !== stop);
@@ -43,19 +30,15 @@ function neighborOf(stop: Stop, nearest: NearestFinder<Stop>): Stop['neighbor'] 
   };
 }
 
-/** The stops that riders may see, with their approved clues, held in memory and ready to send. */
+/** The stops of one import that riders may see, held in memory and ready to send. */
 export class Catalog {
   readonly nearest: NearestFinder<Stop>;
   readonly search: (query: string) => Stop[];
   private readonly stops = new Map<string, Stop>();
   private readonly written = new Map<Stop, string>();
 
-  constructor(private readonly source: CatalogSource) {
-    const beacons = new Map<string, Beacon[]>();
-    for (const beacon of source.beacons) addTo(beacons, beacon.stopId, beacon);
-    const stops = source.stops
-      .filter((stop) => stop.outdoor)
-      .map((stop) => toStop(stop, beacons.get(stop.id) ?? [], source.clues.get(stop.id)?.length ?? 0));
+  constructor(private readonly network: StoredNetwork) {
+    const stops = network.stops.filter((stop) => stop.outdoor).map(toStop);
     this.nearest = indexByPlace(stops);
     this.search = createStopFinder(stops);
     for (const stop of stops) {
@@ -76,36 +59,36 @@ export class Catalog {
   require(id: string): Stop {
     const stop = this.stops.get(id);
     if (stop) return stop;
-    throw this.source.removedIds.has(id)
+    throw this.network.removedIds.has(id)
       ? new Refused(404, 'stop_removed', 'This stop is no longer in service.')
       : new Refused(404, 'stop_not_found', 'That stop was not found.');
   }
 
   /** The routes that riders know a feed's route by; none for a train, a shuttle or an unknown route. */
   publicRouteIds(feedRouteId: string): string[] {
-    return this.source.publicRouteIds.get(feedRouteId) ?? [];
+    return this.network.publicRouteIds.get(feedRouteId) ?? [];
   }
 
-  setClues(stopId: string, clues: RiderClue[]): void {
-    this.source.clues.set(stopId, clues);
+  /** Sets all that can change between imports. */
+  update(activeBeacons: Beacon[], clueCounts: Map<string, number>): void {
+    const beacons = new Map<string, Beacon[]>();
+    for (const beacon of activeBeacons) addTo(beacons, beacon.stopId, beacon);
+    for (const stop of this.stops.values()) {
+      stop.beacons = (servesPilotRoute(stop) && beacons.get(stop.id)) || [];
+      stop.beaconPilot = stop.beacons.length > 0;
+      this.setClueCount(stop.id, clueCounts.get(stop.id) ?? 0);
+    }
+  }
+
+  setClueCount(stopId: string, count: number): void {
     const stop = this.stops.get(stopId);
     if (!stop) return;
-    stop.clueCount = clues.length;
+    stop.clueCount = count;
     this.written.delete(stop);
   }
 
-  withClues(stop: Stop): StopWithClues {
-    return { ...stop, clues: this.cluesAt(stop) };
-  }
-
   /** Writing JSON would be most of a request's work, so each stop's is kept. */
-  toJson(stop: Stop, withClues: boolean): string {
-    const json = obtain(this.written, stop, () => JSON.stringify(stop));
-    if (!withClues) return json;
-    return `${json.slice(0, -1)},"clues":${JSON.stringify(this.cluesAt(stop))}}`;
-  }
-
-  private cluesAt(stop: Stop): RiderClue[] {
-    return this.source.clues.get(stop.id) ?? [];
+  toJson(stop: Stop): string {
+    return obtain(this.written, stop, () => JSON.stringify(stop));
   }
 }

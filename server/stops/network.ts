@@ -8,3 +8,8 @@ export interface BusNetwork {
   /** For each route id in the agency's feeds, the routes that riders know it by. */
   publicRouteIds: Map<string, string[]>;
 }
+
+export interface StoredNetwork extends BusNetwork {
+  /** Stops that an earlier import had. */
+  removedIds: Set<string>;
+}
