@@ -54,6 +54,22 @@ test('the direction is prefilled from the first trusted heading, and an error is
   expect(await queued(text)).toMatchObject([{ approachBearingDeg: 270 }]);
 });
 
+test.each(['Feet', 'Meters'])('fixing a typo changes nothing else about a clue, in %s', async (units) => {
+  const [text, fixed] = [newText(), newText()];
+  const place = { kind: 'fence', approachBearingDeg: 110, distanceFromSignFt: 37 };
+  const who = await app.newAccount();
+  await app.addClue(who, 'sample-5', text, place);
+  await app.launchNear(5);
+  await openTab('Settings');
+  await press(units);
+  await app.signIn(who);
+  await app.openVolunteerStop();
+  await press(`Edit clue ${numberOf(text)}`);
+  await app.type('Clue text', fixed);
+  await press('Save clue');
+  expect(await queued(fixed)).toMatchObject([place]);
+});
+
 test('offline writes survive a restart and go out in order on reconnecting', async () => {
   const [first, fixed, dropped] = [newText(), newText(), newText()];
   await volunteerAtStop();

@@ -30,9 +30,12 @@ export function useClueForm(clue: ListedClue | undefined): ClueForm {
     distanceFromSignFt: clue ? distanceAsTyped(clue.distanceFromSignFt, units) : '',
     permanent: clue !== undefined,
   };
+  // The picker has eight points, and a stored bearing may lie between two. It stays unless another is picked.
+  const bearingOf = (picked: string): number =>
+    clue && picked === initial.approachBearingDeg ? clue.approachBearingDeg : parseInt(picked, 10);
   const prepare = (typed: Typed): object => ({
     ...typed,
-    approachBearingDeg: parseInt(typed.approachBearingDeg, 10),
+    approachBearingDeg: bearingOf(typed.approachBearingDeg),
     distanceFromSignFt: typedDistanceFt(typed.distanceFromSignFt, units),
   });
   const words = { farthest: distanceWords(t, LIMITS.clueDistanceFt * METERS_PER_FOOT, units) };
