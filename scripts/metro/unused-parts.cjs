@@ -5,6 +5,7 @@ const UNUSED_COMPONENTS = [
   'ActivityIndicator',
   'Button',
   'FlatList',
+  'Image',
   'ImageBackground',
   'SectionList',
   'Switch',
@@ -26,7 +27,9 @@ const ON_THE_WEB = [
   // Only gesture-handler asks for it, and works without it.
   /\/node_modules\/react-native-reanimated\//,
   new RegExp(`/react-native-web/dist/exports/(${[...UNUSED_COMPONENTS, ...WEB_ONLY_COMPONENTS].join('|')})/`),
-  /\/react-native-web\/.*\/Animated(Flat|Section)List\.js$/,
+  /\/react-native-web\/.*\/Animated(FlatList|SectionList|Image)\.js$/,
+  // Its buttons and its old engine. The app uses only gestures.
+  /\/react-native-gesture-handler\/.*\/(web_hammer\/|components\/(?!GestureHandlerRootView))/,
 ];
 
 const isUnused = (path, platform) =>

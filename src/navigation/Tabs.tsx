@@ -15,7 +15,7 @@ import { VolunteerMapScreen } from '@/screens/VolunteerMapScreen';
 import { VolunteerStopScreen } from '@/screens/VolunteerStopScreen';
 
 import type { StackParams, TabParams } from './route-types';
-import { guardedLayout, useStackOptions } from './stack-options';
+import { guardedLayout, NO_HEADER, useStackOptions } from './stack-options';
 import { TabBar } from './TabBar';
 
 const Stack = createNativeStackNavigator<StackParams>();
@@ -44,7 +44,7 @@ function TabStack({ first }: { first: keyof StackParams }): ReactElement {
 
 export function Tabs(): ReactElement {
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tab.Navigator screenOptions={NO_HEADER} tabBar={(props) => <TabBar {...props} />}>
       {FIRST_SCREENS.map((first) => (
         <Tab.Screen key={first} name={`${first}Tab`}>
           {() => <TabStack first={first} />}

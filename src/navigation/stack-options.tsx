@@ -5,9 +5,14 @@ import { CrashGuard } from '@/components/ui/CrashGuard';
 import { useReducedMotion } from '@/hooks/use-reduced-motion';
 import { useLaunched } from '@/stores/launched';
 
-/** Each screen draws its own header, because a native title is no heading on Android. */
+/**
+ * Each screen draws its own header, because a native title is no heading on Android.
+ * Without `header`, a navigator loads the stock one even while it is hidden.
+ */
+export const NO_HEADER = { headerShown: false, header: (): null => null };
+
 export const useStackOptions = (): NativeStackNavigationOptions => ({
-  headerShown: false,
+  ...NO_HEADER,
   animation: useReducedMotion() ? 'none' : 'default',
 });
 
