@@ -1,6 +1,6 @@
 import type { Sentence } from '../sentences';
 import { type Draft, hint, say } from './draft';
-import { isMoving, isRiding } from './position/motion';
+import { isRiding, mayBeMoving } from './position/motion';
 import { gapM, STOP } from './position/plane';
 import { sightStop } from './position/sighting';
 import type { Track } from './position/track';
@@ -40,7 +40,7 @@ function callSpacingM(state: GuidanceState, track: Track): number {
 
 function isCallDue(state: GuidanceState, track: Track): boolean {
   const { lastCall, nowMs, sighting } = state;
-  const awaitsHeading = sighting?.clockDeg === null && isMoving(track) && !isRiding(track);
+  const awaitsHeading = sighting?.clockDeg === null && mayBeMoving(track) && !isRiding(track);
   if (state.callOwed || !lastCall) return !awaitsHeading || nowMs - track.startedMs >= HEADING_WAIT_MS;
   if ((state.phase === 'clues' && state.clues.length) || state.beacon.level !== 'none') return false;
   if (nowMs - lastCall.atMs < (isRiding(track) ? RIDING_GAP_MS : MIN_GAP_MS)) return false;

@@ -127,14 +127,27 @@ describe('passing the stop', () => {
   });
 });
 
-test('a straight walk on scattered fixes with no course gets no wrong hour', () => {
+describe('a straight walk on scattered fixes with no course', () => {
   const throws = fc.sample(fc.noBias(fc.tuple(fc.nat(359), fc.nat(7))), { seed: 3, numRuns: 3000 });
-  const r = rider({ fromM: 3200, phone: NO_COURSE });
-  const hours = throws.flatMap(([deg, meters]) => {
+  function step(r, [deg, meters]) {
     r.at = moveBy(r.at, r.headingDeg, 1);
-    r.fix(moveBy(r.at, deg, meters));
-    return /(\d+) o'clock/.exec(r.view().direction)?.[1] ?? [];
+    return r.fix(moveBy(r.at, deg, meters));
+  }
+
+  test('gets no wrong hour', () => {
+    const r = rider({ fromM: 3200, phone: NO_COURSE });
+    const hours = throws.flatMap((off) => /(\d+) o'clock/.exec(step(r, off).view().direction)?.[1] ?? []);
+    expect(hours.filter((hour) => !['11', '12', '1'].includes(hour))).toEqual([]);
+    expect(hours.length / throws.length).toBeGreaterThan(0.4);
   });
-  expect(hours.filter((hour) => !['11', '12', '1'].includes(hour))).toEqual([]);
-  expect(hours.length / throws.length).toBeGreaterThan(0.4);
+
+  test('hears an hour in most calls, as each waits a few steps for one', () => {
+    const calls = Array.from({ length: 7 }, (_, walk) =>
+      throws
+        .slice(walk * 400, (walk + 1) * 400)
+        .reduce(step, rider({ fromM: 480, phone: NO_COURSE }))
+        .heard('approach'),
+    ).flat();
+    expect(calls.filter((call) => call.includes("o'clock")).length / calls.length).toBeGreaterThan(0.8);
+  });
 });

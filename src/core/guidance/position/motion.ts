@@ -66,6 +66,10 @@ export function isMoving(track: Track): boolean {
   return speed >= WALKING_MPS || (speed === 0 && keepsStepping(track, BRISK_MPS + track.jitterM));
 }
 
+/** Scatter can hide a walker's steps for a moment, so with no speed from the phone any steady drift counts. */
+export const mayBeMoving = (track: Track): boolean =>
+  reportedSpeed(track) === null ? speedOf(track.at) >= WALKING_MPS : isMoving(track);
+
 /** Android reports an unknown course as 0, so due north counts only if the fixes head that way. */
 const hasCourse = ({ courseDeg, speedMps }: Sample, velocity: Offset): boolean =>
   courseDeg !== null &&
