@@ -168,6 +168,10 @@ test('acceptance 9: with Bluetooth off, one notice is spoken and the clues still
 test('acceptance 10: in airplane mode a cached stop has clues, and arrivals with their age or none', async () => {
   await launchNear(1, 60);
   await app.openNearestStop();
+  // The phone's clock has stood still while the app compiled, and must be right when it stores times.
+  jest.setSystemTime(jest.getRealSystemTime());
+  await app.leaveApp();
+  await app.returnToApp();
   await connect('offline');
   jest.setSystemTime(jest.getRealSystemTime() + 3 * 60_000);
   await launch();

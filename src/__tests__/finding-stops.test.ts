@@ -145,16 +145,27 @@ test('Arrivals does not say that no buses are due at stops it has not heard abou
   expect(page()).toContain('Checking times');
 });
 
-test.each([-3, 3])('a clock that is %d hours out never gives wrong minutes', async (hours) => {
-  jest.setSystemTime(Date.now() + hours * 3_600_000);
+test.each([-180, -4, 4, 180])('a clock that is %d minutes out never gives wrong minutes', async (minutes) => {
+  jest.setSystemTime(Date.now() + minutes * 60_000);
   await launch();
   await app.openNearestStop();
   expect(page()).toMatch(/Next buses\nRoute 70 inbound, (1?\d minutes?|Arriving)\./);
 
   await connect('offline');
+  await pass(180);
   await launch();
   await app.openNearestStop();
   expect(page()).toContain('Next buses\nArrival times unavailable.\nRoute 70 inbound, No times.');
+});
+
+test('stored times are dropped once the clock has been set back', async () => {
+  await launch();
+  await app.openNearestStop();
+  await connect('offline');
+  jest.setSystemTime(Date.now() - 3_600_000);
+  await launch();
+  await app.openNearestStop();
+  expect(page()).toContain('Next buses\nArrival times unavailable.');
 });
 
 test('known fault: Back returns focus to the row that was opened', async () => {

@@ -1,9 +1,9 @@
 import * as z from 'zod';
 
-import { isOutOfDate, type StopPredictions } from '@/core/arrivals';
+import { isOutOfDate } from '@/core/arrivals';
 import { predictionSchema } from '@/core/models/realtime';
 import { api } from '@/services/backend/api';
-import { trueNow } from '@/services/backend/server-clock';
+import { isClockWrong, trueNow } from '@/services/backend/server-clock';
 
 import { type Persisted, persisted } from './persisted';
 
@@ -11,17 +11,28 @@ import { type Persisted, persisted } from './persisted';
 const STOPS_KEPT = 60;
 const BUSES_KEPT_PER_STOP = 40;
 
-export const predictions: Persisted<Record<string, StopPredictions>> = persisted({
+const answerSchema = z.object({
+  predictions: predictionSchema.array(),
+  asOfMs: z.number(),
+  /** Whether the phone's clock was wrong when it came. */
+  clockWrong: z.boolean().optional(),
+});
+type Answer = z.infer<typeof answerSchema>;
+
+export const predictions: Persisted<Record<string, Answer>> = persisted({
   name: 'predictions',
-  schema: z.record(z.string(), z.object({ predictions: predictionSchema.array(), asOfMs: z.number() })),
+  schema: z.record(z.string(), answerSchema),
   initial: {},
 });
 
-/** Times stored "in the future" mean that the phone's clock is slow, and every wait would sound too long. */
+/**
+ * At launch only the phone's clock can date stored times, so they are dropped if it cannot be trusted:
+ * it was wrong when they came, or it puts them in the future.
+ */
 export async function loadPredictions(): Promise<void> {
   await predictions.load();
   const datable = Object.entries(predictions.get()).filter(
-    ([, { asOfMs }]) => !isOutOfDate(trueNow(), asOfMs),
+    ([, { asOfMs, clockWrong }]) => !clockWrong && !isOutOfDate(trueNow(), asOfMs),
   );
   predictions.use.setState(Object.fromEntries(datable), true);
 }
@@ -29,9 +40,13 @@ export async function loadPredictions(): Promise<void> {
 export async function refreshPredictions(stopIds: string[]): Promise<void> {
   const answer = await api.predictions(stopIds);
   const asOfMs = answer[0] ? Date.parse(answer[0].fetchedAt) : trueNow();
-  const fresh = stopIds.map((id): [string, StopPredictions] => [
+  const fresh = stopIds.map((id): [string, Answer] => [
     id,
-    { predictions: answer.filter(({ stopId }) => stopId === id).slice(0, BUSES_KEPT_PER_STOP), asOfMs },
+    {
+      predictions: answer.filter(({ stopId }) => stopId === id).slice(0, BUSES_KEPT_PER_STOP),
+      asOfMs,
+      clockWrong: isClockWrong(),
+    },
   ]);
   const others = Object.entries(predictions.get())
     .filter(([id]) => !stopIds.includes(id))
