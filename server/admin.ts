@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { chmodSync, existsSync, renameSync, rmSync } from 'node:fs';
+import { existsSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { setFlagsFromString } from 'node:v8';
 
 import type { User } from '../src/core/models/account';
@@ -64,11 +64,11 @@ const COMMANDS: Record<string, (store: Store, argument: string) => Promise<void>
 
   async backup(store, path) {
     if (existsSync(path)) throw new Error(`${path} already exists. Name a new file.`);
-    // Under another name until it is whole.
+    // Under another name until it is whole, and private from its first byte.
     const draft = `${path}.partial`;
     rmSync(draft, { force: true });
+    writeFileSync(draft, '', { mode: 0o600 });
     await store.backUpTo(draft);
-    chmodSync(draft, 0o600);
     renameSync(draft, path);
     console.log(`Backed up to ${path}.`);
   },

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { readFileSync } from 'node:fs';
+import { readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 
@@ -56,6 +56,7 @@ test("the operator's commands, beside a running server", async (t) => {
     const backup = backend.admin('backup', databasePath(dataDir)).finally(() => (backingUp = false));
     while (backingUp) await user(`PUT /account`, { displayName: String(Date.now()) });
     await backup;
+    assert.equal(statSync(databasePath(dataDir)).mode & 0o077, 0, 'only its owner may read it');
     await assert.rejects(backend.admin('backup', databasePath(dataDir)), /already exists/);
 
     const { url } = await startService(restore, { dataDir, source: null });

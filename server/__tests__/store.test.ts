@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { readFileSync, writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 
@@ -64,4 +64,11 @@ test('a data folder holds sample or real data, and refuses the other', async () 
     await (await openStore(dataDir, kind)).close();
     await assert.rejects(openStore(dataDir, other), new RegExp(`holds ${kind} data`));
   }
+});
+
+test('a new database and its journals are private, in a folder that was already there', async (t) => {
+  const { dataDir, close } = await openStore(tempFolder(), 'real');
+  t.after(close);
+  const modes = readdirSync(dataDir).map((name) => statSync(join(dataDir, name)).mode & 0o777);
+  assert.deepEqual(modes, [0o600, 0o600, 0o600]);
 });

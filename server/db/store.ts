@@ -1,4 +1,4 @@
-import { mkdirSync } from 'node:fs';
+import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import Sqlite from 'better-sqlite3';
@@ -30,6 +30,8 @@ class LockingDriver extends SqliteDriver {
 
 function openSqlite(path: string): Sqlite.Database {
   try {
+    // It holds the signing key, and SQLite would make it readable by all. Its journals take the same mode.
+    if (!existsSync(path)) writeFileSync(path, '', { flag: 'a', mode: 0o600 });
     const sqlite = new Sqlite(path, { timeout: 15_000 });
     sqlite.pragma('journal_mode = WAL');
     // An acknowledged write must survive a power cut.
