@@ -39,6 +39,20 @@ test.describe('on the sample', () => {
     }
   });
 
+  test('Enter in a field keeps focus there, also when the field is refused', async ({ app, page }) => {
+    await app.search('harbor');
+    await app.field('Search stop or route').press('Enter');
+    await app.hear('stops found');
+    await expect(app.field('Search stop or route')).toBeFocused();
+
+    await app.tab('Account');
+    await app.expectScreen('Sign in or sign up');
+    await app.field('Email').fill('pat');
+    await page.keyboard.press('Enter');
+    await app.hear('Enter an email address');
+    await expect(app.field('Email')).toBeFocused();
+  });
+
   test('leaving guidance returns focus to Start guidance', async ({ app }) => {
     await app.press(NEAREST);
     await app.press('Start guidance');

@@ -1,5 +1,5 @@
 import { type ReactElement, type RefObject, use, useRef } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 
 import type { Bound } from '@/hooks/use-form';
 
@@ -37,6 +37,8 @@ export function Field({ label, kind, value, error, onChange, onSubmit, focusRef 
         accessibilityLabel={fieldName(label, error)}
         value={value}
         onChangeText={onChange}
+        // On a phone, Enter puts the keyboard away. In a browser the same blur would lose the user's place.
+        blurOnSubmit={Platform.OS === 'web' ? false : undefined}
         onSubmitEditing={() => {
           notePress(ref, owner);
           onSubmit?.();
