@@ -221,6 +221,19 @@ test('a closure is read first and asked about, and one that arrives late interru
   expect(await heard()).toMatch(/^Guidance to Lantern/);
 });
 
+test('at a closed stop the rider is told so again, and never to wait there', async () => {
+  await launchNear(7);
+  await startGuidance();
+  await press('Guide me there anyway');
+  await heard();
+  await press("I'm at the stop");
+  expect(await heard()).toMatch(/Guidance has ended\.\s+This stop is closed\./);
+  expect(page()).toMatch(/^At the stop\nThis stop is closed\./);
+  expect(page()).not.toContain('Wait beside');
+  await press('Arrivals');
+  expect(page()).toContain('At this stop\nThis stop is closed.');
+});
+
 test('a closure that could not be fetched at the start is spoken later in the walk', async () => {
   await launchNear(7);
   network.slow = /alerts/;

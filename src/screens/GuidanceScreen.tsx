@@ -5,11 +5,12 @@ import { ChangeDirection } from '@/components/guidance/ChangeDirection';
 import { GuidanceControls } from '@/components/guidance/GuidanceControls';
 import { GuidancePanel } from '@/components/guidance/GuidancePanel';
 import { Transcript } from '@/components/guidance/Transcript';
+import { Warnings } from '@/components/transit/Warnings';
 import { Button } from '@/components/ui/Button';
-import { Callout } from '@/components/ui/Callout';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import type { GuidancePress } from '@/core/guidance';
+import { useSpoken } from '@/hooks/use-spoken';
 import { useCachedStop, useStopWarnings } from '@/hooks/use-stop';
 import { useWalk } from '@/hooks/use-walk';
 import { t } from '@/i18n';
@@ -46,6 +47,8 @@ export function GuidanceScreen({
   useEffect(() => {
     if (arrived) moveFocus(heading);
   }, [arrived]);
+  // The walk may have been long, and this is when the rider decides whether to wait.
+  useSpoken(arrived ? warnings.join(' ') : null);
 
   const leave = useCallback(() => {
     // A resumed walk has no Stop Detail beneath it.
@@ -78,11 +81,11 @@ export function GuidanceScreen({
         <Button label={t(stop ? 'walk.backToStop' : 'walk.leavePractice')} size="large" onPress={leave} />
       </>
     );
+    const ending = !stop ? 'walk.practiceOver' : warnings.length ? 'walk.finished' : 'walk.waitAt';
     return (
       <Screen title={t('walk.finishedTitle')} headingRef={heading} dock={choices} noBackButton>
-        <Text variant="title">
-          {stop ? t('walk.waitAt', { name: stopName ?? '' }) : t('walk.practiceOver')}
-        </Text>
+        <Warnings warnings={warnings} />
+        <Text variant="title">{t(ending, { name: stopName ?? '' })}</Text>
       </Screen>
     );
   }
@@ -95,14 +98,7 @@ export function GuidanceScreen({
       dock={<GuidanceControls onPress={press} onStop={leave} />}
       noBackButton
     >
-      {[...warnings, view?.warning].map(
-        (warning) =>
-          warning && (
-            <Callout key={warning} tone="warning">
-              {warning}
-            </Callout>
-          ),
-      )}
+      <Warnings warnings={view?.warning ? [...warnings, view.warning] : warnings} />
       {view && <GuidancePanel view={view} onPress={press} />}
       {view?.beaconLine && (
         <Text variant="title" className="text-center">

@@ -5,6 +5,7 @@ import { CluePreview } from '@/components/transit/CluePreview';
 import { ReportButton } from '@/components/transit/ReportButton';
 import { StartGuidanceButton } from '@/components/transit/StartGuidanceButton';
 import { StopArrivals } from '@/components/transit/StopArrivals';
+import { Warnings } from '@/components/transit/Warnings';
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { Section } from '@/components/ui/Layout';
@@ -45,11 +46,7 @@ export function StopDetailScreen({ navigation, route }: ScreenProps<'StopDetail'
 
   return (
     <Screen title={stop.spokenName}>
-      {warnings.map((warning) => (
-        <Callout key={warning} tone="warning">
-          {warning}
-        </Callout>
-      ))}
+      <Warnings warnings={warnings} />
       {!stop.removed && (
         <>
           <Text>{joinSentences(summary)}</Text>

@@ -12,17 +12,20 @@ import { inRiderOrder } from '@/core/saved-routes';
 import { distanceToStop } from '@/core/stop-words';
 import { usePredictions } from '@/hooks/use-predictions';
 import { useSpoken } from '@/hooks/use-spoken';
+import { useStopWarnings } from '@/hooks/use-stop';
 import { t } from '@/i18n';
 import { savedRoutes } from '@/stores/saved-routes';
 import { useSettings } from '@/stores/settings';
+import type { CachedStop } from '@/stores/stop-files';
 
 import { RouteLine } from './RouteLine';
 import { TimesLines } from './TimesLines';
+import { Warnings } from './Warnings';
 
 interface Props {
   stops: Stop[];
   /** The stop that the rider has just said they are at. It must be among `stops`. */
-  first: Stop | undefined;
+  first: CachedStop | undefined;
   from: Fix | null;
   savedOnly: boolean;
   onOpen(stop: Stop): void;
@@ -35,6 +38,7 @@ export function ArrivalGroups({ stops, first, from, savedOnly, onOpen }: Props):
   const { byStop, outcome, nowMs } = usePredictions(stops.map((stop) => stop.id));
   const units = useSettings((settings) => settings.units);
   const saved = inRiderOrder(savedRoutes.use());
+  const warnings = useStopWarnings(first);
 
   // A row stays once it has been listed, so that its last bus leaving does not take focus with it.
   const [listed, setListed] = useState(new Set<string>());
@@ -72,6 +76,7 @@ export function ArrivalGroups({ stops, first, from, savedOnly, onOpen }: Props):
       {!caveat && !sections.length && <Callout>{t(empty)}</Callout>}
       {sections.map(({ title, calls }) => (
         <Section key={title} title={title}>
+          {calls === here && <Warnings warnings={warnings} />}
           {calls.map(({ stop, route }) => {
             const times = routeTimes(t, route, byStop[stop.id], outcome, nowMs);
             const place = [stop.spokenName, from && stop !== first && distanceToStop(t, from, stop, units)]
