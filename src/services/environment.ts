@@ -1,14 +1,9 @@
-import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
 import type { LatLon } from '@/core/geometry';
 
 /** The web build calls the server that served it. A phone build is told where its backend is. */
 export const apiUrl = (): string => (process.env.EXPO_PUBLIC_API_URL ?? '').replace(/\/+$/, '');
-
-/** Android crashes when it mounts a map with no Google key. iOS uses Apple Maps, which needs none. */
-export const hasMapTiles = (): boolean =>
-  Platform.OS === 'ios' || (Platform.OS === 'android' && Constants.expoConfig?.extra?.hasMapsKey === true);
 
 /** Where the simulated walker starts. The server marks the page this way only when it serves the sample. */
 export function sampleStart(): LatLon | null {
