@@ -22,23 +22,12 @@ const zones = [
   { target: './server', from: './src', except: ['./core'] },
 ];
 
-const DEAD_UNDER_TALKBACK = [
-  'Pressable',
-  'BaseButton',
-  'RectButton',
-  'BorderlessButton',
-  'RawButton',
-  'TouchableOpacity',
-  'TouchableHighlight',
-  'TouchableNativeFeedback',
-  'TouchableWithoutFeedback',
-];
-
 const restrictedImports = [
   {
     name: 'react-native-gesture-handler',
-    importNames: DEAD_UNDER_TALKBACK,
-    message: 'These do not respond under TalkBack. Use the kit in components/ui.',
+    allowImportNames: ['Gesture', 'GestureDetector', 'GestureHandlerRootView'],
+    message:
+      'Its buttons do not respond under TalkBack, and the web build leaves out its components. Use the kit in components/ui.',
   },
   {
     name: 'react-native',
