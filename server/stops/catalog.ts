@@ -76,13 +76,14 @@ export class Catalog {
     for (const stop of this.stops.values()) {
       stop.beacons = (servesPilotRoute(stop) && beacons.get(stop.id)) || [];
       stop.beaconPilot = stop.beacons.length > 0;
-      this.setClueCount(stop.id, clueCounts.get(stop.id) ?? 0);
+      stop.clueCount = clueCounts.get(stop.id) ?? 0;
     }
+    this.written.clear();
   }
 
   setClueCount(stopId: string, count: number): void {
     const stop = this.stops.get(stopId);
-    if (!stop) return;
+    if (!stop || stop.clueCount === count) return;
     stop.clueCount = count;
     this.written.delete(stop);
   }
