@@ -66,7 +66,7 @@ export function isMoving(track: Track): boolean {
   return speed >= WALKING_MPS || (speed === 0 && keepsStepping(track, BRISK_MPS + track.jitterM));
 }
 
-/** Scatter can hide a walker's steps for a moment, so with no speed from the phone any steady drift counts. */
+/** Scatter can hide a walker's steps for a moment, so with no speed from the phone the filter's own counts. */
 export const mayBeMoving = (track: Track): boolean =>
   reportedSpeed(track) === null ? speedOf(track.at) >= WALKING_MPS : isMoving(track);
 
