@@ -1,7 +1,7 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
 import { obtain } from './maps';
-import type { Prediction } from './models/realtime';
+import type { Prediction, StopPredictions } from './models/realtime';
 import type { Stop, StopRoute } from './models/stop';
 import { joinSentences } from './sentences';
 import { routeAndDirection } from './stop-words';
@@ -12,12 +12,6 @@ const MINUTE_MS = 60_000;
 const FRESH_MS = 2 * MINUTE_MS;
 /** A bus stays "Arriving" this long past its time, which is one refresh. */
 const LINGER_MS = 30_000;
-
-/** The last answer for one stop. `asOfMs` is the feed's own time where it gave one. */
-export interface StopPredictions {
-  predictions: Prediction[];
-  asOfMs: number;
-}
 
 /** How the latest attempt to refresh went. */
 export type RefreshOutcome = 'waiting' | 'fresh' | 'offline' | 'feedDown';

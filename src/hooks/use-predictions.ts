@@ -1,6 +1,7 @@
 import { useCallback, useState } from 'react';
 
-import type { RefreshOutcome, StopPredictions } from '@/core/arrivals';
+import type { RefreshOutcome } from '@/core/arrivals';
+import type { StopPredictions } from '@/core/models/realtime';
 import { trueNow } from '@/services/backend/server-clock';
 import { useOnline } from '@/stores/connection';
 import { predictions, refreshPredictions } from '@/stores/predictions';

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { isOutOfDate } from '@/core/arrivals';
-import { predictionSchema } from '@/core/models/realtime';
+import { type StopPredictions, stopPredictionsSchema } from '@/core/models/realtime';
 import { api } from '@/services/backend/api';
 import { isClockWrong, trueNow } from '@/services/backend/server-clock';
 
@@ -11,17 +11,9 @@ import { type Persisted, persisted } from './persisted';
 const STOPS_KEPT = 60;
 const BUSES_KEPT_PER_STOP = 40;
 
-const answerSchema = z.object({
-  predictions: predictionSchema.array(),
-  asOfMs: z.number(),
-  /** Whether the phone's clock was wrong when it came. */
-  clockWrong: z.boolean().optional(),
-});
-type Answer = z.infer<typeof answerSchema>;
-
-export const predictions: Persisted<Record<string, Answer>> = persisted({
+export const predictions: Persisted<Record<string, StopPredictions>> = persisted({
   name: 'predictions',
-  schema: z.record(z.string(), answerSchema),
+  schema: z.record(z.string(), stopPredictionsSchema),
   initial: {},
 });
 
@@ -40,7 +32,7 @@ export async function loadPredictions(): Promise<void> {
 export async function refreshPredictions(stopIds: string[]): Promise<void> {
   const answer = await api.predictions(stopIds);
   const asOfMs = answer[0] ? Date.parse(answer[0].fetchedAt) : trueNow();
-  const fresh = stopIds.map((id): [string, Answer] => [
+  const fresh = stopIds.map((id): [string, StopPredictions] => [
     id,
     {
       predictions: answer.filter(({ stopId }) => stopId === id).slice(0, BUSES_KEPT_PER_STOP),

@@ -13,6 +13,16 @@ export const predictionSchema = z.object({
 });
 export type Prediction = z.infer<typeof predictionSchema>;
 
+/** The last answer for one stop, as the phone keeps it. */
+export const stopPredictionsSchema = z.object({
+  predictions: predictionSchema.array(),
+  /** The feed's own time where it gave one. */
+  asOfMs: z.number(),
+  /** Whether the phone's clock was wrong when it came. */
+  clockWrong: z.boolean().optional(),
+});
+export type StopPredictions = z.infer<typeof stopPredictionsSchema>;
+
 /** An alert, active now, that makes a stop the wrong place to wait. */
 export const stopAlertSchema = z.object({
   id: idField,
