@@ -6,8 +6,8 @@ import { type ReactElement, startTransition, useDeferredValue, useEffect, useSta
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { AppNavigation } from '@/navigation/AppNavigation';
+import { finishLaunch, loadForHome, startSpeech } from '@/startup';
 import { warmUpPosition } from '@/stores/position';
-import { finishLaunch, loadForHome, startSpeech } from '@/stores/startup';
 
 // GPS warms up while storage is read. Home then starts a watch of its own.
 const endWarmUp = warmUpPosition();

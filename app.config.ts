@@ -1,7 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
 import palette from './src/components/ui/palette.json';
-import en from './src/locales/en.json';
+import en from './src/locales/parts/device.json';
 
 const APP_ID = 'org.busstopnavigator.app';
 const mapsKey = process.env.GOOGLE_MAPS_ANDROID_KEY;

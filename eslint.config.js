@@ -1,10 +1,21 @@
-const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+const typescript = require('typescript-eslint');
 
 const { UNUSED_COMPONENTS } = require('./scripts/metro/unused-parts.cjs');
 
 // Top to bottom: a layer imports only those below it.
-const LAYERS = ['navigation', 'screens', 'components', 'hooks', 'stores', 'services', 'core'];
+const LAYERS = [
+  'navigation',
+  'screens',
+  'components',
+  'hooks',
+  'walk',
+  'queries',
+  'stores',
+  'services',
+  'core',
+];
 
 const upwardImports = LAYERS.slice(1).flatMap((layer, index) =>
   LAYERS.slice(0, index + 1).map((above) => ({
@@ -17,7 +28,11 @@ const upwardImports = LAYERS.slice(1).flatMap((layer, index) =>
 const zones = [
   ...upwardImports,
   { target: './src/core', from: ['./src/i18n', './src/locales', './modules'] },
-  { target: './src/core', from: './node_modules', except: ['./zod', './date-fns'] },
+  {
+    target: './src/core',
+    from: './node_modules',
+    except: ['./zod', './date-fns', './i18next', './minisearch'],
+  },
   { target: './src', from: ['./server', './scripts', './e2e'] },
   { target: './server', from: './src', except: ['./core'] },
 ];
@@ -49,7 +64,17 @@ module.exports = defineConfig([
   expo,
   {
     settings: { 'import/resolver': { typescript: true } },
-    rules: { 'no-restricted-imports': ['error', { paths: restrictedImports }] },
+    rules: {
+      'no-restricted-imports': ['error', { paths: restrictedImports }],
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+          'newlines-between': 'always',
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
+    },
   },
   {
     files: ['src/**', 'server/**'],
@@ -57,6 +82,18 @@ module.exports = defineConfig([
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': ['error', { zones }],
+    },
+  },
+  {
+    files: ['*.{ts,tsx}', '{src,server,scripts,modules}/**/*.{ts,tsx}'],
+    ignores: ['**/__tests__/**'],
+    extends: [typescript.configs.recommendedTypeCheckedOnly],
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      // Our interfaces declare plain functions in method style; none uses `this`.
+      '@typescript-eslint/unbound-method': 'off',
+      // Fastify tells a promise-returning hook from a callback one by `async`.
+      '@typescript-eslint/require-await': 'off',
     },
   },
   {

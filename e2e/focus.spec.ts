@@ -1,7 +1,7 @@
-import { moveBy } from '../src/core/geometry';
 import { call } from './support/api';
 import { expect, MBTA_FEED, test } from './support/fixtures';
 import { NEAREST, saveBothRoutes } from './support/tours';
+import { moveBy } from '../src/core/utils/geometry';
 
 const focusedName = (page) => page.evaluate(() => document.activeElement.ariaLabel);
 

@@ -1,6 +1,7 @@
 // Walks in, cues out: one JSON line each. The format is in docs/guidance.md.
 import { createReadStream } from 'node:fs';
 import { createInterface } from 'node:readline';
+
 import * as z from 'zod';
 
 import { replayWalk } from './replay/replay-walk';

@@ -2,8 +2,6 @@ import { randomBytes } from 'node:crypto';
 import { existsSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { setFlagsFromString } from 'node:v8';
 
-import type { User } from '../src/core/models/account';
-import { servesPilotRoute } from '../src/core/models/stop';
 import { findUserByEmail, resetPassword, updateUser } from './accounts/users';
 import { runCommand } from './command';
 import { replaceBeacons } from './db/beacons';
@@ -12,6 +10,8 @@ import { databasePath, openStore, type Store } from './db/store';
 import { readSettings } from './settings';
 import { readBeaconFile } from './stops/beacon-file';
 import { importStops } from './stops/import-stops';
+import type { User } from '../src/core/models/account';
+import { servesPilotRoute } from '../src/core/models/stop';
 
 const USAGE = `Usage: npm run admin -- COMMAND
   moderator EMAIL  make that account a moderator

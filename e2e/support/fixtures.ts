@@ -1,7 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 
-import { type Backend, sharedData, startBackend } from '../../server/__tests__/support/spawn';
 import { App } from './app';
+import { type Backend, sharedData, startBackend } from '../../server/__tests__/support/spawn';
 
 export const MBTA_FEED = sharedData('mbta/gtfs');
 

@@ -1,5 +1,5 @@
-import { type LatLon, moveBy } from '../../src/core/geometry';
 import type { App } from './app';
+import { type LatLon, moveBy } from '../../src/core/utils/geometry';
 
 const STRIDE_M = 2;
 

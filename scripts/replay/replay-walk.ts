@@ -1,8 +1,8 @@
+import type { Walk, WalkEvent } from './walk-format';
 import { createRangeEstimator } from '../../src/core/beacon/estimator';
 import { type Cue, type GuidanceInput, startGuidance, stepGuidance } from '../../src/core/guidance';
 import { DEFAULT_SETTINGS } from '../../src/core/models/settings';
 import { t } from '../../src/i18n';
-import type { Walk, WalkEvent } from './walk-format';
 
 export type TimedCue = Cue & { t: number };
 

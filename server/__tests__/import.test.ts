@@ -3,7 +3,7 @@ import { readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 
-import { moveBy } from '../../src/core/geometry';
+import { moveBy } from '../../src/core/utils/geometry';
 import { describeError } from '../refusal';
 import { feedServer, tempFile, zipOf } from './support/loopback';
 import { assertRefused, feedFolder, startService, STOP } from './support/service';

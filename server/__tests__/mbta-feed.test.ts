@@ -3,8 +3,8 @@ import { copyFileSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 
-import { bearingBetween, degreesApart, COMPASS_POINTS } from '../../src/core/geometry';
 import { stopSchema } from '../../src/core/models/stop';
+import { bearingBetween, degreesApart, COMPASS_POINTS } from '../../src/core/utils/geometry';
 import { bytesAt, planFeeds } from '../adapters/mbta/live-feeds';
 import { loadNetwork } from '../db/stops';
 import { feedServer } from './support/loopback';

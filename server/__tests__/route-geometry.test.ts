@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import * as fc from 'fast-check';
 
-import { degreesApart, moveBy } from '../../src/core/geometry';
+import { degreesApart, moveBy } from '../../src/core/utils/geometry';
 import { ridingOrder } from '../adapters/mbta/riding-order';
 import { headingAtStop, streetSideWords } from '../adapters/mbta/street-side';
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { bearingBetween, metersBetween } from '../../src/core/geometry';
+import { bearingBetween, metersBetween } from '../../src/core/utils/geometry';
 import { SAMPLE_SIGN_INS, SAMPLE_START, SAMPLE_STOP_IDS } from '../sample/facts';
 import { client, feedFolder, tempFolder } from './support/service';
 import { startBackend } from './support/spawn';

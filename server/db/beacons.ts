@@ -1,6 +1,6 @@
-import type { Beacon } from '../../src/core/models/stop';
 import { inBatches } from './batches';
 import { bit, type Db } from './tables';
+import type { Beacon } from '../../src/core/models/stop';
 
 export function replaceBeacons(db: Db, beacons: Beacon[]): Promise<void> {
   return db.transaction().execute(async (trx) => {

@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
 
-import { addTo } from '../../src/core/maps';
+import type { Db, Tables } from './tables';
 import type { User } from '../../src/core/models/account';
 import type { Clue, RiderClue } from '../../src/core/models/clue';
-import type { Db, Tables } from './tables';
+import { addTo } from '../../src/core/utils/collections';
 
 /** Clue rows with their flag counts. Pass each through `toClue`. */
 export const selectClues = (db: Db) =>

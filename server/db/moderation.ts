@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 
 import type { NewReport, QueuedClue, Report } from '../../src/core/models/moderation';
-import { spokenName } from '../../src/core/spoken-names';
+import { spokenName } from '../../src/core/wording/spoken-names';
 import { SERVER_LIMITS } from '../limits';
 import { selectClues, toClue } from './clues';
 import type { Db } from './tables';

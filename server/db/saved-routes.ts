@@ -1,4 +1,4 @@
-import { LIMITS } from '../../src/core/limits';
+import { LIMITS } from '../../src/core/models/limits';
 import type { SavedRoute } from '../../src/core/models/saved-route';
 import { EMPTY_BACKUP, mergeIntoBackup, type RouteBackup } from '../accounts/route-backup';
 import { Refused } from '../refusal';

@@ -1,9 +1,9 @@
-import { metersBetween } from '../../src/core/geometry';
-import type { BusNetwork, NetworkStop, StoredNetwork } from '../stops/network';
 import { inBatches } from './batches';
 import { reviseClue } from './clues';
 import { readMeta, writeMeta } from './meta';
 import { bit, type Db, type Tables } from './tables';
+import { metersBetween } from '../../src/core/utils/geometry';
+import type { BusNetwork, NetworkStop, StoredNetwork } from '../stops/network';
 
 /** Clues written for a sign that has moved farther than this may mislead. */
 const MOVED_M = 25;

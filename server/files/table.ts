@@ -81,7 +81,7 @@ export async function readTable<Name extends string>(
   try {
     for await (const chunk of upTo(SERVER_LIMITS.tableBytes, bytes)) {
       for (let start = 0; start < chunk.length; start += SLICE_BYTES) {
-        text += decoder.write(chunk.subarray(start, start + SLICE_BYTES) as Buffer);
+        text += decoder.write(chunk.subarray(start, start + SLICE_BYTES));
         if (text.length >= SLICE_BYTES) flush(false);
       }
     }

@@ -1,7 +1,7 @@
+import type { BusCall, Snapshot, StopNotice } from './snapshots';
 import type { Prediction, StopAlert } from '../../src/core/models/realtime';
 import type { Stop } from '../../src/core/models/stop';
 import type { Catalog } from '../stops/catalog';
-import type { BusCall, Snapshot, StopNotice } from './snapshots';
 
 /** A time farther off than this is a fault in the feed. */
 const HORIZON_MS = 24 * 3600_000;

@@ -1,13 +1,13 @@
 import * as z from 'zod';
 
-import { LIMITS } from '../../src/core/limits';
+import { NO_CONTENT } from './shapes';
 import { accountChangeSchema, userSchema } from '../../src/core/models/account';
+import { LIMITS } from '../../src/core/models/limits';
 import { savedRouteSchema } from '../../src/core/models/saved-route';
 import { deleteUser, updateUser } from '../accounts/users';
 import { backUpSavedRoutes, listSavedRoutes } from '../db/saved-routes';
 import { userOf } from '../http/access';
 import type { Api, Context } from '../http/context';
-import { NO_CONTENT } from './shapes';
 
 const config = { minRole: 'rider' } as const;
 const savedRoutes = z.array(savedRouteSchema).max(LIMITS.savedRouteRecords);

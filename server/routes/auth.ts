@@ -1,10 +1,10 @@
 import type { FastifyRequest } from 'fastify';
 
+import { NO_CONTENT } from './shapes';
 import { sessionSchema, type SignIn, signInSchema, signUpSchema } from '../../src/core/models/account';
 import { checkCredentials, createUser } from '../accounts/users';
 import type { Api, Context } from '../http/context';
 import { perMinute } from '../http/rate-limits';
-import { NO_CONTENT } from './shapes';
 
 const emailOf = (request: FastifyRequest): string => (request.body as SignIn).email;
 

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
-import type { Api, Context } from '../http/context';
 import { NO_CONTENT } from './shapes';
+import type { Api, Context } from '../http/context';
 
 const healthSchema = z.object({ status: z.literal('ok'), stops: z.int(), sample: z.boolean() });
 

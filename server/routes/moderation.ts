@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { idParams, NO_CONTENT } from './shapes';
 import { clueSchema } from '../../src/core/models/clue';
 import {
   newReportSchema,
@@ -11,7 +12,6 @@ import { judgeClue } from '../clues/review';
 import { addReport, dismissReport, listQueue, listReports } from '../db/moderation';
 import type { Api, Context } from '../http/context';
 import { perCaller } from '../http/rate-limits';
-import { idParams, NO_CONTENT } from './shapes';
 
 const config = { minRole: 'moderator' } as const;
 /** Reports need no account and land on a person's desk, so they get a small share of the request limit. */

@@ -1,13 +1,13 @@
 import * as z from 'zod';
 
-import { LIMITS } from '../../src/core/limits';
+import { idList, idParams } from './shapes';
+import { LIMITS } from '../../src/core/models/limits';
 import { type Prediction, predictionSchema, stopAlertSchema } from '../../src/core/models/realtime';
 import type { Stop } from '../../src/core/models/stop';
 import type { Api, Context } from '../http/context';
 import { alertsAt, predictionsAt } from '../realtime/at-stop';
 import { Refused } from '../refusal';
 import type { Catalog } from '../stops/catalog';
-import { idList, idParams } from './shapes';
 
 const response = { 200: z.array(predictionSchema) };
 const stopIdsQuery = z.object({ stopIds: idList(LIMITS.predictionStops) });

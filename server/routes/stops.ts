@@ -1,14 +1,14 @@
 import type { FastifyReply } from 'fastify';
 import * as z from 'zod';
 
-import { LIMITS } from '../../src/core/limits';
+import { idList, idParams, queryNumber } from './shapes';
 import { latField, lonField } from '../../src/core/models/fields';
+import { LIMITS } from '../../src/core/models/limits';
 import { type Stop, stopWithCluesSchema } from '../../src/core/models/stop';
 import { stopColumnsSchema, toStopColumns } from '../../src/core/models/stop-columns';
 import type { Api, Context } from '../http/context';
 import { SERVER_LIMITS } from '../limits';
 import type { Catalog } from '../stops/catalog';
-import { idList, idParams, queryNumber } from './shapes';
 
 const includeQuery = z.object({ include: z.literal('clues').optional() });
 type Included = z.infer<typeof includeQuery>;

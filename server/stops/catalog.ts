@@ -1,23 +1,12 @@
-import { bearingBetween, metersBetween } from '../../src/core/geometry';
-import { addTo, obtain } from '../../src/core/maps';
-import { type Beacon, servesPilotRoute, type Stop } from '../../src/core/models/stop';
-import { createStopFinder } from '../../src/core/search';
-import { spokenName } from '../../src/core/spoken-names';
-import { Refused } from '../refusal';
 import { indexByPlace, type NearestFinder } from './nearby-grid';
-import type { NetworkStop, StoredNetwork } from './network';
+import { type StoredNetwork, toStop } from './network';
+import { type Beacon, servesPilotRoute, type Stop } from '../../src/core/models/stop';
+import { createStopFinder } from '../../src/core/search/stop-finder';
+import { addTo, getOrCreate } from '../../src/core/utils/collections';
+import { bearingBetween, metersBetween } from '../../src/core/utils/geometry';
+import { Refused } from '../refusal';
 
 const NEIGHBOR_M = 40;
-
-const toStop = (stop: NetworkStop): Stop => ({
-  ...stop,
-  spokenName: spokenName(stop.name),
-  routeIds: [...new Set(stop.routes.map((route) => route.routeId))],
-  beaconPilot: false,
-  beacons: [],
-  clueCount: 0,
-  neighbor: null,
-});
 
 function neighborOf(stop: Stop, nearest: NearestFinder<Stop>): Stop['neighbor'] {
   const other = nearest(stop, NEIGHBOR_M, 2).find((candidate) => candidate !== stop);
@@ -37,7 +26,7 @@ export class Catalog {
   private readonly stops = new Map<string, Stop>();
   private readonly written = new Map<Stop, string>();
 
-  constructor(private readonly network: StoredNetwork) {
+  constructor(readonly network: StoredNetwork) {
     const stops = network.stops.filter((stop) => stop.outdoor).map(toStop);
     this.nearest = indexByPlace(stops);
     this.search = createStopFinder(stops);
@@ -90,6 +79,6 @@ export class Catalog {
 
   /** Writing JSON would be most of a request's work, so each stop's is kept. */
   toJson(stop: Stop): string {
-    return obtain(this.written, stop, () => JSON.stringify(stop));
+    return getOrCreate(this.written, stop, () => JSON.stringify(stop));
   }
 }

@@ -4,8 +4,8 @@ import { join } from 'node:path';
 import { withFeedFiles } from '../adapters/mbta/feed-files';
 import type { Progress } from '../adapters/mbta/feed-tables';
 import { readBusNetwork } from '../adapters/mbta/gtfs';
-import type { Store } from '../db/store';
 import { replaceStops } from '../db/stops';
+import type { Store } from '../db/store';
 
 const ABANDONED_AFTER_MS = 3600_000;
 

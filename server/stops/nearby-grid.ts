@@ -1,5 +1,10 @@
-import { type LatLon, METERS_PER_DEGREE, metersBetween, RADIANS_PER_DEGREE } from '../../src/core/geometry';
-import { addTo, obtain } from '../../src/core/maps';
+import { addTo, getOrCreate } from '../../src/core/utils/collections';
+import {
+  type LatLon,
+  METERS_PER_DEGREE,
+  metersBetween,
+  RADIANS_PER_DEGREE,
+} from '../../src/core/utils/geometry';
 
 const CELL_DEGREES = 0.0025;
 const FIRST_REACH_M = 300;
@@ -12,7 +17,7 @@ const cellOf = (degrees: number): number => Math.floor(degrees / CELL_DEGREES);
 export function indexByPlace<T extends LatLon>(points: readonly T[]): NearestFinder<T> {
   const rows = new Map<number, Map<number, T[]>>();
   for (const point of points) {
-    const row = obtain(rows, cellOf(point.lat), () => new Map<number, T[]>());
+    const row = getOrCreate(rows, cellOf(point.lat), () => new Map<number, T[]>());
     addTo(row, cellOf(point.lon), point);
   }
 

@@ -1,4 +1,4 @@
-import { moveBy } from '@/core/geometry';
+import { moveBy } from '@/core/utils/geometry';
 
 import * as app from './support';
 

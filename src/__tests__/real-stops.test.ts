@@ -1,5 +1,5 @@
-import { sharedData } from '../../server/__tests__/support/spawn';
 import * as app from './support';
+import { sharedData } from '../../server/__tests__/support/spawn';
 
 const { launch, lines, phone, press } = app;
 const feed = sharedData('mbta/gtfs');

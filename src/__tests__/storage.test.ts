@@ -152,8 +152,9 @@ test('with storage full, a failed save is reported and guidance still works', as
 
 test("the cache stays inside Android's limits, and keeps the stops that come first", async () => {
   await launch();
-  const { CACHE_BUDGET_BYTES, readStopFiles, toStopFile, writeStopFiles } =
-    jest.requireActual('@/stores/stop-files');
+  const { CACHE_BUDGET_BYTES, readStopFiles, toStopFile, writeStopFiles } = jest.requireActual(
+    '@/services/storage/stop-files',
+  );
   const stop = stored('stops/sample-1');
   const withClues = (id, count) => ({
     ...stop,

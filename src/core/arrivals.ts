@@ -1,11 +1,10 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
-import { obtain } from './maps';
 import type { Prediction, StopPredictions } from './models/realtime';
 import type { Stop, StopRoute } from './models/stop';
-import { joinSentences } from './sentences';
-import { routeAndDirection } from './stop-words';
-import type { Translate } from './translate';
+import { getOrCreate } from './utils/collections';
+import { joinSentences, type Translate } from './wording/sentences';
+import { routeAndDirection } from './wording/stop-words';
 
 const SHOWN_PER_ROUTE = 3;
 const MINUTE_MS = 60_000;
@@ -99,7 +98,7 @@ export function groupByRoute<S extends Stop>(
   for (const stop of stops) {
     for (const route of stop.routes.filter((candidate) => wanted(stop, candidate))) {
       const { routeId, routeName } = route;
-      obtain(groups, routeId, () => ({ routeId, routeName, calls: [] })).calls.push({ stop, route });
+      getOrCreate(groups, routeId, () => ({ routeId, routeName, calls: [] })).calls.push({ stop, route });
     }
   }
   return [...groups.values()];

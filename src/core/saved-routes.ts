@@ -1,4 +1,4 @@
-import { LIMITS } from './limits';
+import { LIMITS } from './models/limits';
 import { type RouteAtStop, routeAtStopKey, type SavedRoute } from './models/saved-route';
 
 /** Deleted ids are kept so that a backup learns of them, with room left for two phones' live entries. */

@@ -1,13 +1,13 @@
 import { useEffect, useEffectEvent } from 'react';
 
-import type { ListedClue } from '@/core/clue-lists';
-import { distanceWords } from '@/core/distance-words';
-import { METERS_PER_FOOT, snapToCompass } from '@/core/geometry';
-import { LIMITS } from '@/core/limits';
+import type { ListedClue } from '@/core/clues/clue-lists';
 import { type ClueContent, clueContentSchema } from '@/core/models/clue';
-import { distanceAsTyped, typedDistanceFt } from '@/core/typed-distance';
+import { LIMITS } from '@/core/models/limits';
+import { METERS_PER_FOOT, snapToCompass } from '@/core/utils/geometry';
+import { distanceWords } from '@/core/wording/measures';
+import { distanceAsTyped, typedDistanceFt } from '@/core/wording/typed-distance';
 import { t } from '@/i18n';
-import { riderPosition } from '@/services/sensors';
+import { riderPosition } from '@/services/position/sensors';
 import { useSettings } from '@/stores/settings';
 
 import { type Form, useForm } from './use-form';

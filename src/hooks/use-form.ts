@@ -1,8 +1,9 @@
 import { createRef, type RefObject, useState } from 'react';
 import type * as z from 'zod';
 
+import type { TextKey } from '@/core/wording/sentences';
 import { t } from '@/i18n';
-import { moveFocus } from '@/services/focus';
+import { moveFocus } from '@/services/device/focus';
 import { speak } from '@/stores/notice';
 
 import { useAction } from './use-action';
@@ -45,7 +46,7 @@ function errorWords(
   const { minimum = 0, maximum = 0 } = limits as { minimum?: number; maximum?: number };
   const length = typeof input === 'string' ? input.length : 0;
   const context = code === 'too_big' ? 'long' : code === 'too_small' && length ? 'short' : '';
-  return t(`fieldErrors.${String(path[0])}`, { context, minimum, maximum, length, ...words });
+  return t(`fieldErrors.${String(path[0])}` as TextKey, { context, minimum, maximum, length, ...words });
 }
 
 /** A form whose errors are spoken, shown beside their fields and given focus. It never clears what was typed. */

@@ -3,7 +3,7 @@ import { useCallback, useState } from 'react';
 import type { QueuedClue, Report, Verdict } from '@/core/models/moderation';
 import { t } from '@/i18n';
 import { api } from '@/services/backend/api';
-import { asFailure, CallFailure } from '@/services/backend/request';
+import { asRequestError, RequestError } from '@/services/backend/request';
 import { session, withAccount } from '@/stores/account';
 import { notify } from '@/stores/notice';
 
@@ -29,7 +29,7 @@ export function useModeration(onRemoved: (list: keyof Queue) => void): Moderatio
   const load = useCallback(async () => {
     // Coming back from the sign-in screen must not lead straight to it again.
     if (session.get()?.user.role !== 'moderator')
-      throw new CallFailure(403, 'forbidden', t('moderation.moderatorsOnly'));
+      throw new RequestError(403, 'forbidden', t('moderation.moderatorsOnly'));
     const [clues, reports] = await withAccount(() => Promise.all([api.queuedClues(), api.reports()]));
     setQueue({ clues, reports });
   }, []);
@@ -44,7 +44,7 @@ export function useModeration(onRemoved: (list: keyof Queue) => void): Moderatio
     try {
       await withAccount(call);
     } catch (error) {
-      if ([404, 409].includes(asFailure(error).status ?? 0)) reload();
+      if ([404, 409].includes(asRequestError(error).status ?? 0)) reload();
       throw error;
     }
     setQueue((last) => last && { ...last, [list]: last[list].filter((item) => item.id !== id) });

@@ -1,10 +1,10 @@
 import { useMemo, useState } from 'react';
 
-import { metersBetween } from '@/core/geometry';
 import type { Fix } from '@/core/models/position';
-import { stopsAround } from '@/core/nearest-stops';
+import { stopsAround } from '@/core/search/nearest-stops';
+import { metersBetween } from '@/core/utils/geometry';
+import type { CachedStop } from '@/services/storage/stop-files';
 import { listedStops, useStopCache } from '@/stores/stop-cache';
-import type { CachedStop } from '@/stores/stop-files';
 
 import { type RiderPosition, useRiderPosition } from './use-rider-position';
 

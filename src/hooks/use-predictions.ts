@@ -2,7 +2,7 @@ import { useCallback, useState } from 'react';
 
 import type { RefreshOutcome } from '@/core/arrivals';
 import type { StopPredictions } from '@/core/models/realtime';
-import { trueNow } from '@/services/backend/server-clock';
+import { serverNow } from '@/services/backend/server-clock';
 import { useOnline } from '@/stores/connection';
 import { predictions, refreshPredictions } from '@/stores/predictions';
 
@@ -20,17 +20,17 @@ export interface LivePredictions {
 
 /** Predictions for these stops, cached ones first, refreshed silently while the screen is in view. */
 export function usePredictions(stopIds: string[]): LivePredictions {
-  const [nowMs, setNowMs] = useState(trueNow);
+  const [nowMs, setNowMs] = useState(serverNow);
   const online = useOnline();
   const ids = [...stopIds].sort().join();
 
   const load = useCallback(async () => {
     if (ids) await refreshPredictions(ids.split(','));
-    setNowMs(trueNow());
+    setNowMs(serverNow());
   }, [ids]);
   const { settled, failure } = useRefreshed(load, REFRESH_MS);
   useWhileVisible(
-    useCallback(() => setNowMs(trueNow()), []),
+    useCallback(() => setNowMs(serverNow()), []),
     COUNTDOWN_MS,
   );
 

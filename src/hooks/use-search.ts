@@ -1,8 +1,8 @@
 import { useEffect, useMemo, useState } from 'react';
 
-import { LIMITS } from '@/core/limits';
+import { LIMITS } from '@/core/models/limits';
 import type { Stop } from '@/core/models/stop';
-import { createStopFinder } from '@/core/search';
+import { createStopFinder } from '@/core/search/stop-finder';
 import { api } from '@/services/backend/api';
 import { useOnline } from '@/stores/connection';
 import { listedStops, useStopCache } from '@/stores/stop-cache';

@@ -1,10 +1,10 @@
 import { useCallback } from 'react';
 
 import { t } from '@/i18n';
+import { stopWarnings } from '@/queries/stop-warnings';
+import type { CachedStop } from '@/services/storage/stop-files';
 import { alerts, refreshAlerts } from '@/stores/alerts';
 import { cachedStop, refreshStop, useStopCache } from '@/stores/stop-cache';
-import type { CachedStop } from '@/stores/stop-files';
-import { stopWarnings } from '@/stores/stop-warnings';
 
 import { useRefreshed } from './use-refreshed';
 

@@ -1,6 +1,6 @@
 import { useCallback, useEffect } from 'react';
 
-import { type ListedClue, withWritesApplied } from '@/core/clue-lists';
+import { type ListedClue, withWritesApplied } from '@/core/clues/clue-lists';
 import { useUser } from '@/stores/account';
 import { outbox, useSentCount } from '@/stores/outbox';
 import { refreshStop } from '@/stores/stop-cache';

@@ -2,7 +2,7 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { useCallback, useEffect, useRef } from 'react';
 
 import type { GuidanceInput } from '@/core/guidance';
-import type { RunningGuidance } from '@/stores/guidance';
+import type { RunningGuidance } from '@/walk/guidance';
 
 /** Runs guidance for as long as the screen is mounted, with the display kept on. `begin` must be stable. */
 export function useWalk(begin: () => RunningGuidance): (input: GuidanceInput) => void {

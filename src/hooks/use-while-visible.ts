@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 
-import { watchForeground } from '@/services/app-state';
+import { watchForeground } from '@/services/device/app-state';
 import { useOnline } from '@/stores/connection';
 
 /**

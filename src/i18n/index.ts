@@ -1,11 +1,24 @@
 import { createInstance } from 'i18next';
 
-import type { Translate } from '@/core/translate';
-import en from '@/locales/en.json';
+import type { Translate } from '@/core/wording/sentences';
+import guidance from '@/locales/en.json';
+import community from '@/locales/parts/community.json';
+import device from '@/locales/parts/device.json';
+import kit from '@/locales/parts/kit.json';
+import search from '@/locales/parts/search.json';
+import transit from '@/locales/parts/transit.json';
 
-export const i18n = createInstance();
+const en = { ...kit, ...device, ...transit, ...search, ...community, ...guidance };
 
-i18n.init({
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+const i18n = createInstance();
+
+void i18n.init({
   lng: 'en',
   resources: { en: { translation: en } },
   initAsync: false,
@@ -13,4 +26,4 @@ i18n.init({
   interpolation: { escapeValue: false },
 });
 
-export const t: Translate = (key, values) => i18n.t(key, values ?? {});
+export const t = i18n.t as Translate;

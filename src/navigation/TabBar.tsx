@@ -38,7 +38,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     >
       {state.routes.map(({ key, name }, index) => {
         const selected = index === state.index;
-        const label = t(`tabs.${name}`);
+        const label = t(`tabs.${name as keyof TabParams}`);
         return (
           <Control
             key={key}

@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { ListedClue } from '@/core/clue-lists';
+import type { ListedClue } from '@/core/clues/clue-lists';
 
 /** `stopName` titles the screen until the stop itself is known. */
 type StopParams = { stopId: string; stopName: string };

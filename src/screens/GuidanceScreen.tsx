@@ -15,11 +15,11 @@ import { useCachedStop, useStopWarnings } from '@/hooks/use-stop';
 import { useWalk } from '@/hooks/use-walk';
 import { t } from '@/i18n';
 import type { ScreenProps, WalkParams } from '@/navigation/route-types';
-import { moveFocus } from '@/services/focus';
-import { type RunningGuidance, useGuidance } from '@/stores/guidance';
+import { moveFocus } from '@/services/device/focus';
+import type { CachedStop } from '@/services/storage/stop-files';
 import { resumableWalk } from '@/stores/resumable-walk';
-import type { CachedStop } from '@/stores/stop-files';
-import { beginPractice, beginWalk } from '@/stores/walks';
+import { type RunningGuidance, useGuidance } from '@/walk/guidance';
+import { beginPractice, beginWalk } from '@/walk/walks';
 
 function starterFor(walk: WalkParams, stop: CachedStop | undefined): () => RunningGuidance {
   if (walk.kind === 'practice') return beginPractice;

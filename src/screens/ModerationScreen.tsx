@@ -9,12 +9,12 @@ import { Section } from '@/components/ui/Layout';
 import { Paged } from '@/components/ui/Paged';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { namedStop } from '@/core/stop-words';
+import { namedStop } from '@/core/wording/stop-words';
 import { useAction } from '@/hooks/use-action';
 import { useModeration } from '@/hooks/use-moderation';
 import { useSpoken } from '@/hooks/use-spoken';
 import { t } from '@/i18n';
-import { moveFocus } from '@/services/focus';
+import { moveFocus } from '@/services/device/focus';
 import { speak } from '@/stores/notice';
 
 export function ModerationScreen(): ReactElement {

@@ -20,7 +20,7 @@ export function PreferencesScreen({ navigation }: ScreenProps<'Settings'>): Reac
         label={t(`settings.${name}.group`)}
         options={settingsSchema.shape[name].options.map((value) => ({
           value,
-          label: t(`settings.${name}.${value}`),
+          label: t(`settings.choices.${value}`),
         }))}
         value={settings[name]}
         onChange={(value) => changeSettings({ [name]: value })}

@@ -10,10 +10,10 @@ import { Reorderable } from '@/components/ui/Reorderable';
 import { Screen } from '@/components/ui/Screen';
 import type { SavedRoute } from '@/core/models/saved-route';
 import { inRiderOrder } from '@/core/saved-routes';
-import { savedRouteWords } from '@/core/stop-words';
+import { savedRouteWords } from '@/core/wording/stop-words';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/navigation/route-types';
-import { moveFocus } from '@/services/focus';
+import { moveFocus } from '@/services/device/focus';
 import { notify, speak } from '@/stores/notice';
 import { deleteSavedRoute, moveSavedRoute, savedRoutes } from '@/stores/saved-routes';
 

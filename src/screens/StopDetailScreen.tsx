@@ -12,7 +12,7 @@ import { Section } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { stopBriefing } from '@/core/guidance';
-import { joinSentences } from '@/core/sentences';
+import { joinSentences } from '@/core/wording/sentences';
 import { useSpoken } from '@/hooks/use-spoken';
 import { useStop, useStopWarnings } from '@/hooks/use-stop';
 import { t } from '@/i18n';

@@ -6,7 +6,7 @@ import { StopList } from '@/components/transit/StopList';
 import { Section } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { CACHE_RADIUS_M } from '@/core/nearest-stops';
+import { CACHE_RADIUS_M } from '@/core/search/nearest-stops';
 import { useNearbyStops } from '@/hooks/use-nearby-stops';
 import { t } from '@/i18n';
 

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import { type Session, sessionSchema, type User } from '@/core/models/account';
 import { t } from '@/i18n';
 import { api } from '@/services/backend/api';
-import { asFailure } from '@/services/backend/request';
+import { asRequestError } from '@/services/backend/request';
 
 import { notify } from './notice';
 import { type Persisted, persisted } from './persisted';
@@ -30,7 +30,7 @@ export async function withAccount<T>(call: () => Promise<T>, { background = fals
   try {
     return await call();
   } catch (error) {
-    const { status } = asFailure(error);
+    const { status } = asRequestError(error);
     if ((status === 401 || status === 403) && token === session.get()?.token) {
       if (status === 401) await session.set(null);
       else refreshUser();

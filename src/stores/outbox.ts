@@ -3,14 +3,14 @@ import { create } from 'zustand';
 
 import { type QueuedWrite, queuedWriteSchema, type Write } from '@/core/models/queued-write';
 import type { Stop } from '@/core/models/stop';
+import { oneAtATime } from '@/core/utils/one-at-a-time';
 import { t } from '@/i18n';
 import { api } from '@/services/backend/api';
-import { asFailure } from '@/services/backend/request';
+import { asRequestError } from '@/services/backend/request';
 
 import { currentUserId, withAccount } from './account';
 import { useOnline } from './connection';
 import { notify } from './notice';
-import { oneAtATime } from './one-at-a-time';
 import { type Persisted, persisted } from './persisted';
 
 export const outbox: Persisted<QueuedWrite[]> = persisted({
@@ -68,9 +68,9 @@ export const flushOutbox = oneAtATime(async () => {
       useSentCount.setState((count) => count + 1);
       if (background) sent++;
     } catch (error) {
-      const failure = asFailure(error);
+      const failure = asRequestError(error);
       // After a 401 it waits for its author to sign in again.
-      if (failure.isPassing || failure.status === 401) break;
+      if (failure.isRetryable || failure.status === 401) break;
       await setRefusal(entry.id, failure.message);
       if (background) notify(t('outbox.refusedNotice', { reason: failure.message }), 'problem');
     }

@@ -1,11 +1,12 @@
 import type * as z from 'zod';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 
+import type { TextKey } from '@/core/wording/sentences';
 import { t } from '@/i18n';
-import { storage } from '@/services/storage';
+import { storage } from '@/services/storage/storage';
+import { decodeStored, encodeStored, salvage } from '@/services/storage/stored-format';
 
 import { notify } from './notice';
-import { decodeStored, encodeStored, salvage } from './stored-format';
 
 export interface Persisted<T> {
   use: UseBoundStore<StoreApi<T>>;
@@ -23,8 +24,8 @@ interface Options<T> {
   own?: boolean;
 }
 
-const reportTrouble = (key: string, name: string): void =>
-  notify(t(key, { what: t(`storage.names.${name}`) }), 'problem');
+const reportTrouble = (key: TextKey, name: string): void =>
+  notify(t(key, { what: t(`storage.names.${name}` as TextKey) }), 'problem');
 
 /** A zustand store that is kept in one storage entry. */
 export function persisted<T>({ name, schema, initial, own = false }: Options<T>): Persisted<T> {

@@ -1,10 +1,10 @@
 import { create } from 'zustand';
 
-import { metersBetween } from '@/core/geometry';
 import type { Fix } from '@/core/models/position';
-import { watchForeground } from '@/services/app-state';
+import { metersBetween } from '@/core/utils/geometry';
+import { watchForeground } from '@/services/device/app-state';
 import type { LocationAccess } from '@/services/position/position-source';
-import { riderPosition } from '@/services/sensors';
+import { riderPosition } from '@/services/position/sensors';
 
 /** Lists show rounded distances, so smaller changes would only re-render them and re-trigger screen readers. */
 const NOTICEABLE_M = 5;

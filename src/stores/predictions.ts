@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { isOutOfDate } from '@/core/arrivals';
 import { type StopPredictions, stopPredictionsSchema } from '@/core/models/realtime';
 import { api } from '@/services/backend/api';
-import { isClockWrong, trueNow } from '@/services/backend/server-clock';
+import { isClockWrong, serverNow } from '@/services/backend/server-clock';
 
 import { type Persisted, persisted } from './persisted';
 
@@ -24,14 +24,14 @@ export const predictions: Persisted<Record<string, StopPredictions>> = persisted
 export async function loadPredictions(): Promise<void> {
   await predictions.load();
   const datable = Object.entries(predictions.get()).filter(
-    ([, { asOfMs, clockWrong }]) => !clockWrong && !isOutOfDate(trueNow(), asOfMs),
+    ([, { asOfMs, clockWrong }]) => !clockWrong && !isOutOfDate(serverNow(), asOfMs),
   );
   predictions.use.setState(Object.fromEntries(datable), true);
 }
 
 export async function refreshPredictions(stopIds: string[]): Promise<void> {
   const answer = await api.predictions(stopIds);
-  const asOfMs = answer[0] ? Date.parse(answer[0].fetchedAt) : trueNow();
+  const asOfMs = answer[0] ? Date.parse(answer[0].fetchedAt) : serverNow();
   const fresh = stopIds.map((id): [string, StopPredictions] => [
     id,
     {

@@ -9,11 +9,11 @@ import {
   withSaved,
   withUse,
 } from '@/core/saved-routes';
+import { oneAtATime } from '@/core/utils/one-at-a-time';
 import { api } from '@/services/backend/api';
-import { trueNow } from '@/services/backend/server-clock';
+import { serverNow } from '@/services/backend/server-clock';
 
 import { currentUserId, withAccount } from './account';
-import { oneAtATime } from './one-at-a-time';
 import { type Persisted, persisted } from './persisted';
 
 export const savedRoutes: Persisted<SavedRoute[]> = persisted({
@@ -23,7 +23,7 @@ export const savedRoutes: Persisted<SavedRoute[]> = persisted({
   own: true,
 });
 
-const now = (): string => new Date(trueNow()).toISOString();
+const now = (): string => new Date(serverNow()).toISOString();
 
 /** Merges with the account's backup. A failure waits for the next change or connection. */
 export const backUpSavedRoutes = oneAtATime(async () => {

@@ -1,19 +1,25 @@
 import * as z from 'zod';
 import { create } from 'zustand';
 
-import { type LatLon, metersBetween } from '@/core/geometry';
 import { latField, lonField } from '@/core/models/fields';
-import { AREA_RADIUS_M } from '@/core/nearest-stops';
 import { inRiderOrder } from '@/core/saved-routes';
+import { AREA_RADIUS_M } from '@/core/search/nearest-stops';
+import { type LatLon, metersBetween } from '@/core/utils/geometry';
+import { oneAtATime } from '@/core/utils/one-at-a-time';
 import { t } from '@/i18n';
 import { api } from '@/services/backend/api';
-import { asFailure } from '@/services/backend/request';
+import { asRequestError } from '@/services/backend/request';
+import {
+  type CachedStop,
+  readStopFiles,
+  type StopFile,
+  toStopFile,
+  writeStopFiles,
+} from '@/services/storage/stop-files';
 
 import { notify } from './notice';
-import { oneAtATime } from './one-at-a-time';
 import { persisted } from './persisted';
 import { savedRoutes } from './saved-routes';
-import { type CachedStop, readStopFiles, type StopFile, toStopFile, writeStopFiles } from './stop-files';
 
 const RECENT_STOPS = 10;
 
@@ -125,7 +131,7 @@ export async function refreshStop(id: string): Promise<void> {
   try {
     accept(asked, [[id, await api.stop(id)]]);
   } catch (error) {
-    if (asFailure(error).status === 404) accept(asked, [[id, asRemoved(id)]]);
+    if (asRequestError(error).status === 404) accept(asked, [[id, asRemoved(id)]]);
     throw error;
   }
 }

@@ -1,9 +1,9 @@
 import { transit_realtime as realtime } from 'gtfs-realtime-bindings';
 
-import { LIMITS } from '../../../src/core/limits';
-import { addTo } from '../../../src/core/maps';
-import type { Snapshot, StopNotice } from '../../realtime/snapshots';
 import { decodeMessage, given, toMs } from './realtime-message';
+import { LIMITS } from '../../../src/core/models/limits';
+import { addTo } from '../../../src/core/utils/collections';
+import type { Snapshot, StopNotice } from '../../realtime/snapshots';
 
 const BUS = 3;
 const EFFECTS = new Map<unknown, StopNotice['effect']>([

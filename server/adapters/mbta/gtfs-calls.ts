@@ -1,8 +1,8 @@
-import { obtain } from '../../../src/core/maps';
-import { detached, numberIn } from '../../files/table';
 import { requireWhole, type TableReader } from './feed-tables';
 import type { Place, StopTable } from './gtfs-stops';
 import type { TripTable } from './gtfs-trips';
+import { getOrCreate } from '../../../src/core/utils/collections';
+import { detached, numberIn } from '../../files/table';
 
 const NO_PICKUP = 1;
 const MAX_SEQUENCE = 2 ** 30;
@@ -24,7 +24,7 @@ function callKeeper(): (earlier: number[] | null, more: number[]) => number[] {
   const byBytes = new Map<string, number[]>();
   const own = new WeakSet<number[]>();
   return (earlier, more) => {
-    if (!earlier) return obtain(byBytes, bytesOf(more), () => more);
+    if (!earlier) return getOrCreate(byBytes, bytesOf(more), () => more);
     const calls = own.has(earlier) ? earlier : [...earlier];
     own.add(calls);
     for (const call of more) calls.push(call);

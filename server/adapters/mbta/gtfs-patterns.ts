@@ -1,9 +1,9 @@
-import { obtain } from '../../../src/core/maps';
 import type { TableReader } from './feed-tables';
 import { readCalls } from './gtfs-calls';
 import { readRouteTable } from './gtfs-routes';
 import { type Place, readStopTable } from './gtfs-stops';
 import { type BusTrip, readTripTable, type TripTable } from './gtfs-trips';
+import { getOrCreate } from '../../../src/core/utils/collections';
 
 /** Trips that make the same calls under the same sign. */
 export interface Pattern extends BusTrip {
@@ -17,7 +17,7 @@ function countTrips(trips: TripTable): Map<BusTrip, Map<number[], number>> {
   const counts = new Map<BusTrip, Map<number[], number>>();
   for (const { bus, calls } of trips.values()) {
     if (!calls || !bus || bus.publicRoutes.length === 0) continue;
-    const byCalls = obtain(counts, bus, () => new Map<number[], number>());
+    const byCalls = getOrCreate(counts, bus, () => new Map<number[], number>());
     byCalls.set(calls, (byCalls.get(calls) ?? 0) + 1);
   }
   return counts;
@@ -31,7 +31,7 @@ export async function readPatterns(read: TableReader): Promise<Pattern[]> {
     const byKey = new Map<string, Pattern>();
     for (const [calls, count] of byCalls) {
       const { key, boardings } = callingOf(calls);
-      obtain(byKey, key, () => ({ ...trip, tripCount: 0, boardings })).tripCount += count;
+      getOrCreate(byKey, key, () => ({ ...trip, tripCount: 0, boardings })).tripCount += count;
     }
     for (const pattern of byKey.values()) patterns.push(pattern);
   }

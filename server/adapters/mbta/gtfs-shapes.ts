@@ -1,6 +1,6 @@
-import type { LatLon } from '../../../src/core/geometry';
-import { numberIn } from '../../files/table';
 import type { TableReader } from './feed-tables';
+import type { LatLon } from '../../../src/core/utils/geometry';
+import { numberIn } from '../../files/table';
 
 /** Reads the shapes that are wanted, and returns the way to get the path that buses drive on one. */
 export async function readPaths(read: TableReader, wanted: string[]): Promise<(shapeId: string) => LatLon[]> {

@@ -1,6 +1,6 @@
-import type { LatLon } from '../../../src/core/geometry';
-import { numberIn } from '../../files/table';
 import type { TableReader } from './feed-tables';
+import type { LatLon } from '../../../src/core/utils/geometry';
+import { numberIn } from '../../files/table';
 
 export interface Place extends LatLon {
   id: string;

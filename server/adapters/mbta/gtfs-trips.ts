@@ -1,7 +1,7 @@
-import { obtain } from '../../../src/core/maps';
-import { detached, numberIn } from '../../files/table';
 import { requireWhole, type TableReader } from './feed-tables';
 import type { BusRoute, RouteTable } from './gtfs-routes';
+import { getOrCreate } from '../../../src/core/utils/collections';
+import { detached, numberIn } from '../../files/table';
 
 /** Trips that are alike in all of this share one object. */
 export interface BusTrip {
@@ -23,7 +23,7 @@ function sharing(): (trip: BusTrip) => BusTrip {
   return (trip) => {
     const { route, publicRoutes, directionId, headsign, shapeId, typicality } = trip;
     const routeIds = [route, ...publicRoutes].map(({ id }) => id);
-    return obtain(known, JSON.stringify([routeIds, directionId, headsign, shapeId, typicality]), () => ({
+    return getOrCreate(known, JSON.stringify([routeIds, directionId, headsign, shapeId, typicality]), () => ({
       ...trip,
       headsign: detached(headsign),
       shapeId: detached(shapeId),

@@ -1,8 +1,3 @@
-import type { LatLon } from '../../../src/core/geometry';
-import { addTo } from '../../../src/core/maps';
-import type { StopRoute } from '../../../src/core/models/stop';
-import { spokenName } from '../../../src/core/spoken-names';
-import type { BusNetwork, NetworkStop } from '../../stops/network';
 import type { FeedFiles } from './feed-files';
 import { type Progress, tableReader } from './feed-tables';
 import { type Pattern, readPatterns } from './gtfs-patterns';
@@ -11,6 +6,11 @@ import { readPaths } from './gtfs-shapes';
 import type { Place } from './gtfs-stops';
 import { ridingOrder } from './riding-order';
 import { headingAtStop, streetSideWords } from './street-side';
+import type { StopRoute } from '../../../src/core/models/stop';
+import { addTo } from '../../../src/core/utils/collections';
+import type { LatLon } from '../../../src/core/utils/geometry';
+import { spokenName } from '../../../src/core/wording/spoken-names';
+import type { BusNetwork, NetworkStop } from '../../stops/network';
 
 /** What can be boarded at each stop. The destination is that of the most typical trip that calls there. */
 function routesByStop(patterns: Pattern[]): Map<Place, StopRoute[]> {

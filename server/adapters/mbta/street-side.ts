@@ -6,8 +6,8 @@ import {
   METERS_PER_DEGREE,
   offsetFrom,
   RADIANS_PER_DEGREE,
-} from '../../../src/core/geometry';
-import { spokenName } from '../../../src/core/spoken-names';
+} from '../../../src/core/utils/geometry';
+import { spokenName } from '../../../src/core/wording/spoken-names';
 
 const REACH_M = 25;
 /** Paths are drawn by hand, so a stop this far to the left may still be on the line. */

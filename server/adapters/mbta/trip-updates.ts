@@ -1,8 +1,8 @@
 import { transit_realtime as realtime } from 'gtfs-realtime-bindings';
 
-import { addTo } from '../../../src/core/maps';
-import type { BusCall, Snapshot } from '../../realtime/snapshots';
 import { decodeMessage, given, toMs } from './realtime-message';
+import { addTo } from '../../../src/core/utils/collections';
+import type { BusCall, Snapshot } from '../../realtime/snapshots';
 
 const TripStatus = realtime.TripDescriptor.ScheduleRelationship;
 const CallStatus = realtime.TripUpdate.StopTimeUpdate.ScheduleRelationship;

@@ -12,7 +12,7 @@ import type { User } from '@/core/models/account';
 import { useAction } from '@/hooks/use-action';
 import { t } from '@/i18n';
 import { api } from '@/services/backend/api';
-import { type FocusTarget, moveFocus } from '@/services/focus';
+import { type FocusTarget, moveFocus } from '@/services/device/focus';
 import { deleteAccount, keepUser, signOut, withAccount } from '@/stores/account';
 import { notify } from '@/stores/notice';
 

@@ -7,7 +7,7 @@ import { Confirm } from '@/components/ui/Dialog';
 import { ButtonRow } from '@/components/ui/Layout';
 import { ReasonDialog } from '@/components/ui/ReasonDialog';
 import type { QueuedClue, Verdict } from '@/core/models/moderation';
-import { cluePlacement, namedStop, walkingWords } from '@/core/stop-words';
+import { cluePlacement, namedStop, walkingWords } from '@/core/wording/stop-words';
 import { useAction } from '@/hooks/use-action';
 import { t } from '@/i18n';
 import { useSettings } from '@/stores/settings';

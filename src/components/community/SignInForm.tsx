@@ -9,7 +9,7 @@ import { type SignIn, signInSchema, type SignUp, signUpSchema } from '@/core/mod
 import { useForm } from '@/hooks/use-form';
 import { t } from '@/i18n';
 import { api } from '@/services/backend/api';
-import { type FocusTarget, moveFocus } from '@/services/focus';
+import { type FocusTarget, moveFocus } from '@/services/device/focus';
 import { session } from '@/stores/account';
 import { notify, speak } from '@/stores/notice';
 

@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { ButtonRow, Section } from '@/components/ui/Layout';
 import type { QueuedWrite, Write } from '@/core/models/queued-write';
 import { t } from '@/i18n';
-import { type FocusTarget, moveFocus } from '@/services/focus';
+import { type FocusTarget, moveFocus } from '@/services/device/focus';
 import { useUser } from '@/stores/account';
 import { notify } from '@/stores/notice';
 import { discardWrite, isSendableBy, outbox, retryWrite } from '@/stores/outbox';

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import { Phrase } from '@/components/ui/Phrase';
 import { Text } from '@/components/ui/Text';
-import { joinSentences } from '@/core/sentences';
+import { joinSentences } from '@/core/wording/sentences';
 import { t } from '@/i18n';
-import { useGuidance } from '@/stores/guidance';
+import { useGuidance } from '@/walk/guidance';
 
 /** What guidance has said, newest first. It is one element, so it costs one swipe and never loses focus. */
 export function Transcript(): ReactElement {

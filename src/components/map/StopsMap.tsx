@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { hasMapTiles } from '@/services/map-tiles';
+import { hasMapTiles } from '@/services/device/environment';
 
 import type { MapProps } from './map-props';
 import { PlainPlot } from './PlainPlot';

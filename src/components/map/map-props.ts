@@ -1,5 +1,5 @@
-import type { LatLon } from '@/core/geometry';
 import type { Stop } from '@/core/models/stop';
+import type { LatLon } from '@/core/utils/geometry';
 
 export interface MapProps {
   center: LatLon;

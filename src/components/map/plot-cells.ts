@@ -1,4 +1,4 @@
-import { type LatLon, offsetFrom } from '@/core/geometry';
+import { type LatLon, offsetFrom } from '@/core/utils/geometry';
 
 /** The plot is a grid with the volunteer in its middle cell. Nine markers fit across the narrowest phone. */
 export const CELLS_EACH_WAY = 4;

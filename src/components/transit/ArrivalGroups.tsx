@@ -9,14 +9,14 @@ import type { Fix } from '@/core/models/position';
 import { routeAtStopKey } from '@/core/models/saved-route';
 import type { Stop, StopRoute } from '@/core/models/stop';
 import { inRiderOrder } from '@/core/saved-routes';
-import { distanceToStop } from '@/core/stop-words';
+import { distanceToStop } from '@/core/wording/stop-words';
 import { usePredictions } from '@/hooks/use-predictions';
 import { useSpoken } from '@/hooks/use-spoken';
 import { useStopWarnings } from '@/hooks/use-stop';
 import { t } from '@/i18n';
+import type { CachedStop } from '@/services/storage/stop-files';
 import { savedRoutes } from '@/stores/saved-routes';
 import { useSettings } from '@/stores/settings';
-import type { CachedStop } from '@/stores/stop-files';
 
 import { RouteLine } from './RouteLine';
 import { TimesLines } from './TimesLines';

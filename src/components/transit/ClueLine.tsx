@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Phrase } from '@/components/ui/Phrase';
 import { Text } from '@/components/ui/Text';
-import { asSentence } from '@/core/sentences';
+import { asSentence } from '@/core/wording/sentences';
 
 interface Props {
   place: string;

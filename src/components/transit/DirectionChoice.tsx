@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { RadioGroup } from '@/components/ui/Choice';
-import { groupByDirection } from '@/core/clue-lists';
+import { groupByDirection } from '@/core/clues/clue-lists';
 import type { RiderClue } from '@/core/models/clue';
-import { walkingWords } from '@/core/stop-words';
+import { walkingWords } from '@/core/wording/stop-words';
 import { t } from '@/i18n';
 
 interface Props {

@@ -2,11 +2,11 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
-import { distanceWords } from '@/core/distance-words';
+import { distanceWords } from '@/core/wording/measures';
 import type { NearbyStops } from '@/hooks/use-nearby-stops';
 import { t } from '@/i18n';
-import { type FocusTarget, moveFocus } from '@/services/focus';
-import { fillStopCache, isBeyondCache, useCacheFill } from '@/stores/cache-fill';
+import { fillStopCache, isBeyondCache, useCacheFill } from '@/queries/cache-fill';
+import { type FocusTarget, moveFocus } from '@/services/device/focus';
 import { speak } from '@/stores/notice';
 import { useSettings } from '@/stores/settings';
 import { cachedArea } from '@/stores/stop-cache';

@@ -5,7 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useCachedStop } from '@/hooks/use-stop';
 import { t } from '@/i18n';
-import { type FocusTarget, moveFocus } from '@/services/focus';
+import { type FocusTarget, moveFocus } from '@/services/device/focus';
 import { resumableWalk } from '@/stores/resumable-walk';
 
 import { StartGuidanceButton } from './StartGuidanceButton';

@@ -4,11 +4,11 @@ import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Confirm } from '@/components/ui/Dialog';
-import { LIMITS } from '@/core/limits';
+import { LIMITS } from '@/core/models/limits';
 import type { SavedRoute } from '@/core/models/saved-route';
 import type { Stop, StopRoute } from '@/core/models/stop';
 import { displacedBy, findSaved } from '@/core/saved-routes';
-import { routeWords, savedRouteWords } from '@/core/stop-words';
+import { routeWords, savedRouteWords } from '@/core/wording/stop-words';
 import { t } from '@/i18n';
 import { notify } from '@/stores/notice';
 import { savedRoutes, saveRoute } from '@/stores/saved-routes';

@@ -7,9 +7,9 @@ import type { ControlAction } from '@/components/ui/Control';
 import { ButtonRow } from '@/components/ui/Layout';
 import { Phrase } from '@/components/ui/Phrase';
 import type { SavedRoute } from '@/core/models/saved-route';
-import { savedRouteWords } from '@/core/stop-words';
+import { savedRouteWords } from '@/core/wording/stop-words';
 import { t } from '@/i18n';
-import { moveFocus } from '@/services/focus';
+import { moveFocus } from '@/services/device/focus';
 
 import { SavedRouteLines } from './SavedRouteRow';
 

@@ -4,7 +4,7 @@ import { CardLink } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import type { Fix } from '@/core/models/position';
 import type { Stop } from '@/core/models/stop';
-import { distanceToStop, distinctStopWords } from '@/core/stop-words';
+import { distanceToStop, distinctStopWords } from '@/core/wording/stop-words';
 import { t } from '@/i18n';
 import { useSettings } from '@/stores/settings';
 

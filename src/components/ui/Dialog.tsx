@@ -3,7 +3,7 @@ import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { t } from '@/i18n';
-import { moveFocus, restoreFocus } from '@/services/focus';
+import { moveFocus, restoreFocus } from '@/services/device/focus';
 
 import { Button } from './Button';
 import { Heading } from './Heading';

@@ -13,7 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useEscapeKey } from '@/hooks/use-escape-key';
 import { useLargeText } from '@/hooks/use-large-text';
-import { type FocusTarget, moveFocus } from '@/services/focus';
+import { type FocusTarget, moveFocus } from '@/services/device/focus';
 import { dismissOldNotice } from '@/stores/notice';
 
 import { HeaderBar } from './HeaderBar';

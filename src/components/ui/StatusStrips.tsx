@@ -4,10 +4,10 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { joinSentences } from '@/core/sentences';
+import { joinSentences } from '@/core/wording/sentences';
 import { useLargeText } from '@/hooks/use-large-text';
 import { t } from '@/i18n';
-import { sampleStart } from '@/services/environment';
+import { sampleStart } from '@/services/device/environment';
 import { useOnline } from '@/stores/connection';
 import { dismissNotice, useNotice } from '@/stores/notice';
 

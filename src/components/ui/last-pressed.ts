@@ -1,6 +1,6 @@
 import { createContext } from 'react';
 
-import type { FocusTarget } from '@/services/focus';
+import type { FocusTarget } from '@/services/device/focus';
 
 /** The screen that a control is on: null for the tab bar, undefined inside a dialog. */
 type Owner = object | null | undefined;

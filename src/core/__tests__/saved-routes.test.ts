@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { LIMITS } from '../limits';
+import { LIMITS } from '../models/limits';
 import { savedRouteSchema } from '../models/saved-route';
 import {
   byUse,

@@ -1,4 +1,4 @@
-import { median } from '../median';
+import { median } from '../utils/collections';
 
 /** A second's packets, as the decibels by which they are weaker than the beacon's power at 1 m. */
 export interface Loss {

@@ -1,8 +1,7 @@
-import { compassWord } from '../compass-word';
-import { distanceWords } from '../distance-words';
 import type { Settings } from '../models/settings';
 import type { Stop } from '../models/stop';
-import type { Translate } from '../translate';
+import { compassWord, distanceWords } from '../wording/measures';
+import type { Translate } from '../wording/sentences';
 
 /** Both stops' mapped positions are a few metres out. */
 const NEIGHBOR_ACCURACY_M = 5;

@@ -1,5 +1,5 @@
-import type { Sentence } from '../sentences';
 import { type Draft, hint, say } from './draft';
+import type { Sentence } from '../wording/sentences';
 import { isRiding, mayBeMoving } from './position/motion';
 import { gapM, STOP } from './position/plane';
 import { sightStop } from './position/sighting';

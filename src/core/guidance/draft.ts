@@ -1,8 +1,7 @@
-import type { SpeechPriority } from '../models/speech';
-import { joinSentences, type Sentence } from '../sentences';
-import type { Translate } from '../translate';
 import type { GuidanceStep } from './state';
 import type { CueTopic, GuidancePhase } from './types';
+import type { SpeechPriority } from '../models/speech';
+import { joinSentences, type Sentence, type TextKey, type Translate } from '../wording/sentences';
 
 /**
  * A step being worked out. Its state is a shallow copy, so the rules may replace its fields
@@ -18,7 +17,7 @@ export function say(draft: Draft, topic: CueTopic, priority: SpeechPriority, ...
 }
 
 /** Context that "short" verbosity drops. Never use it for a warning or a clue. */
-export const hint = ({ state, t }: Draft, key: string, values?: Record<string, string>): Sentence =>
+export const hint = ({ state, t }: Draft, key: TextKey, values?: Record<string, string>): Sentence =>
   state.settings.verbosity === 'full' && t(key, values);
 
 export function setPhase({ state, cues }: Draft, phase: GuidancePhase): void {

@@ -1,6 +1,6 @@
-import { wrapDegrees } from '../geometry';
-import type { Translate } from '../translate';
 import { stopBriefing } from './briefing';
+import { wrapDegrees } from '../utils/geometry';
+import type { Translate } from '../wording/sentences';
 import { pickDirection, refreshClues } from './clues/changes';
 import { listHeading, markCluesBehind, readClue, setList } from './clues/list';
 import { approvedOnly } from './clues/order';

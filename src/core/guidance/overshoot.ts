@@ -1,6 +1,6 @@
-import { degreesApart } from '../geometry';
 import { callPosition } from './calls';
 import { type Draft, say } from './draft';
+import { degreesApart } from '../utils/geometry';
 import { isRiding, travelOf } from './position/motion';
 import { bearingFrom, gapM, STOP, stopAheadM } from './position/plane';
 import type { Track } from './position/track';

@@ -1,8 +1,8 @@
-import { bearingBetween, type LatLon, metersBetween, moveBy } from '../geometry';
 import type { RiderClue } from '../models/clue';
 import type { Fix } from '../models/position';
 import type { Stop } from '../models/stop';
-import type { Translate } from '../translate';
+import { bearingBetween, type LatLon, metersBetween, moveBy } from '../utils/geometry';
+import type { Translate } from '../wording/sentences';
 
 /** Open water in Massachusetts Bay, so the made-up clues belong to no real street. */
 const PRACTICE_SIGN: LatLon = { lat: 42.38, lon: -70.8 };
@@ -19,7 +19,7 @@ const PACE = [
 const BEACON_RANGE_M = 12;
 
 export function practiceSetup(t: Translate): { stop: Stop; clues: RiderClue[]; start: LatLon } {
-  const clue = (kind: RiderClue['kind'], distanceFromSignFt: number): RiderClue => ({
+  const clue = (kind: 'fence' | 'surface' | 'pole', distanceFromSignFt: number): RiderClue => ({
     id: `practice-${kind}`,
     kind,
     text: t(`practice.clues.${kind}`),
@@ -35,6 +35,11 @@ export function practiceSetup(t: Translate): { stop: Stop; clues: RiderClue[]; s
     spokenName: name,
     ...PRACTICE_SIGN,
     streetSide: t('practice.streetSide'),
+    busHeadingDeg: PRACTICE_BEARING_DEG,
+    street: '',
+    town: '',
+    inRoadway: false,
+    stationId: null,
     routeIds: ['70'],
     routes: [],
     outdoor: true,

@@ -1,9 +1,9 @@
-import { levelAt } from '../beacon/levels';
-import type { Settings } from '../models/settings';
-import { servesPilotRoute, type Stop } from '../models/stop';
 import { type Draft, hint, say } from './draft';
 import { type BeaconState, isPaused } from './state';
 import type { BeaconProximity, PulseStrength } from './types';
+import { levelAt } from '../beacon/levels';
+import type { Settings } from '../models/settings';
+import { servesPilotRoute, type Stop } from '../models/stop';
 
 const PULSES: Record<BeaconProximity, { intervalMs: number | null; strength: PulseStrength }> = {
   none: { intervalMs: null, strength: 'light' },

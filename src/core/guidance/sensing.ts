@@ -1,5 +1,5 @@
-import type { Fix } from '../models/position';
 import { callIfDue } from './calls';
+import type { Fix } from '../models/position';
 import { followNewWay } from './clues/changes';
 import { markCluesBehind } from './clues/list';
 import type { Draft } from './draft';

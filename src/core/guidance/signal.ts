@@ -1,5 +1,6 @@
 import { type Draft, hint, say } from './draft';
 import type { GuidanceState } from './state';
+import type { TextKey } from '../wording/sentences';
 
 const LOST_AFTER_MS = 10_000;
 const WEAK_ABOVE_M = 25;
@@ -52,7 +53,7 @@ export function watchSignal(draft: Draft): void {
   }
 }
 
-export function signalWarningKey({ signal, track }: GuidanceState): string | null {
+export function signalWarningKey({ signal, track }: GuidanceState): TextKey | null {
   if (signal === 'lost') return track ? 'guidance.signal.lost' : 'guidance.signal.none';
   return signal === 'weak' ? 'guidance.signal.weak' : null;
 }

@@ -1,7 +1,7 @@
-import type { Offset } from '../geometry';
 import type { RiderClue } from '../models/clue';
 import type { Settings } from '../models/settings';
 import type { Stop } from '../models/stop';
+import type { Offset } from '../utils/geometry';
 import type { ClueOrder } from './clues/order';
 import type { FixClock } from './position/fix-clock';
 import type { Sighting } from './position/sighting';

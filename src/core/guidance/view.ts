@@ -1,5 +1,4 @@
-import { joinSentences } from '../sentences';
-import type { Translate } from '../translate';
+import { joinSentences, type Translate } from '../wording/sentences';
 import { cluePlace } from './clues/words';
 import { directionPhrase, distancePhrase } from './position/words';
 import { usesBeacon } from './proximity';

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
-import { LIMITS } from '../limits';
 import { idField, timeField } from './fields';
+import { LIMITS } from './limits';
 
 export const userSchema = z.object({
   id: idField,

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { LIMITS } from '../limits';
+import { LIMITS } from './limits';
 
 export const idField = z.string().min(1).max(LIMITS.idMax);
 export const latField = z.number().min(-90).max(90);

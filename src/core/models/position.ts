@@ -1,4 +1,4 @@
-import type { LatLon } from '../geometry';
+import type { LatLon } from '../utils/geometry';
 
 /** One GPS sample. Null means that the phone does not know. */
 export interface Fix extends LatLon {

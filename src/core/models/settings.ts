@@ -5,6 +5,10 @@ export const settingsSchema = z.object({
   haptics: z.boolean(),
   units: z.enum(['ft', 'm']),
   beaconAlerts: z.boolean(),
+  /** Clues are read as the rider walks, with no press. */
+  autoRead: z.boolean().default(true),
+  /** The filter on Arrivals. */
+  savedRoutesOnly: z.boolean().default(false),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 
@@ -13,4 +17,6 @@ export const DEFAULT_SETTINGS: Settings = {
   haptics: true,
   units: 'ft',
   beaconAlerts: true,
+  autoRead: true,
+  savedRoutesOnly: false,
 };

@@ -39,6 +39,15 @@ export const stopSchema = z.object({
   lon: lonField,
   /** "north side of Mount Auburn Street, buses head west"; empty when unsure. */
   streetSide: z.string(),
+  /** The way buses travel past the stop, from true north; null when unsure. */
+  busHeadingDeg: z.int().min(0).max(359).nullable().default(null),
+  /** In full words; empty when unsure. */
+  street: z.string().default(''),
+  town: z.string().default(''),
+  /** A platform between traffic lanes. */
+  inRoadway: z.boolean().default(false),
+  /** The station that it is a berth of. */
+  stationId: idField.nullable().default(null),
   routeIds: z.array(idField),
   routes: z.array(stopRouteSchema),
   outdoor: z.boolean(),

@@ -4,13 +4,13 @@ import type * as z from 'zod';
 import { refusalSchema } from '@/core/models/fields';
 import { t } from '@/i18n';
 
-import { apiUrl } from '../environment';
 import { noteServerTime } from './server-clock';
+import { apiUrl } from '../device/environment';
 
 const TIMEOUT_MS = 10_000;
 
-/** A call that did not succeed. Its message is a sentence fit to speak. */
-export class CallFailure extends Error {
+/** A request that did not succeed. Its message is a sentence fit to speak. */
+export class RequestError extends Error {
   constructor(
     /** Null when our backend never answered. */
     readonly status: number | null,
@@ -20,23 +20,27 @@ export class CallFailure extends Error {
     super(message);
   }
 
-  /** Whether the same call could succeed later. */
-  get isPassing(): boolean {
+  /** Whether the same request could succeed later. */
+  get isRetryable(): boolean {
     return this.status === null || this.status === 429 || this.status >= 500;
   }
 }
 
-export const asFailure = (error: unknown): CallFailure =>
-  error instanceof CallFailure ? error : new CallFailure(null, 'unexpected', t('network.unexpected'));
+export const asRequestError = (error: unknown): RequestError =>
+  error instanceof RequestError ? error : new RequestError(null, 'unexpected', t('network.unexpected'));
 
-export interface Call<T> {
+export interface ApiRequest<T> {
   method?: Method;
   path: string;
   query?: Record<string, string | number | undefined>;
   body?: unknown;
   /** The answer's shape. With none, the answer must be empty or JSON. */
   schema?: z.ZodType<T>;
+  signal?: AbortSignal;
 }
+
+export const pathTo = (collection: string, id: string, rest = ''): string =>
+  `/${collection}/${encodeURIComponent(id)}${rest}`;
 
 const http = create({ timeout: TIMEOUT_MS, validateStatus: null });
 let currentToken: () => string | undefined = () => undefined;
@@ -45,7 +49,7 @@ export function supplyToken(source: () => string | undefined): void {
   currentToken = source;
 }
 
-async function send({ method, path, query, body }: Call<unknown>): Promise<AxiosResponse> {
+async function send({ method, path, query, body, signal }: ApiRequest<unknown>): Promise<AxiosResponse> {
   const token = currentToken();
   const headers = {
     Authorization: token && `Bearer ${token}`,
@@ -53,24 +57,32 @@ async function send({ method, path, query, body }: Call<unknown>): Promise<Axios
     'Content-Type': body === undefined ? false : 'application/json',
   };
   try {
-    return await http.request({ baseURL: apiUrl(), url: path, method, params: query, data: body, headers });
+    return await http.request({
+      baseURL: apiUrl(),
+      url: path,
+      method,
+      params: query,
+      data: body,
+      headers,
+      signal,
+    });
   } catch (error) {
     const slow = isAxiosError(error) && ['ECONNABORTED', 'ETIMEDOUT'].includes(error.code ?? '');
-    throw new CallFailure(null, 'unreachable', t(slow ? 'network.slow' : 'network.unreachable'));
+    throw new RequestError(null, 'unreachable', t(slow ? 'network.slow' : 'network.unreachable'));
   }
 }
 
-export async function request<T = void>(call: Call<T>): Promise<T> {
-  const { status, data, headers } = await send(call);
+export async function request<T = void>(options: ApiRequest<T>): Promise<T> {
+  const { status, data, headers } = await send(options);
   // Anything not in our own shapes, such as a Wi-Fi sign-in page, is neither a success nor a refusal.
-  const notOurs = (): CallFailure =>
-    new CallFailure(null, 'not_ours', t(status >= 500 ? 'network.serverDown' : 'network.notOurs'));
+  const notOurs = (): RequestError =>
+    new RequestError(null, 'not_ours', t(status >= 500 ? 'network.serverDown' : 'network.notOurs'));
 
   if (status >= 300) {
     const refusal = refusalSchema.safeParse(data).data;
-    throw refusal ? new CallFailure(status, refusal.code, refusal.message) : notOurs();
+    throw refusal ? new RequestError(status, refusal.code, refusal.message) : notOurs();
   }
-  const parsed = call.schema?.safeParse(data);
+  const parsed = options.schema?.safeParse(data);
   if (parsed ? !parsed.success : status !== 204 && typeof data !== 'object') throw notOurs();
   noteServerTime(headers.date);
   return parsed?.data as T;

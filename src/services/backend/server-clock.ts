@@ -9,6 +9,6 @@ export function noteServerTime(dateHeader: unknown): void {
 }
 
 /** Now, by the backend's clock when the phone's is wrong, so that "4 minutes" stays true. */
-export const trueNow = (): number => Date.now() + offsetMs;
+export const serverNow = (): number => Date.now() + offsetMs;
 
 export const isClockWrong = (): boolean => offsetMs !== 0;

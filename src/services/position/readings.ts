@@ -1,8 +1,8 @@
 import type { LocationHeadingObject, LocationObject } from 'expo-location';
 import { Platform } from 'react-native';
 
-import { wrapDegrees } from '@/core/geometry';
 import { type Fix, knownOrNull } from '@/core/models/position';
+import { wrapDegrees } from '@/core/utils/geometry';
 
 /** On a scale of 0 to 3. Below this, iOS puts the error over 20 degrees, most of a clock hour. */
 const CALIBRATED = 3;

@@ -1,8 +1,7 @@
 import * as fc from 'fast-check';
 
-import { moveBy } from '@/core/geometry';
-
 import { clue, PILOT_STOP, rider } from './rider';
+import { moveBy } from '../../utils/geometry';
 
 const RUNS = { seed: 70, numRuns: 150 };
 

@@ -1,8 +1,8 @@
-import { moveBy } from '@/core/geometry';
 import { DEFAULT_SETTINGS } from '@/core/models/settings';
 import { t } from '@/i18n';
 
 import { guidanceView, startGuidance, stepGuidance } from '..';
+import { moveBy } from '../../utils/geometry';
 
 export const STOP = {
   id: 'elm',

@@ -1,9 +1,8 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { moveBy } from '@/core/geometry';
-
 import { clue, rider } from './rider';
+import { moveBy } from '../../utils/geometry';
 
 const FOLDER = join(__dirname, '../../../../../shared/walks/recordings/gps');
 const skipped = !existsSync(FOLDER) && !process.env.CI;

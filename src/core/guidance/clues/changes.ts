@@ -1,10 +1,10 @@
-import { degreesApart } from '../../geometry';
 import type { RiderClue } from '../../models/clue';
+import { degreesApart } from '../../utils/geometry';
 import { type Draft, say } from '../draft';
-import { travelOf } from '../position/motion';
-import { gapM, stopAheadM } from '../position/plane';
 import { directionOf, listDirection, listHeading, openList, readClue, setList } from './list';
 import { approvedOnly, orderClues, sameOrder } from './order';
+import { travelOf } from '../position/motion';
+import { gapM, stopAheadM } from '../position/plane';
 
 /** How far a walk must differ from the list's direction to be a new way. */
 const NEW_WAY_DEG = 50;

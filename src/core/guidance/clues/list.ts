@@ -1,12 +1,12 @@
-import { compassWord } from '../../compass-word';
-import { wrapDegrees } from '../../geometry';
 import type { SpeechPriority } from '../../models/speech';
-import { asSentence, type Sentence } from '../../sentences';
+import { wrapDegrees } from '../../utils/geometry';
+import { compassWord } from '../../wording/measures';
+import { asSentence, type Sentence } from '../../wording/sentences';
 import { type Draft, hint, say } from '../draft';
+import { orderClues } from './order';
 import { travelOf } from '../position/motion';
 import { bearingFrom, gapM, STOP, stopAheadM } from '../position/plane';
 import type { ClueList, GuidanceState } from '../state';
-import { orderClues } from './order';
 import { cluePlace } from './words';
 
 export type ListDirection = Pick<ClueList, 'bearingDeg' | 'guessed'>;

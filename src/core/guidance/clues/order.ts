@@ -1,5 +1,5 @@
-import { degreesApart } from '../../geometry';
 import type { RiderClue } from '../../models/clue';
+import { degreesApart } from '../../utils/geometry';
 
 export interface ClueOrder {
   /** The walking direction; null when nothing is known of it. */

@@ -1,10 +1,9 @@
-import { compassWord } from '../../compass-word';
-import { distanceWords } from '../../distance-words';
-import { METERS_PER_FOOT } from '../../geometry';
+import { type ClueOrder, orderClues } from './order';
 import type { RiderClue } from '../../models/clue';
 import type { Settings } from '../../models/settings';
-import type { Translate } from '../../translate';
-import { type ClueOrder, orderClues } from './order';
+import { METERS_PER_FOOT } from '../../utils/geometry';
+import { compassWord, distanceWords } from '../../wording/measures';
+import type { Translate } from '../../wording/sentences';
 
 /** "Clue 1 of 3, 60 feet before the sign", with any caveat. */
 export function cluePlace(

@@ -1,4 +1,4 @@
-import type { Offset } from '../../geometry';
+import type { Offset } from '../../utils/geometry';
 
 /** A constant-velocity Kalman filter. Both axes have the same noise, so they share one covariance. */
 export interface Estimate extends Offset {

@@ -1,9 +1,9 @@
-import { bearingOf, degreesApart, type Offset, RADIANS_PER_DEGREE } from '../../geometry';
-import { median } from '../../median';
 import { speedOf } from './kalman';
 import { bearingFrom, gapM, meanBearing } from './plane';
 import type { Sample } from './sample';
 import type { Track, TrailPoint } from './track';
+import { median } from '../../utils/collections';
+import { bearingOf, degreesApart, type Offset, RADIANS_PER_DEGREE } from '../../utils/geometry';
 
 /** The way the rider is walking. */
 export interface Travel {

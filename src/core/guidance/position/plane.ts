@@ -1,4 +1,4 @@
-import { bearingOf, type Offset, RADIANS_PER_DEGREE } from '../../geometry';
+import { bearingOf, type Offset, RADIANS_PER_DEGREE } from '../../utils/geometry';
 
 /** Guidance works in metres on a flat map whose origin is the stop. */
 export const STOP: Offset = { x: 0, y: 0 };

@@ -1,5 +1,5 @@
-import { type LatLon, type Offset, offsetFrom, wrapDegrees } from '../../geometry';
 import { type Fix, knownOrNull } from '../../models/position';
+import { type LatLon, type Offset, offsetFrom, wrapDegrees } from '../../utils/geometry';
 
 /** A valid fix, in metres from the stop and on the engine's clock. */
 export interface Sample extends Offset {

@@ -1,7 +1,7 @@
-import { degreesApart, snapToCompass, wrapDegrees } from '../../geometry';
 import { trustedHeading } from './motion';
 import { bearingFrom, gapM, STOP } from './plane';
 import type { Track } from './track';
+import { degreesApart, snapToCompass, wrapDegrees } from '../../utils/geometry';
 
 /** Where the stop is, as the rider is told it. */
 export interface Sighting {

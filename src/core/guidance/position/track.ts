@@ -1,8 +1,8 @@
-import type { Offset } from '../../geometry';
-import { median } from '../../median';
 import { correct, type Estimate, firstEstimate, predict } from './kalman';
 import { gapM } from './plane';
 import type { Sample } from './sample';
+import { median } from '../../utils/collections';
+import type { Offset } from '../../utils/geometry';
 
 export type TrailPoint = Offset & { atMs: number };
 

@@ -1,8 +1,7 @@
-import { compassWord } from '../../compass-word';
-import { distanceWords } from '../../distance-words';
-import type { Settings } from '../../models/settings';
-import type { Translate } from '../../translate';
 import type { Sighting } from './sighting';
+import type { Settings } from '../../models/settings';
+import { compassWord, distanceWords } from '../../wording/measures';
+import type { Translate } from '../../wording/sentences';
 
 /** Far off, the last few feet are noise to the ear even when GPS knows them. */
 const ROUNDING_PER_METER = 0.04;

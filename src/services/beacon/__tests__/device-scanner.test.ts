@@ -1,5 +1,6 @@
 // The native halves are stand-ins written from the libraries' source: this tests our side only.
 import { EventEmitter } from 'node:events';
+
 import { Platform } from 'react-native';
 
 const BEACON = {
