@@ -6,7 +6,7 @@ import { CompiledQuery, type DatabaseConnection, Kysely, SqliteDialect, SqliteDr
 
 import type { DataKind } from '../settings';
 import { settleMeta } from './meta';
-import { migrate } from './migrations';
+import { migrate } from './migrations/migrate';
 import type { Db, Tables } from './tables';
 
 export const databasePath = (dataDir: string): string => join(dataDir, 'navigator.sqlite');

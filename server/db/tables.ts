@@ -3,28 +3,13 @@ import type { Kysely } from 'kysely';
 import type { User } from '../../src/core/models/account';
 import type { Clue } from '../../src/core/models/clue';
 import type { Beacon } from '../../src/core/models/stop';
+import type { StopTables } from './stop-tables';
 
 /** SQLite has no booleans. */
 type Bit = 0 | 1;
 export const bit = (value: boolean): Bit => (value ? 1 : 0);
 
-export interface Tables {
-  meta: { key: 'kind' | 'signingKey' | 'importedAt' | 'publicRouteIds' | 'sampleSeeded'; value: string };
-  stops: {
-    id: string;
-    name: string;
-    lat: number;
-    lon: number;
-    streetSide: string;
-    outdoor: Bit;
-    /** JSON of `StopRoute[]`. */
-    routes: string;
-    /** A stop that leaves the feed is kept, with its clues, in case it returns. */
-    removed: Bit;
-    /** Where it stood when its clues were last sent for checking, so that small moves add up. */
-    anchorLat: number;
-    anchorLon: number;
-  };
+export interface Tables extends StopTables {
   beacons: Omit<Beacon, 'active'> & { active: Bit };
   users: User & { passwordHash: string };
   sessions: { id: string; userId: string; expiresAt: string };

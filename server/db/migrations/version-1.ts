@@ -1,8 +1,4 @@
-import type { Database } from 'better-sqlite3';
-
-/** A database at version N has run the first N of these. Add to the list; never edit a released one. */
-const MIGRATIONS = [
-  `
+export const VERSION_1 = `
   CREATE TABLE meta (key TEXT PRIMARY KEY, value TEXT NOT NULL) STRICT;
 
   CREATE TABLE stops (
@@ -57,16 +53,4 @@ const MIGRATIONS = [
   CREATE TABLE routeBackups (
     userId TEXT PRIMARY KEY REFERENCES users ON DELETE CASCADE, backup TEXT NOT NULL
   ) STRICT;
-  `,
-];
-
-export function migrate(sqlite: Database): void {
-  const upgrade = sqlite.transaction(() => {
-    const version = sqlite.pragma('user_version', { simple: true }) as number;
-    if (version > MIGRATIONS.length) throw new Error(`it is from a newer release (version ${version})`);
-    if (version === MIGRATIONS.length) return;
-    for (const migration of MIGRATIONS.slice(version)) sqlite.exec(migration);
-    sqlite.pragma(`user_version = ${MIGRATIONS.length}`);
-  });
-  upgrade.immediate();
-}
+  `;
