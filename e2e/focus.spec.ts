@@ -1,5 +1,5 @@
 import { call } from './support/api';
-import { expect, MBTA_FEED, test } from './support/fixtures';
+import { expect, test } from './support/fixtures';
 import { NEAREST, saveBothRoutes } from './support/tours';
 import { moveBy } from '../src/core/utils/geometry';
 
@@ -141,7 +141,6 @@ test.describe('on the sample', () => {
 });
 
 test('walking does not re-sort the stops under focus until the rider asks', async ({ app, mbta }) => {
-  test.skip(Boolean(MBTA_FEED.skip), String(MBTA_FEED.skip));
   const names = async () => (await app.stopRows().allInnerTexts()).map((text) => text.replace(/\n.*$/, ''));
   const start = await call(mbta, '/stops/2046');
   await app.allowLocation(start);

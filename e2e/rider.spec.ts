@@ -1,5 +1,5 @@
 import { addApprovedClues, call } from './support/api';
-import { expect, MBTA_FEED, test } from './support/fixtures';
+import { expect, test } from './support/fixtures';
 import { NEAREST } from './support/tours';
 import { placeRider } from './support/walk';
 
@@ -8,8 +8,6 @@ const NEAR_CLUE = 'The sidewalk changes from concrete to brick.';
 const OTHER_WAY = 'A mailbox stands at the curb on your left.';
 
 test.describe('on the real stops', () => {
-  test.skip(Boolean(MBTA_FEED.skip), String(MBTA_FEED.skip));
-
   test('acceptance checks 1 and 4: a rider in Watertown is talked to stop 2046 and hears its clues in order', async ({
     app,
     mbta,

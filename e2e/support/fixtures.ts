@@ -1,6 +1,8 @@
+/* eslint-disable no-empty-pattern -- Playwright reads a fixture's needs from its first parameter. */
 import { test as base, expect } from '@playwright/test';
 
 import { App } from './app';
+import { NO_SHARED_FOLDER, sharedPath } from '../../scripts/shared-folder.cjs';
 import { type Backend, sharedData, startBackend } from '../../server/__tests__/support/spawn';
 
 export const MBTA_FEED = sharedData('mbta/gtfs');
@@ -10,19 +12,43 @@ const FAILED_REQUEST = /^Failed to load resource: (net::|.* status of (401|503))
 
 const serving =
   (options: Parameters<typeof startBackend>[0]) =>
-  // Playwright reads a fixture's needs from this pattern.
-  // eslint-disable-next-line no-empty-pattern
   async ({}, provide) => {
     const backend = await startBackend({ web: true, ...options });
     await provide(backend);
     await backend.stop();
   };
 
-export const test = base.extend<{ app: App; ownSample: Backend }, { sample: Backend; mbta: Backend }>({
+interface TestFixtures {
+  app: App;
+  ownSample: Backend;
+  shared: (inside: string) => string;
+  mbta: Backend;
+}
+
+export const test = base.extend<TestFixtures, { sample: Backend; started: { mbta?: Backend } }>({
   /** Shared by a worker's tests, so they leave its clues and queue alone. */
   sample: [serving({}), { scope: 'worker', timeout: 180_000 }],
   ownSample: serving({}),
-  mbta: [serving({ gtfsSource: MBTA_FEED.path }), { scope: 'worker', timeout: 180_000 }],
+
+  /** Gives paths in the shared folder. Where that is absent, a test that asks for this, or for `mbta`, skips. */
+  async shared({}, provide, testInfo) {
+    testInfo.skip(!sharedPath, NO_SHARED_FOLDER);
+    await provide(sharedPath);
+  },
+
+  /** The backend on the MBTA's own stops, started once for a worker. */
+  async mbta({ shared, started }, provide) {
+    await provide((started.mbta ??= await startBackend({ web: true, gtfsSource: shared('mbta/gtfs') })));
+  },
+
+  started: [
+    async ({}, provide) => {
+      const started: { mbta?: Backend } = {};
+      await provide(started);
+      await started.mbta?.stop();
+    },
+    { scope: 'worker' },
+  ],
 
   async app({ page }, provide) {
     const errors: string[] = [];
