@@ -8,6 +8,7 @@ import { createElement, Profiler } from 'react';
 
 import { awaitAnswers, network, resetNetwork } from './network';
 import { phone, resetPhone } from './phone';
+import { cutOffScreenReader } from './voices';
 
 // A launch runs the app's modules afresh. The libraries hold nothing of the app's, so they are loaded once.
 const LIBRARIES = [
@@ -78,6 +79,8 @@ export async function kill() {
   await cleanup();
   freshTimers();
   phone.events.removeAllListeners();
+  phone.saying = { screenReader: [], ownVoice: [] };
+  phone.appState = 'active';
   phone.storage = storage;
 }
 
@@ -102,5 +105,17 @@ export const releaseAnswers = () =>
     network.held.splice(0).forEach((release) => release());
   });
 
-export const leaveApp = () => happen(() => phone.events.emit('app change', 'background'));
-export const returnToApp = () => happen(() => phone.events.emit('app change', 'active'));
+const becomes = (state) =>
+  happen(() => {
+    // The screen reader turns to whatever is now in front, and reports no end.
+    if (state !== 'active') phone.saying.screenReader = [];
+    phone.appState = state;
+    phone.events.emit('app change', state);
+  });
+
+export const leaveApp = () => becomes('background');
+export const returnToApp = () => becomes('active');
+
+/** A touch silences the screen reader, except at iOS's high priority, which older versions ignore. */
+export const touchScreen = ({ evenHighPriority = false } = {}) =>
+  happen(() => cutOffScreenReader(evenHighPriority));

@@ -5,6 +5,7 @@ import { useEffect } from 'react';
 import { Platform } from 'react-native';
 
 import { phone, reading, watch } from './phone';
+import { announce, speech } from './voices';
 
 const fake = (name, exports) => jest.doMock(name, () => ({ __esModule: true, ...exports }));
 const nothing = async () => {};
@@ -32,7 +33,6 @@ fake('expo-location', {
   watchHeadingAsync: async (listener) => watch('heading', listener),
 });
 
-const announce = (text) => void phone.announced.push(text);
 fake('react-native/Libraries/Components/AccessibilityInfo/AccessibilityInfo', {
   default: {
     addEventListener: watch,
@@ -43,7 +43,7 @@ fake('react-native/Libraries/Components/AccessibilityInfo/AccessibilityInfo', {
     sendAccessibilityEvent: ({ props }) => (phone.focus = props.accessibilityLabel ?? props.children),
   },
 });
-fake('expo-speech', { speak: (text) => phone.ownVoice.push(text), stop: nothing });
+fake('expo-speech', speech);
 fake('expo-haptics', {
   ImpactFeedbackStyle: { Light: 'light', Medium: 'medium', Heavy: 'heavy' },
   impactAsync: async (style) => phone.pulses.push({ atMs: Date.now(), style }),
@@ -53,6 +53,9 @@ fake('expo-audio', {
   createAudioPlayer: () => (phone.players++, { play: () => phone.tones++, remove: () => phone.players-- }),
 });
 fake('expo-keep-awake', {
+  activateKeepAwakeAsync: async (tag) => void (phone.keptAwake = phone.awakeTags.add(tag).size),
+  deactivateKeepAwake: async (tag) =>
+    void (phone.awakeTags.delete(tag), (phone.keptAwake = phone.awakeTags.size)),
   useKeepAwake: () => useEffect(() => (phone.keptAwake++, () => void phone.keptAwake--), []),
 });
 
@@ -110,7 +113,12 @@ fake('@react-native-community/netinfo', {
   },
 });
 fake('react-native/Libraries/AppState/AppState', {
-  default: { currentState: 'active', addEventListener: (type, listener) => watch(`app ${type}`, listener) },
+  default: {
+    get currentState() {
+      return phone.appState;
+    },
+    addEventListener: (type, listener) => watch(`app ${type}`, listener),
+  },
 });
 const openSettings = async () => void phone.settingsOpened++;
 fake('react-native/Libraries/Linking/Linking', {

@@ -17,14 +17,21 @@ const newPhone = () => ({
   /** Reading one of these keys waits for its promise. */
   slowReads: {} as Record<string, Promise<void>>,
   connection: 'online',
+  appState: 'active',
 
   written: [] as string[],
+  /** What the screen reader, and the phone's own voice, were given to say. */
   announced: [] as string[],
   ownVoice: [] as string[],
+  /** What either of them said to its end. */
+  heardOut: [] as string[],
+  /** What each is saying now, and then has waiting. */
+  saying: { screenReader: [] as any[], ownVoice: [] as any[] },
   pulses: [] as { atMs: number; style: string }[],
   tones: 0,
   players: 0,
   keptAwake: 0,
+  awakeTags: new Set<string>(),
   scanning: false,
   settingsOpened: 0,
   focus: null as string | null,

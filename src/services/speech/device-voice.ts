@@ -1,41 +1,76 @@
 import * as Speech from 'expo-speech';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { AccessibilityInfo, AppState, Platform } from 'react-native';
 
-import type { Voice } from './voice';
+import { interrupts, speakingMs, type Utterance, type Voice } from './voice';
+
+interface Speaking {
+  utterance: Utterance;
+  onEnd: (heardOut: boolean) => void;
+  byScreenReader: boolean;
+}
 
 let screenReaderOn = false;
-let announcing: { text: string; onEnd: () => void } | undefined;
+let speaking: Speaking | undefined;
+let estimatedEnd: ReturnType<typeof setTimeout> | undefined;
+
+/** A screen reader may drop the announcements of an app that is locked, covered or behind another. */
+const usesScreenReader = (): boolean => screenReaderOn && AppState.currentState === 'active';
+
+function stop(): void {
+  clearTimeout(estimatedEnd);
+  // A voice that cannot be stopped finishes its sentence, and the next one follows it.
+  if (speaking?.byScreenReader === false) Speech.stop().catch(() => {});
+  speaking = undefined;
+}
+
+function end(ended: Speaking, heardOut: boolean): void {
+  if (speaking !== ended) return;
+  speaking = undefined;
+  ended.onEnd(heardOut);
+}
+
+function speak(utterance: Utterance, onEnd: Speaking['onEnd']): void {
+  stop();
+  const { text, priority, aloud } = utterance;
+  const started = { utterance, onEnd, byScreenReader: usesScreenReader() };
+  const onDone = (): void => end(started, true);
+  const onCutOff = (): void => end(started, false);
+  speaking = started;
+  if (started.byScreenReader) {
+    // Android ignores both options. From iOS 17, a touch cannot cut off high priority.
+    AccessibilityInfo.announceForAccessibilityWithOptions(text, {
+      queue: !interrupts(priority),
+      ...(priority === 'urgent' && { priority: 'high' }),
+    });
+    if (Platform.OS === 'android') estimatedEnd = setTimeout(onDone, speakingMs(text));
+  } else if (aloud) Speech.speak(text, { language: 'en-US', onDone, onStopped: onCutOff, onError: onCutOff });
+  else onDone();
+}
+
+/** Locking the phone cuts the screen reader off, so the phone's voice starts that sentence again. */
+function takeOver(): void {
+  if (speaking?.byScreenReader && !usesScreenReader()) speak(speaking.utterance, speaking.onEnd);
+}
 
 function setScreenReader(on: boolean): void {
   screenReaderOn = on;
-  if (on) Speech.stop();
+  takeOver();
 }
 
-/** The screen reader when one is running, else the phone's own voice. Never both. */
+/** The screen reader while one is running and the app is in front, else the phone's own voice. */
 export const deviceVoice: Voice = {
-  speak({ text, interrupts, aloud }, onEnd) {
-    if (screenReaderOn) {
-      announcing = { text, onEnd };
-      if (interrupts) AccessibilityInfo.announceForAccessibility(text);
-      // On iOS this waits for whatever the rider is having read. Android ignores the option.
-      else AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
-    } else if (aloud) {
-      // expo-speech queues, and the announcer has already decided that this goes now.
-      Speech.stop();
-      Speech.speak(text, { language: 'en-US', onDone: onEnd, onError: onEnd });
-    } else onEnd();
-  },
-
-  stop: () => void Speech.stop(),
-  reportsEnd: () => !screenReaderOn || Platform.OS === 'ios',
-  sharesScreenReader: () => screenReaderOn,
+  speak,
+  stop,
+  canInterrupt: () => Platform.OS === 'ios' || !(speaking?.byScreenReader ?? usesScreenReader()),
+  sharesScreenReader: usesScreenReader,
 
   connect() {
     AccessibilityInfo.isScreenReaderEnabled().then(setScreenReader, () => {});
     const subscriptions = [
+      AppState.addEventListener('change', takeOver),
       AccessibilityInfo.addEventListener('screenReaderChanged', setScreenReader),
-      AccessibilityInfo.addEventListener('announcementFinished', ({ announcement }) => {
-        if (announcement === announcing?.text) announcing.onEnd();
+      AccessibilityInfo.addEventListener('announcementFinished', ({ announcement, success }) => {
+        if (speaking?.byScreenReader && announcement === speaking.utterance.text) end(speaking, success);
       }),
     ];
     return () => subscriptions.forEach((subscription) => subscription.remove());

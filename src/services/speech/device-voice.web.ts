@@ -1,9 +1,10 @@
-import type { Voice } from './voice';
+import { interrupts, speakingMs, type Voice } from './voice';
 
 /** Long enough to be picked up, and then out of the way of a rider swiping through the page. */
 const LINGER_MS = 3000;
 
 let regions: Record<'polite' | 'assertive', HTMLElement> | undefined;
+let estimatedEnd: ReturnType<typeof setTimeout> | undefined;
 
 function addRegion(politeness: string): HTMLElement {
   const region = document.createElement('div');
@@ -14,16 +15,22 @@ function addRegion(politeness: string): HTMLElement {
 
 /** `announceForAccessibility` does nothing in a browser, so words go into a live region. */
 export const deviceVoice: Voice = {
-  speak({ text, interrupts }) {
+  speak({ text, priority }, onEnd) {
     // A new node each time, so that repeating a sentence is announced again.
     const line = document.createElement('div');
     line.textContent = text;
-    regions?.[interrupts ? 'assertive' : 'polite'].appendChild(line);
+    regions?.[interrupts(priority) ? 'assertive' : 'polite'].appendChild(line);
     setTimeout(() => line.remove(), LINGER_MS);
+    clearTimeout(estimatedEnd);
+    estimatedEnd = setTimeout(() => onEnd(true), speakingMs(text));
   },
 
-  stop: () => Object.values(regions ?? {}).forEach((region) => region.replaceChildren()),
-  reportsEnd: () => false,
+  stop() {
+    clearTimeout(estimatedEnd);
+    Object.values(regions ?? {}).forEach((region) => region.replaceChildren());
+  },
+
+  canInterrupt: () => true,
   sharesScreenReader: () => true,
 
   connect() {

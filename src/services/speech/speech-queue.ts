@@ -58,9 +58,8 @@ export function createSpeechQueue(voice: Voice): SpeechQueue {
     }
     current = waiting.shift();
     const expectedMs = 400 + next.text.length * MS_PER_CHARACTER;
-    timer = setTimeout(advance, expectedMs * (voice.reportsEnd() ? LOST_EVENT_ALLOWANCE : 1));
-    const interrupts = RANK[next.priority] >= RANK.reply;
-    voice.speak({ text: next.text, interrupts, aloud: next.aloud ?? false }, () => {
+    timer = setTimeout(advance, expectedMs * LOST_EVENT_ALLOWANCE);
+    voice.speak({ text: next.text, priority: next.priority, aloud: next.aloud ?? false }, () => {
       if (current === next) advance();
     });
   }

@@ -1,19 +1,32 @@
+import type { SpeechPriority } from '@/core/models/speech';
+
 export interface Utterance {
   text: string;
-  interrupts: boolean;
-  /** Guidance is spoken even with no screen reader. Other messages are then only shown. */
+  priority: SpeechPriority;
+  /** Guidance is spoken even with no screen reader, or from a pocket. Other messages are then only shown. */
   aloud: boolean;
 }
 
 /** One way to make words heard. */
 export interface Voice {
-  /** `onEnd` may never be called: some platforms have no such event, and iOS can lose it. */
-  speak(utterance: Utterance, onEnd: () => void): void;
+  /**
+   * Replaces the last utterance, whose `onEnd` is then never called. `heardOut` is false when a touch or a
+   * failure cut the speech off. TalkBack and browsers report no end, so there it is estimated. iOS can lose
+   * the report, so `onEnd` may never come.
+   */
+  speak(utterance: Utterance, onEnd: (heardOut: boolean) => void): void;
+  /** Forgets the last utterance, and silences it where the platform allows. */
   stop(): void;
-  /** Whether `onEnd` can be expected at all. */
-  reportsEnd(): boolean;
+  /** Whether an urgent utterance or a reply cuts off the last one. TalkBack may finish that first. */
+  canInterrupt(): boolean;
   /** Whether speech would compete with a screen reader that is reading a newly focused element. */
   sharesScreenReader(): boolean;
   /** Starts following the screen reader's state. Returns the way to stop. */
   connect(): () => void;
 }
+
+export const interrupts = (priority: SpeechPriority): boolean =>
+  priority === 'urgent' || priority === 'reply';
+
+/** How long a text takes at a screen reader's default pace, about 170 words a minute. */
+export const speakingMs = (text: string): number => 400 + text.length * 65;
