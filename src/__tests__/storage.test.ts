@@ -152,7 +152,7 @@ test('with storage full, a failed save is reported and guidance still works', as
 
 test("the cache stays inside Android's limits, and keeps the stops that come first", async () => {
   await launch();
-  const { CACHE_BUDGET_BYTES, readStopFiles, toStopFile, writeStopFiles } = jest.requireActual(
+  const { CACHE_BUDGET_BYTES, readStopFiles, writeStopFiles } = jest.requireActual(
     '@/services/storage/stop-files',
   );
   const stop = stored('stops/sample-1');
@@ -161,11 +161,10 @@ test("the cache stays inside Android's limits, and keeps the stops that come fir
     id,
     clues: Array(count).fill({ ...stop.clues[0], text: 'é'.repeat(200) }),
   });
-  await writeStopFiles(
-    [withClues('huge', 4000), ...Array.from({ length: 400 }, (_, i) => withClues(`s${i}`, 20))].map(
-      toStopFile,
-    ),
-  );
+  await writeStopFiles([
+    withClues('huge', 4000),
+    ...Array.from({ length: 400 }, (_, i) => withClues(`s${i}`, 20)),
+  ]);
   const ids = (await readStopFiles()).map(({ id }) => id);
   expect(ids).toEqual(ids.map((_, index) => `s${index}`));
   const bytes = Buffer.byteLength([...phone.storage.values()].join(''));

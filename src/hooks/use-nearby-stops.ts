@@ -1,12 +1,14 @@
 import { useMemo, useState } from 'react';
 
 import type { Fix } from '@/core/models/position';
-import { stopsAround } from '@/core/search/nearest-stops';
+import { CACHE_RADIUS_M, stopsAround } from '@/core/search/nearest-stops';
 import { metersBetween } from '@/core/utils/geometry';
+import { areaQuery } from '@/queries/stops';
 import type { CachedStop } from '@/services/storage/stop-files';
-import { listedStops, useStopCache } from '@/stores/stop-cache';
+import { cachedArea, listedStops, useStopCache } from '@/stores/stop-cache';
 
 import { type RiderPosition, useRiderPosition } from './use-rider-position';
+import { useScreenQuery } from './use-screen-query';
 
 /** Past this, the old list is of no use and is replaced unasked. */
 const FAR_MOVE_M = 150;
@@ -18,6 +20,12 @@ export interface NearbyStops extends RiderPosition {
   stops: CachedStop[];
   /** Offered once the rider has moved enough to change the order. */
   reorder: (() => void) | null;
+  /** Whether the cache was filled for somewhere else, so that the nearest stops may be missing. */
+  uncovered: boolean;
+  /** Why the cache could not be filled. */
+  failure: string | null;
+  /** Fills the cache now, and resolves to why that failed, or null. */
+  retry(): Promise<string | null>;
 }
 
 const isPoor = (fix: Fix): boolean => (fix.accuracyM ?? 0) > POOR_ACCURACY_M;
@@ -34,8 +42,24 @@ export function useNearbyStops(radiusM: number, limit: number): NearbyStops {
   if (fix && (!anchor || movedM > FAR_MOVE_M || (isPoor(anchor) && !isPoor(fix)))) setAnchor(fix);
 
   const stops = useMemo(
-    () => (anchor ? listedStops(stopsAround([...cached.values()], anchor, radiusM), limit) : []),
+    () => (anchor ? stopsAround(listedStops(cached), anchor, radiusM).slice(0, limit) : []),
     [cached, anchor, radiusM, limit],
   );
-  return { access, fix, radiusM, stops, reorder: movedM > SHORT_MOVE_M ? () => setAnchor(fix) : null };
+
+  const area = cachedArea.use();
+  const { error, isFetching, refetch } = useScreenQuery(areaQuery);
+  // A query forgets its error while it tries again, which would take "Try again" from under the rider's finger.
+  const [failure, setFailure] = useState(error);
+  if (!isFetching && error !== failure) setFailure(error);
+
+  return {
+    access,
+    fix,
+    radiusM,
+    stops,
+    reorder: movedM > SHORT_MOVE_M ? () => setAnchor(fix) : null,
+    uncovered: !fix || !area || metersBetween(fix, area) > CACHE_RADIUS_M,
+    failure: failure?.message ?? null,
+    retry: async () => (await refetch()).error?.message ?? null,
+  };
 }

@@ -43,10 +43,7 @@ export function useSearch(typed: string): SearchResult | null {
   }, [query, searchable, online]);
 
   const needsCache = answer?.stops === null;
-  const findCached = useMemo(
-    () => needsCache && createStopFinder(listedStops(cached.values())),
-    [needsCache, cached],
-  );
+  const findCached = useMemo(() => needsCache && createStopFinder(listedStops(cached)), [needsCache, cached]);
 
   return useMemo(() => {
     if (!answer || !searchable) return null;

@@ -3,24 +3,17 @@ import { watchForeground } from '@/services/device/app-state';
 import { session } from '@/stores/account';
 import { useOnline } from '@/stores/connection';
 import { flushOutbox } from '@/stores/outbox';
-import { usePosition } from '@/stores/position';
-import { backUpSavedRoutes, savedRoutes } from '@/stores/saved-routes';
+import { backUpSavedRoutes } from '@/stores/saved-routes';
 
-import { fillStopCache } from './cache-fill';
 import { connectQueries } from './client';
+import { keepAreaFilled } from './stops';
 
 /** A backend that was up but failing gives NetInfo nothing to report when it recovers. */
 const OUTBOX_RETRY_MS = 60_000;
 
-function topUpCache(): void {
-  const { fix } = usePosition.getState();
-  if (fix) fillStopCache(fix, { retryNow: true });
-}
-
 function catchUp(): void {
-  topUpCache();
-  flushOutbox();
-  backUpSavedRoutes();
+  void flushOutbox();
+  void backUpSavedRoutes();
 }
 
 /** Catches up with the backend at launch, on reconnecting, on returning to the app and on signing in. */
@@ -29,12 +22,11 @@ export function keepInSync(): () => void {
   const retrying = setInterval(flushOutbox, OUTBOX_RETRY_MS);
   const cleanups = [
     connectQueries(),
+    keepAreaFilled(),
     () => clearInterval(retrying),
     useOnline.subscribe((online) => online && catchUp()),
     watchConnectivity((online) => useOnline.setState(online, true)),
     watchForeground((inFront) => inFront && catchUp()),
-    usePosition.subscribe(({ fix }) => fix && fillStopCache(fix)),
-    savedRoutes.use.subscribe(topUpCache),
     session.use.subscribe((now, before) => now && now.token !== before?.token && catchUp()),
   ];
   return () => cleanups.forEach((cleanup) => cleanup());

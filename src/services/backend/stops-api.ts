@@ -7,7 +7,7 @@ import { pathTo, request } from './request';
 const MOST_STOPS = 1000;
 
 export const stopsApi = {
-  area: (center: LatLon, radiusM: number, alsoIds: string[]): Promise<StopWithClues[]> =>
+  area: (center: LatLon, radiusM: number, alsoIds: string[], signal: AbortSignal): Promise<StopWithClues[]> =>
     request({
       path: '/stops/nearby',
       query: {
@@ -19,9 +19,10 @@ export const stopsApi = {
         alsoIds: alsoIds.join() || undefined,
       },
       schema: areaSchema,
+      signal,
     }),
   search: (q: string): Promise<Stop[]> =>
     request({ path: '/stops/search', query: { q }, schema: stopSchema.array() }),
-  stop: (id: string): Promise<StopWithClues> =>
-    request({ path: pathTo('stops', id), query: { include: 'clues' }, schema: stopWithCluesSchema }),
+  stop: (id: string, signal?: AbortSignal): Promise<StopWithClues> =>
+    request({ path: pathTo('stops', id), query: { include: 'clues' }, schema: stopWithCluesSchema, signal }),
 };

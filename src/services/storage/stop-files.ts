@@ -2,7 +2,6 @@ import * as z from 'zod';
 
 import { stopWithCluesSchema } from '@/core/models/stop';
 import { getOrCreate } from '@/core/utils/collections';
-import type { LatLon } from '@/core/utils/geometry';
 
 import { storage } from './storage';
 import { decodeStored, encodeStored } from './stored-format';
@@ -11,14 +10,6 @@ import { decodeStored, encodeStored } from './stored-format';
 const cachedStopSchema = stopWithCluesSchema.extend({ removed: z.boolean().optional() });
 export type CachedStop = z.infer<typeof cachedStopSchema>;
 
-/** A stop and its stored text. Launch reads hundreds and shows ten, so each is checked when first opened. */
-export interface StopFile extends LatLon {
-  id: string;
-  text: string;
-  /** The same object every time, or undefined if it is damaged. */
-  open(): CachedStop | undefined;
-}
-
 const FOLDER = 'stops/';
 /** Android gives AsyncStorage 6 MB in all, and the rider's own data must always fit beside the cache. */
 export const CACHE_BUDGET_BYTES = 3_000_000;
@@ -26,45 +17,29 @@ export const CACHE_BUDGET_BYTES = 3_000_000;
 const ENTRY_LIMIT_BYTES = 500_000;
 
 /** What each entry is known to hold. */
-let onDisk = new Map<string, StopFile>();
-const sizes = new WeakMap<StopFile, number>();
+let onDisk = new Map<string, CachedStop>();
+const sizes = new WeakMap<CachedStop, number>();
 
-const bytesOf = (file: StopFile): number =>
-  getOrCreate(sizes, file, () => new TextEncoder().encode(file.text).length);
-
-export function toStopFile(stop: CachedStop): StopFile {
-  return { id: stop.id, lat: stop.lat, lon: stop.lon, text: encodeStored(stop), open: () => stop };
-}
-
-function fromText(text: string): StopFile | undefined {
-  const data = decodeStored(text) as Partial<CachedStop> | undefined;
-  const { id, lat, lon } = data ?? {};
-  if (typeof id !== 'string' || typeof lat !== 'number' || typeof lon !== 'number') return undefined;
-  let checked: z.ZodSafeParseResult<CachedStop> | undefined;
-  return { id, lat, lon, text, open: () => (checked ??= cachedStopSchema.safeParse(data)).data };
-}
+const bytesOf = (stop: CachedStop): number =>
+  getOrCreate(sizes, stop, () => new TextEncoder().encode(encodeStored(stop)).length);
 
 /** One entry a stop, so that damage costs one stop and a refresh rewrites only what changed. */
-export async function readStopFiles(): Promise<StopFile[]> {
-  const names = await storage.namesUnder(FOLDER);
-  const texts = await storage.readMany(names);
-  onDisk = new Map();
-  texts.forEach((text, index) => {
-    const file = text && fromText(text);
-    if (file) onDisk.set(names[index]!, file);
-  });
-  return [...onDisk.values()];
+export async function readStopFiles(): Promise<CachedStop[]> {
+  const texts = await storage.readMany(await storage.namesUnder(FOLDER));
+  const stops = texts.flatMap((text) => cachedStopSchema.safeParse(text && decodeStored(text)).data ?? []);
+  onDisk = new Map(stops.map((stop) => [FOLDER + stop.id, stop]));
+  return stops;
 }
 
-/** Stores as many of `files` as the budget allows, in order, and drops every other entry. */
-export async function writeStopFiles(files: StopFile[]): Promise<void> {
-  const wanted = new Map<string, StopFile>();
+/** Stores as many of `stops` as the budget allows, in order, and drops every other entry. */
+export async function writeStopFiles(stops: CachedStop[]): Promise<void> {
+  const wanted = new Map<string, CachedStop>();
   let room = CACHE_BUDGET_BYTES;
-  for (const file of files) {
-    const bytes = bytesOf(file);
+  for (const stop of stops) {
+    const bytes = bytesOf(stop);
     if (bytes > Math.min(room, ENTRY_LIMIT_BYTES)) continue;
     room -= bytes;
-    wanted.set(FOLDER + file.id, file);
+    wanted.set(FOLDER + stop.id, stop);
   }
   const names = await storage.namesUnder(FOLDER);
   const unchanged = new Set(
@@ -74,6 +49,6 @@ export async function writeStopFiles(files: StopFile[]): Promise<void> {
   // Removing first means that a failed write cannot leave a withdrawn clue behind.
   await storage.removeMany(names.filter((name) => !unchanged.has(name)));
   const changed = [...wanted].filter(([name]) => !unchanged.has(name));
-  await storage.writeMany(changed.map(([name, file]) => [name, file.text]));
+  await storage.writeMany(changed.map(([name, stop]) => [name, encodeStored(stop)]));
   onDisk = wanted;
 }
