@@ -2,8 +2,6 @@ const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 const typescript = require('typescript-eslint');
 
-const { UNUSED_COMPONENTS } = require('./scripts/metro/unused-parts.cjs');
-
 // Top to bottom: a layer imports only those below it.
 const LAYERS = [
   'navigation',
@@ -41,13 +39,7 @@ const restrictedImports = [
   {
     name: 'react-native-gesture-handler',
     allowImportNames: ['Gesture', 'GestureDetector', 'GestureHandlerRootView'],
-    message:
-      'Its buttons do not respond under TalkBack, and the web build leaves out its components. Use the kit in components/ui.',
-  },
-  {
-    name: 'react-native',
-    importNames: UNUSED_COMPONENTS,
-    message: 'The web build leaves this out. See scripts/metro/unused-parts.cjs.',
+    message: 'Its buttons do not respond under TalkBack. Use the kit in components/ui.',
   },
   { name: 'lucide-react-native', message: 'Import icons one by one; the barrel adds 2.6 MB.' },
   { name: 'date-fns', message: 'Import functions one by one, to keep the bundle small.' },

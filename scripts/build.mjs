@@ -9,7 +9,7 @@ import { EXPO_ENV, ROOT, TO_STDERR } from './setup.mjs';
 
 const OUTPUT = join(ROOT, 'dist/web');
 const STAMP = join(ROOT, 'dist/web.stamp');
-const SOURCE_FOLDERS = ['src', 'assets', 'modules', 'public', 'scripts/metro'];
+const SOURCE_FOLDERS = ['src', 'assets', 'modules', 'public'];
 
 function sourceFiles() {
   const atRoot = readdirSync(ROOT).filter((name) => /\.(tsx?|js|json|css)$/.test(name));

@@ -6,8 +6,11 @@ import { configs } from 'typescript-eslint';
 
 import { ROOT } from '../../server/__tests__/support/spawn';
 
-// The examples are not on disk, where the type checker would look for them.
-const eslint = new ESLint({ cwd: ROOT, overrideConfig: configs.disableTypeChecked });
+const eslint = new ESLint({
+  cwd: ROOT,
+  // The examples are not on disk, where these rules would look for them.
+  overrideConfig: [configs.disableTypeChecked, { rules: { 'import/no-cycle': 'off' } }],
+});
 
 async function complaints(filePath, name, source) {
   const [{ messages }] = await eslint.lintText(`export { ${name} } from '${source}';\n`, { filePath });

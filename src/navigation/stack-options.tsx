@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 
 import { CrashGuard } from '@/components/ui/CrashGuard';
 import { useReducedMotion } from '@/hooks/use-reduced-motion';
-import { useLaunched } from '@/stores/launched';
 
 /**
  * Each screen draws its own header, because a native title is no heading on Android.
@@ -16,15 +15,6 @@ export const useStackOptions = (): NativeStackNavigationOptions => ({
   animation: useReducedMotion() ? 'none' : 'default',
 });
 
-interface LayoutProps {
-  route: { name: string };
-  children: ReactElement;
-}
-
-/** Only Home may open before all of storage is read. Another screen could write over what is still unread. */
-function GuardedScreen({ route, children }: LayoutProps): ReactElement {
-  const open = useLaunched((launched) => launched || route.name === 'Home');
-  return <CrashGuard>{open && children}</CrashGuard>;
-}
-
-export const guardedLayout = (props: LayoutProps): ReactElement => <GuardedScreen {...props} />;
+export const guardedLayout = ({ children }: { children: ReactElement }): ReactElement => (
+  <CrashGuard>{children}</CrashGuard>
+);

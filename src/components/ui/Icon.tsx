@@ -2,8 +2,6 @@ import type AnyIcon from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useLaunched } from '@/stores/launched';
-
 import { type ColorName, usePalette } from './use-palette';
 
 export type Glyph = typeof AnyIcon;
@@ -17,11 +15,9 @@ interface Props {
 /** Decoration only: screen readers never meet it. */
 export function Icon({ glyph: Drawing, color = 'ink', size = 24 }: Props): ReactElement {
   const palette = usePalette();
-  // Launch does not wait for decoration.
-  const launched = useLaunched();
   return (
     <View aria-hidden style={{ width: size, height: size }}>
-      {launched && <Drawing color={palette[color]} size={size} strokeWidth={2.25} />}
+      <Drawing color={palette[color]} size={size} strokeWidth={2.25} />
     </View>
   );
 }
