@@ -15,6 +15,8 @@ function recordSpeech() {
 
 /** The web build, driven as a user drives it. */
 export class App {
+  private presses = 0;
+
   constructor(readonly page: Page) {}
 
   /** The clock runs as usual, but a test can wind it on. */
@@ -60,8 +62,11 @@ export class App {
     return this.button(/clues?$/);
   }
 
+  /** The pointer moves between presses, as a hand does. Two quick clicks on one spot are a double click. */
   press(name: string | RegExp) {
-    return this.button(name).first().click();
+    return this.button(name)
+      .first()
+      .click({ position: { x: 12 + 8 * (this.presses++ % 4), y: 24 } });
   }
 
   tab(name: string) {

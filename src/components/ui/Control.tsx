@@ -5,6 +5,7 @@ import { twMerge } from 'tailwind-merge';
 import { useSettings } from '@/stores/settings';
 
 import { notePress, OwnerContext } from './last-pressed';
+import { useTapGuard } from './use-tap-guard';
 
 export interface ControlAction {
   label: string;
@@ -51,6 +52,7 @@ export function Control(props: ControlProps): ReactElement {
     notePress(ref, owner);
     onPress();
   }
+  const guardedPress = useTapGuard(press, name);
 
   // react-native-web gives the space bar to buttons only.
   const spaceBar = Platform.OS === 'web' &&
@@ -73,7 +75,7 @@ export function Control(props: ControlProps): ReactElement {
       onAccessibilityAction={({ nativeEvent }) =>
         actions?.find((a) => a.label === nativeEvent.actionName)?.run()
       }
-      onPress={press}
+      onPress={guardedPress}
       className={twMerge('min-h-12 min-w-12 max-w-full justify-center active:opacity-70', className)}
       {...state}
       {...(spaceBar as object)}

@@ -1,9 +1,13 @@
 import type { ReactElement } from 'react';
 import { Pressable, type PressableProps } from 'react-native';
 
-type Props = Pick<PressableProps, 'onPress' | 'style' | 'className' | 'testID' | 'children'>;
+import { useTapGuard } from './use-tap-guard';
+
+interface Props extends Pick<PressableProps, 'style' | 'className' | 'testID' | 'children'> {
+  onPress(): void;
+}
 
 /** A shortcut for sighted touch, such as a map marker. The same action must also exist as a named control. */
-export function TapArea(props: Props): ReactElement {
-  return <Pressable accessible={false} aria-hidden tabIndex={-1} {...props} />;
+export function TapArea({ onPress, ...props }: Props): ReactElement {
+  return <Pressable accessible={false} aria-hidden tabIndex={-1} onPress={useTapGuard(onPress)} {...props} />;
 }
