@@ -1,7 +1,10 @@
-import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
+import { focusManager, notifyManager, onlineManager, QueryClient } from '@tanstack/react-query';
 
 import { watchForeground } from '@/services/device/app-state';
 import { useOnline } from '@/stores/connection';
+
+// Watchers are told through a timer by default, and Android freezes timers while the screen is locked.
+notifyManager.setScheduler(queueMicrotask);
 
 /** One request runs for each key at a time, so a slow answer cannot overwrite a newer one. */
 export const queryClient = new QueryClient({
@@ -15,12 +18,18 @@ export const queryClient = new QueryClient({
   },
 });
 
+function followConnection(online: boolean): void {
+  // A request left hanging on the old connection would hold up the refetch.
+  if (online) void queryClient.cancelQueries({ type: 'active' });
+  onlineManager.setOnline(online);
+}
+
 /** Makes watched queries refetch when the connection or the app returns. Returns the way to stop. */
 export function connectQueries(): () => void {
   queryClient.mount();
   const cleanups = [
     () => queryClient.unmount(),
-    useOnline.subscribe((online) => onlineManager.setOnline(online)),
+    useOnline.subscribe(followConnection),
     watchForeground((inFront) => focusManager.setFocused(inFront)),
   ];
   return () => cleanups.forEach((cleanup) => cleanup());
