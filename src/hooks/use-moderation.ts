@@ -1,13 +1,13 @@
-import { useCallback, useState } from 'react';
-
 import type { QueuedClue, Report, Verdict } from '@/core/models/moderation';
 import { t } from '@/i18n';
+import { queryClient } from '@/queries/client';
+import { queueQuery } from '@/queries/moderation';
 import { api } from '@/services/backend/api';
-import { asRequestError, RequestError } from '@/services/backend/request';
-import { session, withAccount } from '@/stores/account';
+import { asRequestError } from '@/services/backend/request';
+import { withAccount } from '@/stores/account';
 import { notify } from '@/stores/notice';
 
-import { useRefreshed } from './use-refreshed';
+import { useScreenQuery } from './use-screen-query';
 
 interface Queue {
   clues: QueuedClue[];
@@ -24,16 +24,8 @@ interface Moderation {
 
 /** The queue never refreshes on a timer, so a clue cannot change between reading it and approving it. */
 export function useModeration(onRemoved: (list: keyof Queue) => void): Moderation {
-  const [queue, setQueue] = useState<Queue | null>(null);
-
-  const load = useCallback(async () => {
-    // Coming back from the sign-in screen must not lead straight to it again.
-    if (session.get()?.user.role !== 'moderator')
-      throw new RequestError(403, 'forbidden', t('moderation.moderatorsOnly'));
-    const [clues, reports] = await withAccount(() => Promise.all([api.queuedClues(), api.reports()]));
-    setQueue({ clues, reports });
-  }, []);
-  const { failure, refresh: reload } = useRefreshed(load);
+  const { data: queue = null, error: failure, refetch } = useScreenQuery(queueQuery);
+  const reload = async (): Promise<void> => void (await refetch());
 
   async function settle(
     list: keyof Queue,
@@ -44,10 +36,10 @@ export function useModeration(onRemoved: (list: keyof Queue) => void): Moderatio
     try {
       await withAccount(call);
     } catch (error) {
-      if ([404, 409].includes(asRequestError(error).status ?? 0)) reload();
+      if ([404, 409].includes(asRequestError(error).status ?? 0)) void reload();
       throw error;
     }
-    setQueue((last) => last && { ...last, [list]: last[list].filter((item) => item.id !== id) });
+    queryClient.setQueryData(queueQuery.queryKey, (last) => last && { ...last, [list]: last[list].filter((item) => item.id !== id) });
     onRemoved(list);
     notify(done);
   }

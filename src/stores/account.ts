@@ -22,18 +22,17 @@ export const currentUserId = (): string | undefined => session.get()?.user.id;
 export const useRefusalCount = create<number>(() => 0);
 
 /**
- * Makes a call that needs an account. A 401 ends the session. A 401 or 403 also leads to the Account
- * screen, unless the call ran in the background, where that would pull a rider away from their bus.
+ * Makes a request that needs an account. A 401 ends the session. A 401 or 403 also leads to the Account
+ * screen, unless it ran in the background, where that would pull a rider away from their bus.
  */
-export async function withAccount<T>(call: () => Promise<T>, { background = false } = {}): Promise<T> {
+export async function withAccount<T>(send: () => Promise<T>, { background = false } = {}): Promise<T> {
   const token = session.get()?.token;
   try {
-    return await call();
+    return await send();
   } catch (error) {
     const { status } = asRequestError(error);
     if ((status === 401 || status === 403) && token === session.get()?.token) {
       if (status === 401) await session.set(null);
-      else refreshUser();
       if (!background) useRefusalCount.setState((count) => count + 1);
       else if (status === 401) notify(t('account.expired'), 'problem');
     }
@@ -44,11 +43,6 @@ export async function withAccount<T>(call: () => Promise<T>, { background = fals
 export async function keepUser(user: User): Promise<void> {
   const current = session.get();
   if (current?.user.id === user.id) await session.set({ ...current, user });
-}
-
-/** Picks up a role that the operator has changed. */
-export async function refreshUser(): Promise<void> {
-  if (session.get()) await withAccount(api.account, { background: true }).then(keepUser, () => {});
 }
 
 /** Signs out here at once. With no signal, the backend's record of the token lasts until it expires. */

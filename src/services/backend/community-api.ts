@@ -13,8 +13,8 @@ import { pathTo, request } from './request';
 export const communityApi = {
   report: (stopId: string, body: NewReport): Promise<void> =>
     request({ method: 'POST', path: pathTo('stops', stopId, '/reports'), body }),
-  clues: (stopId: string): Promise<Clue[]> =>
-    request({ path: pathTo('stops', stopId, '/clues'), schema: clueSchema.array() }),
+  clues: (stopId: string, signal: AbortSignal): Promise<Clue[]> =>
+    request({ path: pathTo('stops', stopId, '/clues'), schema: clueSchema.array(), signal }),
   addClue: (body: NewClue): Promise<void> => request({ method: 'POST', path: '/clues', body }),
   editClue: (id: string, body: ClueContent): Promise<void> =>
     request({ method: 'PUT', path: pathTo('clues', id), body }),
