@@ -1,11 +1,9 @@
 import { call, newModerator, newVolunteer } from './support/api';
-import { expect, MBTA_FEED, test } from './support/fixtures';
+import { expect, test } from './support/fixtures';
 import { placeRider } from './support/walk';
 
 const CLUE = 'A granite curb begins on your left, after a driveway.';
 const STOP_ID = '2050';
-
-test.skip(Boolean(MBTA_FEED.skip), String(MBTA_FEED.skip));
 
 test('a clue written offline is sent, approved, heard by a rider, and taken away by three flags', async ({
   app,

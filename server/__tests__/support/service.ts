@@ -89,10 +89,10 @@ export async function startService(
   const store = await openStore(dataDir, 'real');
 
   /** On a connection of its own, as the admin command does it. */
-  async function importFrom(feed) {
+  async function importFrom(feed, options = {}) {
     const other = await openStore(dataDir, 'real');
     const lines = [];
-    await importStops(other, feed, (line) => lines.push(line)).finally(other.close);
+    await importStops(other, feed, (line) => lines.push(line), options).finally(other.close);
     return lines;
   }
   if (source !== null) await importFrom(source ?? (await feedFolder()));
