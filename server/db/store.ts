@@ -2,9 +2,10 @@ import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import Sqlite from 'better-sqlite3';
-import { CompiledQuery, type DatabaseConnection, Kysely, SqliteDialect, SqliteDriver } from 'kysely';
+import { Kysely, sql, SqliteDialect } from 'kysely';
 
 import type { DataKind } from '../settings';
+import { LOCK_WAIT_MS, LockingDriver } from './locking-driver';
 import { settleMeta } from './meta';
 import { migrate } from './migrations/migrate';
 import type { Db, Tables } from './tables';
@@ -14,29 +15,25 @@ export const databasePath = (dataDir: string): string => join(dataDir, 'navigato
 export interface Store {
   db: Db;
   dataDir: string;
-  /** Changes whenever another process, such as an import, has written. */
+  /** Changes after any write, by this process or another. */
+  version: () => number;
   outsideVersion: () => number;
   /** Copies the database as it stands, even while it is being written. */
   backUpTo: (path: string) => Promise<unknown>;
   close: () => Promise<void>;
 }
 
-/** Takes the write lock up front. Otherwise a write by another process fails a transaction that began by reading. */
-class LockingDriver extends SqliteDriver {
-  override async beginTransaction(connection: DatabaseConnection): Promise<void> {
-    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
-  }
-}
-
 function openSqlite(path: string): Sqlite.Database {
   try {
     // It holds the signing key, and SQLite would make it readable by all. Its journals take the same mode.
     if (!existsSync(path)) writeFileSync(path, '', { flag: 'a', mode: 0o600 });
-    const sqlite = new Sqlite(path, { timeout: 15_000 });
+    const sqlite = new Sqlite(path, { timeout: LOCK_WAIT_MS });
     sqlite.pragma('journal_mode = WAL');
     // An acknowledged write must survive a power cut.
     sqlite.pragma('synchronous = FULL');
     migrate(sqlite);
+    // From here on, the driver does the waiting.
+    sqlite.pragma('busy_timeout = 0');
     return sqlite;
   } catch (cause) {
     throw new Error(`Cannot open the database ${path}`, { cause });
@@ -58,12 +55,14 @@ export async function openStore(dataDir: string, kind?: DataKind): Promise<Store
       `${dataDir} holds ${held} data, which is never mixed with ${kind} data. Set another DATA_DIR.`,
     );
   }
-  const dataVersion = database.prepare<[], number>('PRAGMA data_version').pluck();
+  const othersWrites = database.prepare<[], number>('PRAGMA data_version').pluck();
+  const ownWrites = database.prepare<[], number>('SELECT total_changes()').pluck();
   return {
     db,
     dataDir,
-    outsideVersion: () => dataVersion.get()!,
-    backUpTo: (path) => db.connection().execute(async () => database.prepare('VACUUM INTO ?').run(path)),
+    version: () => othersWrites.get()! + ownWrites.get()!,
+    outsideVersion: () => othersWrites.get()! + ownWrites.get()!,
+    backUpTo: (path) => sql`VACUUM INTO ${path}`.execute(db),
     close: async () => {
       await db.destroy();
       database.close();

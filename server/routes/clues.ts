@@ -45,19 +45,14 @@ export function clueRoutes(api: Api, { db, directory }: Context): void {
       config,
       schema: { summary: 'Edit your clue', params, body: clueContentSchema, response: { 200: clueSchema } },
     },
-    async (request) => {
-      const clue = await editClue(db, userOf(request), request.params.id, request.body);
-      await directory.refreshClues(clue.stopId);
-      return clue;
-    },
+    (request) => editClue(db, userOf(request), request.params.id, request.body),
   );
 
   api.delete(
     '/clues/:id',
     { config, schema: { summary: 'Delete your clue', params, response: NO_CONTENT } },
     async (request, reply) => {
-      const clue = await deleteClue(db, userOf(request), request.params.id);
-      if (clue) await directory.refreshClues(clue.stopId);
+      await deleteClue(db, userOf(request), request.params.id);
       return reply.code(204).send();
     },
   );
@@ -69,8 +64,7 @@ export function clueRoutes(api: Api, { db, directory }: Context): void {
       schema: { summary: 'Flag a wrong clue', params, body: flagRequestSchema, response: NO_CONTENT },
     },
     async (request, reply) => {
-      const clue = await flagClue(db, userOf(request), request.params.id, request.body.reason);
-      await directory.refreshClues(clue.stopId);
+      await flagClue(db, userOf(request), request.params.id, request.body.reason);
       return reply.code(204).send();
     },
   );

@@ -34,11 +34,7 @@ export function moderationRoutes(api: Api, { db, directory, settings }: Context)
       config,
       schema: { summary: 'Approve, reject or retire', body: verdictSchema, response: { 200: clueSchema } },
     },
-    async ({ body }) => {
-      const clue = await judgeClue(db, body);
-      await directory.refreshClues(clue.stopId);
-      return clue;
-    },
+    ({ body }) => judgeClue(db, body),
   );
 
   api.post(
