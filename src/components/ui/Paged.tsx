@@ -5,22 +5,21 @@ import { speak } from '@/stores/notice';
 
 import { Button } from './Button';
 
-const PAGE = 20;
-
 interface Props<T> {
   items: T[];
   /** Names the list in its "Show more" button. */
   what: string;
+  pageSize?: number;
   children(item: T, index: number): ReactNode;
 }
 
 /** A long list, a page at a time. A virtual list would unmount rows under a screen reader. */
-export function Paged<T>({ items, what, children }: Props<T>): ReactElement {
-  const [shown, setShown] = useState(PAGE);
+export function Paged<T>({ items, what, pageSize = 20, children }: Props<T>): ReactElement {
+  const [shown, setShown] = useState(pageSize);
   const all = shown >= items.length;
 
   function toggle(): void {
-    const next = all ? PAGE : shown + PAGE;
+    const next = all ? pageSize : shown + pageSize;
     setShown(next);
     speak(t('common.showing', { shown: Math.min(next, items.length), total: items.length }));
   }
@@ -29,7 +28,7 @@ export function Paged<T>({ items, what, children }: Props<T>): ReactElement {
   return (
     <>
       {items.slice(0, shown).map(children)}
-      {items.length > PAGE && (
+      {items.length > pageSize && (
         <Button label={t(all ? 'common.showFewer' : 'common.showMore', { what })} onPress={toggle} />
       )}
     </>
