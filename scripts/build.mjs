@@ -1,11 +1,9 @@
-import { spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, renameSync, rmSync, statSync, writeFileSync } from 'node:fs';
-import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
-import { EXPO_ENV, ROOT, TO_STDERR } from './setup.mjs';
+import { EXPO_ENV, ROOT, runExpo } from './setup.mjs';
 
 const OUTPUT = join(ROOT, 'dist/web');
 const STAMP = join(ROOT, 'dist/web.stamp');
@@ -14,7 +12,7 @@ const SOURCE_FOLDERS = ['src', 'assets', 'modules', 'public'];
 function sourceFiles() {
   const atRoot = readdirSync(ROOT).filter((name) => /\.(tsx?|js|json|css)$/.test(name));
   const nested = SOURCE_FOLDERS.filter((folder) => existsSync(join(ROOT, folder))).flatMap((folder) =>
-    readdirSync(join(ROOT, folder), { recursive: true }).map((path) => join(folder, path)),
+    readdirSync(join(ROOT, folder), { recursive: true, encoding: 'utf8' }).map((path) => join(folder, path)),
   );
   return [...atRoot, ...nested]
     .filter((path) => !path.includes('__tests__') && statSync(join(ROOT, path)).isFile())
@@ -34,19 +32,13 @@ export function buildWeb() {
   if (built && readFileSync(STAMP, 'utf8') === digest) return;
 
   console.error('Building the web app.');
-  const env = { ...EXPO_ENV, EXPO_NO_DOTENV: '1' };
   // The web app calls the origin that served it, whatever address is set for phone builds.
-  delete env.EXPO_PUBLIC_API_URL;
+  const env = { ...EXPO_ENV, EXPO_NO_DOTENV: '1', EXPO_PUBLIC_API_URL: undefined };
   const draft = `${OUTPUT}-${process.pid}`;
-  const expo = createRequire(import.meta.url).resolve('expo/bin/cli');
-  const { status } = spawnSync(process.execPath, [expo, 'export', '-p', 'web', '--output-dir', draft], {
-    cwd: ROOT,
-    stdio: TO_STDERR,
-    env,
-  });
+  const succeeded = runExpo(['export', '-p', 'web', '--output-dir', draft], { cwd: ROOT, env });
   // A failed build leaves the last good one in place.
-  rmSync(status === 0 ? OUTPUT : draft, { recursive: true, force: true });
-  if (status !== 0) throw new Error('The web build failed; its output is above.');
+  rmSync(succeeded ? OUTPUT : draft, { recursive: true, force: true });
+  if (!succeeded) throw new Error('The web build failed; its output is above.');
   renameSync(draft, OUTPUT);
   writeFileSync(STAMP, digest);
 }
