@@ -5,7 +5,7 @@ import { buildWeb } from './build.mjs';
 import { ensureInstalled, ROOT } from './setup.mjs';
 
 // It also runs after a plain install in the checkout, where there is nothing to ship.
-const isPacking = ['pack', 'publish'].includes(process.env.npm_command);
+const isPacking = ['pack', 'publish'].includes(process.env.npm_command ?? '');
 const isOwnInstall = realpathSync(process.env.INIT_CWD ?? ROOT).startsWith(realpathSync(ROOT));
 if (isPacking || (!isOwnInstall && process.env.npm_command !== 'ci')) {
   ensureInstalled();

@@ -7,7 +7,9 @@ import { ROOT } from './setup.mjs';
 
 const filters = process.argv.slice(2);
 const files = ['server', 'scripts']
-  .flatMap((folder) => readdirSync(join(ROOT, folder), { recursive: true }).map((path) => join(folder, path)))
+  .flatMap((folder) =>
+    readdirSync(join(ROOT, folder), { recursive: true, encoding: 'utf8' }).map((path) => join(folder, path)),
+  )
   .filter((path) => path.endsWith('.test.ts'))
   .filter((path) => filters.length === 0 || filters.some((filter) => path.includes(filter)));
 if (files.length === 0) throw new Error(`No test matches ${filters.join(' or ')}.`);

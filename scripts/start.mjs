@@ -6,7 +6,7 @@ try {
   ensureInstalled();
   buildWeb();
 } catch (error) {
-  console.error(error.message);
+  console.error(error instanceof Error ? error.message : error);
   process.exit(1);
 }
 await import('../bin/bus-stop-navigator.mjs');
