@@ -6,6 +6,10 @@ export async function readMeta(db: Db, key: Key): Promise<string | undefined> {
   return (await db.selectFrom('meta').select('value').where('key', '=', key).executeTakeFirst())?.value;
 }
 
+export async function readJsonMeta<T>(db: Db, key: Key): Promise<T | null> {
+  return JSON.parse((await readMeta(db, key)) ?? 'null') as T | null;
+}
+
 export async function writeMeta(db: Db, key: Key, value: string): Promise<void> {
   await db.replaceInto('meta').values({ key, value }).execute();
 }

@@ -1,68 +1,66 @@
 import { inBatches } from './batches';
-import { reviseClue } from './clues';
-import { readMeta, writeMeta } from './meta';
+import { recordImport } from './last-import';
+import { readJsonMeta, writeMeta } from './meta';
 import { bit, type Db, type Tables } from './tables';
-import { metersBetween } from '../../src/core/utils/geometry';
-import type { BusNetwork, NetworkStop, StoredNetwork } from '../stops/network';
+import type { Stop, StopRoute } from '../../src/core/models/stop';
+import { addTo } from '../../src/core/utils/collections';
+import {
+  type BusNetwork,
+  type NetworkStop,
+  type NetworkTrip,
+  type StoredNetwork,
+  toStop,
+} from '../stops/network';
 
-/** Clues written for a sign that has moved farther than this may mislead. */
-const MOVED_M = 25;
+/** Makes this the network, in one transaction. Stops that are gone are hidden, and keep their clues. */
+export function replaceNetwork(db: Db, network: BusNetwork): Promise<void> {
+  const rows = network.stops.map((stop) => ({
+    ...stop,
+    outdoor: bit(stop.outdoor),
+    inRoadway: bit(stop.inRoadway),
+    routes: JSON.stringify(stop.routes),
+    removed: bit(false),
+  }));
+  const tripIds = new Map<NetworkTrip, string[]>();
+  for (const [id, trip] of network.trips) addTo(tripIds, trip, id);
 
-type StopRow = Tables['stops'];
-
-function toRow(stop: NetworkStop, old: StopRow | undefined): { row: StopRow; moved: boolean } {
-  const oldAnchor = old ? { lat: old.anchorLat, lon: old.anchorLon } : stop;
-  const moved = Math.max(metersBetween(oldAnchor, stop), metersBetween(old ?? stop, stop)) > MOVED_M;
-  const anchor = moved ? stop : oldAnchor;
-  const stored = { outdoor: bit(stop.outdoor), routes: JSON.stringify(stop.routes), removed: bit(false) };
-  return { row: { ...stop, ...stored, anchorLat: anchor.lat, anchorLon: anchor.lon }, moved };
-}
-
-async function recheckCluesAt(db: Db, stopId: string): Promise<void> {
-  const approved = db
-    .selectFrom('clues')
-    .where('stopId', '=', stopId)
-    .where('status', 'in', ['approved', 'pending']);
-  for (const clue of await approved.select(['id', 'updatedAt']).execute()) {
-    await reviseClue(db, clue, { status: 'pending' });
-  }
-}
-
-/** Makes these the stops, in one transaction. Stops that are gone are hidden, and keep their clues. */
-export function replaceStops(
-  db: Db,
-  network: BusNetwork,
-): Promise<Record<'added' | 'removed' | 'moved', number>> {
   return db.transaction().execute(async (trx) => {
-    const before = new Map((await trx.selectFrom('stops').selectAll().execute()).map((row) => [row.id, row]));
-    const wasServed = (id: string): boolean => before.get(id)?.removed === 0;
-    const updates = network.stops.map((stop) => toRow(stop, before.get(stop.id)));
-    const moved = updates.filter((update) => update.moved);
-    const added = network.stops.filter((stop) => !wasServed(stop.id)).length;
-
     await trx.updateTable('stops').set({ removed: 1 }).execute();
-    for (const batch of inBatches(updates.map((update) => update.row))) {
-      await trx.replaceInto('stops').values(batch).execute();
-    }
-    for (const { row } of moved) await recheckCluesAt(trx, row.id);
+    for (const batch of inBatches(rows)) await trx.replaceInto('stops').values(batch).execute();
     await writeMeta(trx, 'publicRouteIds', JSON.stringify([...network.publicRouteIds]));
+    await writeMeta(trx, 'trips', JSON.stringify([...tripIds]));
     await writeMeta(trx, 'importedAt', new Date().toISOString());
-
-    const removed = [...before.keys()].filter(wasServed).length + added - network.stops.length;
-    return { added, removed, moved: moved.length };
+    await recordImport(trx, 'imported');
   });
 }
 
+const fromRow = ({ removed: _, ...row }: Tables['stops']): NetworkStop => ({
+  ...row,
+  outdoor: row.outdoor === 1,
+  inRoadway: row.inRoadway === 1,
+  routes: JSON.parse(row.routes) as StopRoute[],
+});
+
+/** The stops of the last import. */
+export async function loadServedStops(db: Db): Promise<NetworkStop[]> {
+  return (await db.selectFrom('stops').selectAll().where('removed', '=', 0).orderBy('id').execute()).map(
+    fromRow,
+  );
+}
+
+/** These stops by id, removed ones included. */
+export async function loadStops(db: Db, ids: string[]): Promise<Map<string, Stop>> {
+  const rows = await db.selectFrom('stops').selectAll().where('id', 'in', ids).execute();
+  return new Map(rows.map((row) => [row.id, toStop(fromRow(row))]));
+}
+
 export async function loadNetwork(db: Db): Promise<StoredNetwork> {
-  const rows = await db.selectFrom('stops').selectAll().orderBy('id').execute();
-  const stops = rows
-    .filter((row) => !row.removed)
-    .map(({ id, name, lat, lon, streetSide, outdoor, routes }): NetworkStop => {
-      return { id, name, lat, lon, streetSide, outdoor: outdoor === 1, routes: JSON.parse(routes) };
-    });
+  const removed = await db.selectFrom('stops').select('id').where('removed', '=', 1).orderBy('id').execute();
+  const tripIds = (await readJsonMeta<[NetworkTrip, string[]][]>(db, 'trips')) ?? [];
   return {
-    stops,
-    removedIds: new Set(rows.filter((row) => row.removed).map((row) => row.id)),
-    publicRouteIds: new Map(JSON.parse((await readMeta(db, 'publicRouteIds')) ?? '[]')),
+    stops: await loadServedStops(db),
+    removedIds: new Set(removed.map((row) => row.id)),
+    publicRouteIds: new Map(await readJsonMeta<[string, string[]][]>(db, 'publicRouteIds')),
+    trips: new Map(tripIds.flatMap(([trip, ids]) => ids.map((id) => [id, trip] as const))),
   };
 }

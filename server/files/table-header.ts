@@ -14,7 +14,7 @@ export interface TableHeader<Name extends string> {
   /** The header's row, counted from 1 as a spreadsheet does. */
   row: number;
   /** Each column's place in a row; -1 when it is absent. */
-  places: [Name, number][];
+  columns: { name: Name; place: number }[];
   width: number;
 }
 
@@ -45,8 +45,8 @@ export function findHeader<Name extends string>(opening: string, columns: Column
       const names = [...columns.required, ...(columns.optional ?? [])];
       const repeated = names.find((name) => placesOf(name).length > 1);
       if (repeated) throw new Error(`its header has two columns for ${repeated}`);
-      const places = names.map((name): [Name, number] => [name, placesOf(name)[0] ?? -1]);
-      return { delimiter, newline, row: index + 1, places, width: cells.length };
+      const places = names.map((name) => ({ name, place: placesOf(name)[0] ?? -1 }));
+      return { delimiter, newline, row: index + 1, columns: places, width: cells.length };
     }
   }
   const hint =

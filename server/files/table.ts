@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { StringDecoder } from 'node:string_decoder';
 
 import Papa from 'papaparse';
@@ -6,62 +7,51 @@ import { SERVER_LIMITS } from '../limits';
 import { upTo } from './source';
 import { type Columns, findHeader, type TableHeader } from './table-header';
 
-/** Text is parsed this much at a time, so that its cells are garbage before V8 would move them to its old heap. */
-const SLICE_BYTES = 16 * 1024;
 const MAX_ROW_CHARS = 1024 * 1024;
 
-/** `row` is reused for the next row, so copy what you keep. An error thrown here is given the row's number. */
-export type RowHandler<Name extends string> = (row: Record<Name, string>, rowNumber: number) => void;
+/**
+ * Call `validate` before using a row: it throws if a required cell is blank or there are too many cells.
+ * A bad row that goes unused thus does no harm. An error thrown here is given the row's number.
+ */
+export type RowHandler<Name extends string> = (
+  row: Record<Name, string>,
+  validate: () => void,
+  rowNumber: number,
+) => void;
 
 const isBlank = (cells: string[]): boolean => cells.every((cell) => cell.trim() === '');
 
-/** Returns a function that handles the whole rows in some text and gives back the unfinished one. */
-function rowParser<Name extends string>(
-  header: TableHeader<Name>,
-  required: number,
-  onRow: RowHandler<Name>,
-): (text: string, isLast: boolean) => string {
-  const { delimiter, newline, places } = header;
-  const row = Object.fromEntries(places.map(([name]) => [name, ''])) as Record<Name, string>;
-  const present = places.filter(([, place]) => place >= 0);
-  let rowNumber = 0;
+async function* decode(bytes: AsyncIterable<Uint8Array>): AsyncGenerator<string, undefined> {
+  const decoder = new StringDecoder('utf8');
+  for await (const chunk of bytes) yield decoder.write(chunk);
+}
 
-  function handle(cells: string[]): void {
-    for (let column = 0; column < present.length; column++) {
-      const [name, place] = present[column]!;
-      const value = cells[place]?.trim() ?? '';
-      if (value === '' && column < required) {
-        if (isBlank(cells)) return;
-        throw new Error(`${name} is missing`);
-      }
-      row[name] = value;
-    }
-    if (cells.length > header.width && !isBlank(cells.slice(header.width))) {
-      throw new Error('it has more cells than the header');
-    }
-    onRow(row, rowNumber);
-  }
+/** Gives `onCells` each row below the header that is not blank. */
+function parseRows(
+  text: Readable,
+  { delimiter, newline, row: headerRow }: TableHeader<string>,
+  onCells: (cells: string[], rowNumber: number) => void,
+): Promise<unknown> {
+  let [rowNumber, charsRead] = [0, 0];
+  text.on('data', (chunk: string) => (charsRead += chunk.length));
 
-  return (text, isLast) => {
-    const parsed: Papa.ParseResult<string[]> = new Papa.Parser({ delimiter, newline }).parse(
-      text,
-      0,
-      !isLast,
-    );
-    const brokenAt = parsed.errors[0]?.row;
+  function chunk({ data, errors, meta }: Papa.ParseResult<string[]>): void {
     try {
-      parsed.data.forEach((cells, index) => {
-        if (++rowNumber <= header.row) return;
-        if (index === brokenAt) throw new Error('a quotation mark is out of place');
-        handle(cells);
+      data.forEach((cells, index) => {
+        if (++rowNumber <= headerRow || isBlank(cells)) return;
+        // The rows after it may have been swallowed, so this fails even in a row that goes unused.
+        if (index === errors[0]?.row) throw new Error('a quotation mark is out of place');
+        onCells(cells, rowNumber);
       });
     } catch (cause) {
       throw new Error(`row ${rowNumber}`, { cause });
     }
-    const unfinished = text.slice(parsed.meta.cursor);
-    if (unfinished.length > MAX_ROW_CHARS) throw new Error(`row ${rowNumber + 1} never ends`);
-    return unfinished;
-  };
+    if (charsRead - meta.cursor > MAX_ROW_CHARS) throw new Error(`row ${rowNumber + 1} never ends`);
+  }
+
+  return new Promise((complete, error) => {
+    Papa.parse<string[], Readable>(text, { delimiter, newline, chunk, complete, error });
+  });
 }
 
 /** Streams a CSV table as people save it: any separator, column order, letter case, title or blank rows. */
@@ -71,28 +61,27 @@ export async function readTable<Name extends string>(
   columns: Columns<Name>,
   onRow: RowHandler<Name>,
 ): Promise<void> {
-  const decoder = new StringDecoder('utf8');
-  let parse: ReturnType<typeof rowParser> | undefined;
-  let text = '';
-  const flush = (isLast: boolean): void => {
-    parse ??= rowParser(findHeader(text, columns), columns.required.length, onRow);
-    text = parse(text, isLast);
-  };
+  const chunks = decode(upTo(SERVER_LIMITS.tableBytes, bytes));
+  const text = Readable.from(chunks);
   try {
-    for await (const chunk of upTo(SERVER_LIMITS.tableBytes, bytes)) {
-      for (let start = 0; start < chunk.length; start += SLICE_BYTES) {
-        text += decoder.write(chunk.subarray(start, start + SLICE_BYTES));
-        if (text.length >= SLICE_BYTES) flush(false);
-      }
-    }
-    flush(true);
+    const { value: opening = '' } = await chunks.next();
+    const header = findHeader(opening, columns);
+    text.unshift(opening);
+    await parseRows(text, header, (cells, rowNumber) => {
+      const row = {} as Record<Name, string>;
+      for (const { name, place } of header.columns) row[name] = place < 0 ? '' : (cells[place]?.trim() ?? '');
+      const validate = (): void => {
+        for (const name of columns.required) if (row[name] === '') throw new Error(`${name} is missing`);
+        if (!isBlank(cells.slice(header.width))) throw new Error('it has more cells than the header');
+      };
+      onRow(row, validate, rowNumber);
+    });
   } catch (cause) {
     throw new Error(fileName, { cause });
+  } finally {
+    text.destroy();
   }
 }
-
-/** V8 keeps a whole slice of the file alive for as long as one cell cut from it, so copy a cell to keep many. */
-export const detached = (cell: string): string => Buffer.from(cell).toString();
 
 /** A cell's number, within a range. A decimal comma is read as a point. */
 export function numberIn<Name extends string>(

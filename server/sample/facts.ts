@@ -16,4 +16,6 @@ export const SAMPLE_STOP_IDS = {
   twin: 'sample-2',
   withoutClues: 'sample-5',
   closed: 'sample-7',
+  inRoadway: 'sample-10',
+  berth: 'sample-13',
 };

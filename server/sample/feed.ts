@@ -24,6 +24,9 @@ export const sampleTables = (): Record<string, Record<string, string | number>[]
     stop_lat: stop.lat,
     stop_lon: stop.lon,
     on_street: stop.street,
+    municipality: stop.town,
+    platform_name: stop.platform,
+    parent_station: stop.stationId,
   })),
   'trips.txt': SAMPLE_RUNS.map((run) => ({
     route_id: run.routeId,

@@ -11,6 +11,9 @@ const stop = (number: number, name: string, street: string, east: number, north:
   id: `sample-${number}`,
   name,
   street,
+  town: north > 200 ? 'Northcove' : 'Saltmarsh',
+  platform: '',
+  stationId: '',
   ...samplePoint(east, north),
 });
 
@@ -26,10 +29,14 @@ export const SAMPLE_STOPS = [
   stop(7, 'Lantern Ave @ Harbor St', 'Lantern Avenue', 208, 60),
   stop(8, 'Lantern Ave @ W Quay Rd', 'Lantern Avenue', 192, -70),
   stop(9, 'Lantern Ave @ Kelp Ct', 'Lantern Avenue', 208, 300),
-  stop(10, 'Lantern Ave opp Kelp Ct', 'Lantern Avenue', 192, 270),
+  { ...stop(10, 'Lantern Ave opp Kelp Ct', 'Lantern Avenue', 192, 270), platform: 'Median' },
   stop(11, 'Harbor St @ Tidewater Sq', 'Harbor Street', -520, 0),
   stop(12, 'Harbor St @ Lighthouse Pk', 'Harbor Street', 700, 16),
-  stop(13, 'Lantern Ave @ Ferry Landing', 'Lantern Avenue', 208, -380),
+  {
+    ...stop(13, 'Lantern Ave @ Ferry Landing', 'Busway', 208, -380),
+    platform: 'Busway Berth A1',
+    stationId: 'sample-ferry',
+  },
   stop(14, 'Lantern Ave @ Compass Hill', 'Lantern Avenue', 192, 560),
 ];
 

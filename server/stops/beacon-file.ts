@@ -39,7 +39,8 @@ function activeIn({ active }: Row): boolean {
 export async function readBeaconFile(path: string, stopIds: ReadonlySet<string>): Promise<Beacon[]> {
   const beacons: Beacon[] = [];
   const rowOfId = new Map<string, number>();
-  await readTable(path, createReadStream(path), COLUMNS, (row, rowNumber) => {
+  await readTable(path, createReadStream(path), COLUMNS, (row, validate, rowNumber) => {
+    validate();
     if (!stopIds.has(row.stopId)) throw new Error(`no bus stop has the id "${row.stopId}"`);
     const uuid = uuidIn(row);
     const [major, minor] = [wholeNumberIn(row, 'major', 0, 65535), wholeNumberIn(row, 'minor', 0, 65535)];

@@ -6,12 +6,12 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import type { FastifyBaseLogger } from 'fastify';
 
+import { serviceDay } from '../adapters/mbta/gtfs-calendar';
 import { readMeta } from '../db/meta';
 import type { Store } from '../db/store';
 import { describeError } from '../refusal';
 
 const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
 
 interface ImportJob {
   store: Store;
@@ -23,7 +23,6 @@ interface ImportJob {
 /** In a process of its own, so that riders are served meanwhile and its memory is given back. */
 async function runImport({ store, source, log, signal }: ImportJob): Promise<void> {
   const child = fork(join(__dirname, '../admin.ts'), ['import', source], {
-    // tsx's default loader runs in a second thread, which costs 30 MB.
     execArgv: ['-r', require.resolve('tsx/cjs')],
     env: { ...process.env, DATA_DIR: store.dataDir },
     stdio: ['ignore', 'pipe', 'pipe', 'ipc'],
@@ -35,13 +34,13 @@ async function runImport({ store, source, log, signal }: ImportJob): Promise<voi
   if (code !== 0) throw new Error(killedBy ? `The import was ended by ${killedBy}` : 'The import failed');
 }
 
-/** Imports when there are no stops or they are a day old. After a failure it waits longer each time, up to an hour. */
+/** Imports once each service day, so that a season starts on time. After a failure it waits longer each time, up to an hour. */
 export async function keepStopsFresh(job: ImportJob): Promise<void> {
   let waitMinutes = 1;
   while (!job.signal.aborted) {
     try {
       const importedAt = await readMeta(job.store.db, 'importedAt');
-      if (!importedAt || Date.now() - Date.parse(importedAt) >= DAY_MS) await runImport(job);
+      if (!importedAt || serviceDay(Date.parse(importedAt)) !== serviceDay(Date.now())) await runImport(job);
       waitMinutes = 1;
     } catch (error) {
       if (job.signal.aborted) return;

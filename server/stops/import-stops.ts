@@ -1,10 +1,12 @@
 import { readdirSync, rmSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { compareStops } from './stop-changes';
 import { withFeedFiles } from '../adapters/mbta/feed-files';
-import type { Progress } from '../adapters/mbta/feed-tables';
+import { openTables, type Progress } from '../adapters/mbta/feed-tables';
 import { readBusNetwork } from '../adapters/mbta/gtfs';
-import { replaceStops } from '../db/stops';
+import { recordImport } from '../db/last-import';
+import { loadServedStops, replaceNetwork } from '../db/stops';
 import type { Store } from '../db/store';
 
 const ABANDONED_AFTER_MS = 3600_000;
@@ -17,16 +19,42 @@ function sweepDownloads(dataDir: string): void {
   }
 }
 
+export interface ImportOptions {
+  /** Takes a feed that looks cut off or changes too much. */
+  force?: boolean;
+  /** Decides the season. */
+  now?: () => number;
+}
+
+class SuspectFeed extends Error {
+  constructor(reason: string) {
+    super(`${reason}. If the feed is right, import it with --force`);
+  }
+}
+
 /** All or nothing: the whole feed is read and checked before one short transaction stores it. */
-export async function importStops(store: Store, source: string, report: Progress): Promise<void> {
+export async function importStops(
+  { db, dataDir }: Store,
+  source: string,
+  report: Progress,
+  { force = false, now = Date.now }: ImportOptions = {},
+): Promise<void> {
+  const doubt = (reason: string): void => {
+    if (!force) throw new SuspectFeed(reason);
+    report(`Forced, although ${reason}`);
+  };
   report(`Importing stops from ${source}`);
-  sweepDownloads(store.dataDir);
-  const downloadPath = join(store.dataDir, `download-${process.pid}.zip`);
-  const network = await withFeedFiles(source, downloadPath, (files) => readBusNetwork(files, report)).catch(
-    (cause) => {
-      throw new Error('The feed was not imported, and no stops were changed', { cause });
-    },
-  );
-  const { added, removed, moved } = await replaceStops(store.db, network);
-  report(`Imported ${network.stops.length} stops: ${added} new, ${removed} removed, ${moved} moved.`);
+  try {
+    sweepDownloads(dataDir);
+    const network = await withFeedFiles(source, join(dataDir, `download-${process.pid}.zip`), (files) =>
+      readBusNetwork(openTables(files, report, doubt), now()),
+    );
+    const { summary, doubts } = compareStops(await loadServedStops(db), network.stops);
+    if (doubts.length > 0) doubt(doubts.join(', and '));
+    await replaceNetwork(db, network);
+    report(`Imported ${network.stops.length} stops: ${summary}.`);
+  } catch (cause) {
+    await recordImport(db, cause instanceof SuspectFeed ? 'refused' : 'failed');
+    throw new Error('The feed was not imported, and no stops were changed', { cause });
+  }
 }

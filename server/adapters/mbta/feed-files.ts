@@ -4,7 +4,7 @@ import { basename, join } from 'node:path';
 import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { promisify } from 'node:util';
-import { crc32, createInflateRaw } from 'node:zlib';
+import { crc32 } from 'node:zlib';
 
 import yauzl from 'yauzl';
 
@@ -12,7 +12,6 @@ import { isWebAddress, localPath, readSource, upTo } from '../../files/source';
 import { SERVER_LIMITS } from '../../limits';
 
 const DOWNLOAD_TIMEOUT_MS = 10 * 60_000;
-const INFLATE_CHUNK_BYTES = 96 * 1024;
 
 export interface FeedFile {
   size: number;
@@ -45,17 +44,8 @@ async function listFolder(folder: string): Promise<FeedFiles> {
   return byTableName(await Promise.all(tables.map((path) => describe(join(folder, path)))));
 }
 
-/** yauzl would inflate 16 KB at a time, and the trips to the thread pool would cost more than the inflating. */
-async function openEntry(zip: yauzl.ZipFile, entry: yauzl.Entry): Promise<Readable> {
-  const open = promisify<yauzl.Entry, yauzl.ZipFileOptions, Readable>(zip.openReadStream).bind(zip);
-  if (!entry.isCompressed()) return open(entry, {} as yauzl.ZipFileOptions);
-  const packed = await open(entry, { decompress: false } as yauzl.ZipFileOptions);
-  const inflater = createInflateRaw({ chunkSize: INFLATE_CHUNK_BYTES });
-  return packed.on('error', (error) => inflater.destroy(error)).pipe(inflater);
-}
-
 async function* unpack(zip: yauzl.ZipFile, entry: yauzl.Entry): AsyncGenerator<Uint8Array> {
-  const stream = await openEntry(zip, entry);
+  const stream = await promisify<yauzl.Entry, Readable>(zip.openReadStream.bind(zip))(entry);
   let checksum = 0;
   for await (const chunk of stream as AsyncIterable<Buffer>) {
     checksum = crc32(chunk, checksum);

@@ -9,12 +9,16 @@ const PROGRESS_STEP_BYTES = 16 * 1024 * 1024;
 /** A few loose references are everyday faults of a feed. More mean that a table was cut off. */
 const LOOSE_SHARE = 0.05;
 
-/** Reads one table of a feed. One that the feed may leave out counts as having no rows. */
-export type TableReader = <Name extends string>(
-  fileName: string,
-  columns: Columns<Name>,
-  onRow: RowHandler<Name>,
-) => Promise<void>;
+export interface FeedTables {
+  /** Reads one table. One that the feed may leave out counts as having no rows. */
+  read: <Name extends string>(
+    table: string,
+    columns: Columns<Name>,
+    onRow: RowHandler<Name>,
+  ) => Promise<void>;
+  /** Checks that a table has nearly all of the ids that other tables name. */
+  expect: (table: string, named: Iterable<string>, found: { has: (id: string) => boolean }) => void;
+}
 
 async function* withProgress(name: string, file: FeedFile, report: Progress): AsyncGenerator<Uint8Array> {
   report(`Reading ${name}`);
@@ -29,19 +33,24 @@ async function* withProgress(name: string, file: FeedFile, report: Progress): As
   }
 }
 
-export function tableReader(files: FeedFiles, report: Progress): TableReader {
+/** `doubt` is told of a table that looks cut off, and may throw to end the import. */
+export function openTables(files: FeedFiles, report: Progress, doubt: (cause: string) => void): FeedTables {
   const missing = ESSENTIAL_TABLES.filter((name) => !files.has(name));
   if (missing.length > 0) throw new Error(`it has no ${missing.join(', ')}`);
-  return async (name, columns, onRow) => {
-    const file = files.get(name);
-    if (!file || (file.size === 0 && !ESSENTIAL_TABLES.includes(name))) return;
-    await readTable(name, withProgress(name, file, report), columns, onRow);
+  return {
+    async read(table, columns, onRow) {
+      const file = files.get(table);
+      if (!file || (file.size === 0 && !ESSENTIAL_TABLES.includes(table))) return;
+      await readTable(table, withProgress(table, file, report), columns, onRow);
+    },
+    expect(table, named, found) {
+      const ids = [...new Set(named)].filter((id) => id !== '');
+      const lacking = ids.filter((id) => !found.has(id));
+      if (lacking.length <= ids.length * LOOSE_SHARE) return;
+      const share = `${lacking.length} of the ${ids.length} ids that other tables name`;
+      doubt(
+        `${table} looks cut off, or spells its ids another way: it lacks ${share}, such as "${lacking[0]}"`,
+      );
+    },
   };
-}
-
-/** Fails when `table` lacks too many of the things that another table names. */
-export function requireWhole(table: string, things: string, lacking: number, total: number): void {
-  if (lacking > total * LOOSE_SHARE) {
-    throw new Error(`${table} looks cut off: it lacks ${lacking} of the feed's ${total} ${things}`);
-  }
 }

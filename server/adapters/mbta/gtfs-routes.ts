@@ -1,4 +1,4 @@
-import type { TableReader } from './feed-tables';
+import type { FeedTables } from './feed-tables';
 
 export interface BusRoute {
   id: string;
@@ -15,7 +15,7 @@ export type RouteTable = Map<string, BusRoute | null>;
 
 const BUS = 3;
 
-export async function readRouteTable(read: TableReader): Promise<RouteTable> {
+export async function readRouteTable({ read }: FeedTables): Promise<RouteTable> {
   const routes: RouteTable = new Map();
   await read(
     'routes.txt',
@@ -23,8 +23,9 @@ export async function readRouteTable(read: TableReader): Promise<RouteTable> {
       required: ['route_id', 'route_type'],
       optional: ['route_short_name', 'route_long_name', 'route_desc', 'route_sort_order', 'listed_route'],
     },
-    (row) => {
+    (row, validate) => {
       const isBus = Number(row.route_type) === BUS && !/replacement/i.test(row.route_desc);
+      if (isBus) validate();
       const route = {
         id: row.route_id,
         name: row.route_short_name || row.route_long_name || row.route_id,
@@ -41,7 +42,7 @@ export async function readRouteTable(read: TableReader): Promise<RouteTable> {
     (row) => {
       const route = routes.get(row.route_id);
       const direction = { name: row.direction, destination: row.direction_destination };
-      if (route) route.directions[Number(row.direction_id) === 1 ? 1 : 0] = direction;
+      if (route && row.direction_id !== '') route.directions[Number(row.direction_id)] = direction;
     },
   );
   return routes;

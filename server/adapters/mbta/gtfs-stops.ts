@@ -1,57 +1,72 @@
-import type { TableReader } from './feed-tables';
-import type { LatLon } from '../../../src/core/utils/geometry';
+import type { FeedTables } from './feed-tables';
+import { platformOf, streetOf } from './stop-location';
 import { numberIn } from '../../files/table';
+import type { NetworkStop } from '../../stops/network';
 
-export interface Place extends LatLon {
-  id: string;
-  name: string;
-  /** The street that it stands on; empty in a station, a busway or where the feed does not say. */
-  street: string;
-  outdoor: boolean;
+export interface Place extends Omit<NetworkStop, 'routes' | 'streetSide' | 'busHeadingDeg'> {
+  /** False in a busway or parking lot, and where the feed does not say. */
+  onStreet: boolean;
 }
 
-/** Every stop by id; null for a row that no bus could call at, such as a stairway or an entrance. */
+/** Stops by id; null for a row where no bus could stop, such as a stairway or an entrance. */
 export type StopTable = Map<string, Place | null>;
 
 /** Below a station's main level, yet in the open air. */
 const OPEN_AIR_LEVEL = /ground|street|_st$|_ave$/i;
 const OFF_STREET = /busway|berth|terminal|parking|\blot\b/i;
+/** The platforms of Columbus Avenue's center bus lanes, which no field marks. */
+const ROADWAY_STOP_IDS = ['1188', '1215', '1216', '1265', '1266', '1743', '10413', '11413'];
 
-export async function readStopTable(read: TableReader): Promise<StopTable> {
-  const underground = new Set<string>();
-  await read('levels.txt', { required: ['level_id', 'level_index'] }, (row) => {
-    const isBelow = numberIn(row, 'level_index', -100, 100) < 0;
-    if (isBelow && !OPEN_AIR_LEVEL.test(row.level_id)) underground.add(row.level_id);
+/** Whether each of the wanted levels is in the open air. */
+async function readLevels({ read, expect }: FeedTables, wanted: Set<string>): Promise<Map<string, boolean>> {
+  const outdoor = new Map<string, boolean>();
+  await read('levels.txt', { required: ['level_id', 'level_index'] }, (row, validate) => {
+    if (!wanted.has(row.level_id)) return;
+    validate();
+    outdoor.set(
+      row.level_id,
+      numberIn(row, 'level_index', -100, 100) >= 0 || OPEN_AIR_LEVEL.test(row.level_id),
+    );
   });
+  expect('levels.txt', wanted, outdoor);
+  return outdoor;
+}
 
+export async function readStopTable(tables: FeedTables, wanted: Set<string>): Promise<StopTable> {
   const stops: StopTable = new Map();
-  await read(
+  const levelIds = new Map<Place, string>();
+  await tables.read(
     'stops.txt',
     {
-      required: ['stop_id'],
-      optional: [
-        'stop_name',
-        'stop_lat',
-        'stop_lon',
-        'location_type',
-        'level_id',
-        'on_street',
-        'platform_name',
-      ],
+      required: ['stop_id', 'stop_name', 'stop_lat', 'stop_lon'],
+      optional: ['location_type', 'level_id', 'on_street', 'platform_name', 'municipality', 'parent_station'],
     },
-    (row) => {
-      if (Number(row.location_type) !== 0) return void stops.set(row.stop_id, null);
-      if (row.stop_name === '') throw new Error('stop_name is missing');
-      const offStreet = OFF_STREET.test(`${row.on_street} ${row.platform_name}`);
-      stops.set(row.stop_id, {
+    (row, validate) => {
+      if (!wanted.has(row.stop_id)) return;
+      validate();
+      if (Number(row.location_type) > 0) return void stops.set(row.stop_id, null);
+      const onStreet = row.on_street !== '' && !OFF_STREET.test(`${row.on_street} ${row.platform_name}`);
+      const place = {
         id: row.stop_id,
         name: row.stop_name,
+        platform: platformOf(row.platform_name),
         lat: numberIn(row, 'stop_lat', -90, 90),
         lon: numberIn(row, 'stop_lon', -180, 180),
-        street: offStreet ? '' : row.on_street,
-        outdoor: !underground.has(row.level_id),
-      });
+        onStreet,
+        street: onStreet ? streetOf(row.stop_name, row.on_street) : '',
+        town: row.municipality,
+        inRoadway: ROADWAY_STOP_IDS.includes(row.stop_id) || /\bmedian\b/i.test(row.platform_name),
+        stationId: row.parent_station || null,
+        outdoor: true,
+      };
+      stops.set(place.id, place);
+      if (row.level_id !== '') levelIds.set(place, row.level_id);
     },
   );
+  tables.expect('stops.txt', wanted, stops);
+
+  const outdoor = await readLevels(tables, new Set(levelIds.values()));
+  // An unknown level may be underground.
+  for (const [place, levelId] of levelIds) place.outdoor = outdoor.get(levelId) ?? false;
   return stops;
 }

@@ -1,4 +1,8 @@
+import type { Pattern } from './gtfs-patterns';
+import type { Place } from './gtfs-stops';
+import { addTo } from '../../../src/core/utils/collections';
 import {
+  bearingBetween,
   bearingOf,
   compassPoint,
   degreesApart,
@@ -7,7 +11,6 @@ import {
   offsetFrom,
   RADIANS_PER_DEGREE,
 } from '../../../src/core/utils/geometry';
-import { spokenName } from '../../../src/core/wording/spoken-names';
 
 const REACH_M = 25;
 /** Paths are drawn by hand, so a stop this far to the left may still be on the line. */
@@ -63,10 +66,28 @@ export function headingAtStop(stop: LatLon, path: LatLon[]): number | null {
   return others.some(isRival) ? null : nearest.bearingDeg;
 }
 
-/** "north side of Mount Auburn Street, buses head west", or nothing unless every known heading agrees. */
-export function streetSideWords(street: string, headings: number[]): string {
-  const [heading] = headings;
-  if (street === '' || heading === undefined) return '';
-  if (headings.some((other) => degreesApart(other, heading) > AGREEMENT_DEG)) return '';
-  return `${compassPoint(heading + 90)} side of ${spokenName(street)}, buses head ${compassPoint(heading)}`;
+/** Whether a bus that faces this way at a stop is leaving the one before it, or nearing the one after. */
+function followsStopOrder(headingDeg: number, places: LatLon[], index: number): boolean {
+  const [before, stop, after] = [places[index - 1], places[index]!, places[index + 1]];
+  const legs = [before && bearingBetween(before, stop), after && bearingBetween(stop, after)];
+  return legs.some((legDeg) => legDeg !== undefined && degreesApart(legDeg, headingDeg) < 90);
 }
+
+/** The way buses face at each stop, in whole degrees, where every path and the order of stops agree on it. */
+export function busHeadings(patterns: Pattern[], paths: Map<string, LatLon[]>): Map<Place, number> {
+  const found = new Map<Place, number[]>();
+  for (const { places, shapeId } of patterns) {
+    places.forEach((place, index) => {
+      const heading = headingAtStop(place, paths.get(shapeId) ?? []);
+      if (heading !== null && followsStopOrder(heading, places, index)) addTo(found, place, heading);
+    });
+  }
+  const agreed = [...found].filter(([, all]) =>
+    all.every((other) => degreesApart(other, all[0]!) <= AGREEMENT_DEG),
+  );
+  return new Map(agreed.map(([place, [heading]]) => [place, Math.round(heading!) % 360]));
+}
+
+/** "north side of Mount Auburn Street, buses head west". */
+export const streetSideWords = (street: string, headingDeg: number): string =>
+  `${compassPoint(headingDeg + 90)} side of ${street || 'the street'}, buses head ${compassPoint(headingDeg)}`;

@@ -11,8 +11,12 @@ const stopRouteSchema = z.object({
   directionId: directionField,
   /** "Inbound" or "Outbound"; empty when the feed has no name. */
   directionName: z.string(),
-  /** In full words, ready to speak. */
+  /** The usual one from this stop, in full words, ready to speak. */
   destination: z.string(),
+  /** True when some trips from this stop have another. */
+  destinationVaries: z.boolean().optional(),
+  /** "late nights", when the route serves this stop only at such hours. */
+  limitedHours: z.string().optional(),
   /** The stop's place along this route and direction, for listing in riding order. */
   order: z.int(),
 });
