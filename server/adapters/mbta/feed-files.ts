@@ -1,9 +1,7 @@
 import { createReadStream, createWriteStream } from 'node:fs';
 import { readdir, rm, stat } from 'node:fs/promises';
 import { basename, join } from 'node:path';
-import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
-import { promisify } from 'node:util';
 import { crc32 } from 'node:zlib';
 
 import yauzl from 'yauzl';
@@ -45,9 +43,8 @@ async function listFolder(folder: string): Promise<FeedFiles> {
 }
 
 async function* unpack(zip: yauzl.ZipFile, entry: yauzl.Entry): AsyncGenerator<Uint8Array> {
-  const stream = await promisify<yauzl.Entry, Readable>(zip.openReadStream.bind(zip))(entry);
   let checksum = 0;
-  for await (const chunk of stream as AsyncIterable<Buffer>) {
+  for await (const chunk of (await zip.openReadStreamPromise(entry)) as AsyncIterable<Buffer>) {
     checksum = crc32(chunk, checksum);
     yield chunk;
   }
@@ -55,16 +52,14 @@ async function* unpack(zip: yauzl.ZipFile, entry: yauzl.Entry): AsyncGenerator<U
 }
 
 async function readZip<T>(path: string, read: FeedReader<T>): Promise<T> {
-  const open = promisify<string, yauzl.Options, yauzl.ZipFile>(yauzl.open);
-  const zip = await open(path, { autoClose: false }).catch(() => {
+  const zip = await yauzl.openPromise(path, { autoClose: false }).catch(() => {
     throw new Error('it is not a zip file, or it is cut off');
   });
   try {
     const found: [string, FeedFile][] = [];
-    zip.on('entry', (entry: yauzl.Entry) => {
+    for await (const entry of zip.eachEntry()) {
       found.push([entry.fileName, { size: entry.uncompressedSize, bytes: () => unpack(zip, entry) }]);
-    });
-    await new Promise((resolve, reject) => zip.on('end', resolve).on('error', reject));
+    }
     return await read(byTableName(found));
   } finally {
     zip.close();
