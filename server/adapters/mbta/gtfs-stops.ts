@@ -1,5 +1,5 @@
 import type { FeedTables } from './feed-tables';
-import { platformOf, streetOf } from './stop-location';
+import { locateStop } from './stop-location';
 import { numberIn } from '../../files/table';
 import type { NetworkStop } from '../../stops/network';
 
@@ -13,9 +13,6 @@ export type StopTable = Map<string, Place | null>;
 
 /** Below a station's main level, yet in the open air. */
 const OPEN_AIR_LEVEL = /ground|street|_st$|_ave$/i;
-const OFF_STREET = /busway|berth|terminal|parking|\blot\b/i;
-/** The platforms of Columbus Avenue's center bus lanes, which no field marks. */
-const ROADWAY_STOP_IDS = ['1188', '1215', '1216', '1265', '1266', '1743', '10413', '11413'];
 
 /** Whether each of the wanted levels is in the open air. */
 async function readLevels({ read, expect }: FeedTables, wanted: Set<string>): Promise<Map<string, boolean>> {
@@ -45,17 +42,13 @@ export async function readStopTable(tables: FeedTables, wanted: Set<string>): Pr
       if (!wanted.has(row.stop_id)) return;
       validate();
       if (Number(row.location_type) > 0) return void stops.set(row.stop_id, null);
-      const onStreet = row.on_street !== '' && !OFF_STREET.test(`${row.on_street} ${row.platform_name}`);
       const place = {
         id: row.stop_id,
         name: row.stop_name,
-        platform: platformOf(row.platform_name),
         lat: numberIn(row, 'stop_lat', -90, 90),
         lon: numberIn(row, 'stop_lon', -180, 180),
-        onStreet,
-        street: onStreet ? streetOf(row.stop_name, row.on_street) : '',
+        ...locateStop(row),
         town: row.municipality,
-        inRoadway: ROADWAY_STOP_IDS.includes(row.stop_id) || /\bmedian\b/i.test(row.platform_name),
         stationId: row.parent_station || null,
         outdoor: true,
       };

@@ -66,26 +66,38 @@ export function headingAtStop(stop: LatLon, path: LatLon[]): number | null {
   return others.some(isRival) ? null : nearest.bearingDeg;
 }
 
-/** Whether a bus that faces this way at a stop is leaving the one before it, or nearing the one after. */
-function followsStopOrder(headingDeg: number, places: LatLon[], index: number): boolean {
-  const [before, stop, after] = [places[index - 1], places[index]!, places[index + 1]];
-  const legs = [before && bearingBetween(before, stop), after && bearingBetween(stop, after)];
-  return legs.some((legDeg) => legDeg !== undefined && degreesApart(legDeg, headingDeg) < 90);
+/** What one pattern shows of a stop. */
+interface Pass {
+  headingDeg: number;
+  /** The bearings from the stop before and to the stop after. A first or last stop has only one. */
+  legsDeg: number[];
 }
 
-/** The way buses face at each stop, in whole degrees, where every path and the order of stops agree on it. */
+/** Where a path doubles back, the stretch with the stop on its right may not be the one on which buses stop. */
+function isSure(passes: Pass[]): boolean {
+  const followsStopOrder = ({ headingDeg, legsDeg }: Pass): boolean =>
+    legsDeg.some((legDeg) => degreesApart(legDeg, headingDeg) < 90);
+  return (
+    passes.every(({ headingDeg }) => degreesApart(headingDeg, passes[0]!.headingDeg) <= AGREEMENT_DEG) &&
+    passes.some(followsStopOrder) &&
+    // Buses turn round at a first or last stop, so its one leg disproves nothing.
+    passes.every((pass) => pass.legsDeg.length < 2 || followsStopOrder(pass))
+  );
+}
+
+/** The way buses face at each stop, in whole degrees, where the paths and the order of stops agree on it. */
 export function busHeadings(patterns: Pattern[], paths: Map<string, LatLon[]>): Map<Place, number> {
-  const found = new Map<Place, number[]>();
+  const passes = new Map<Place, Pass[]>();
   for (const { places, shapeId } of patterns) {
+    const legsDeg = places.slice(1).map((next, index) => bearingBetween(places[index]!, next));
     places.forEach((place, index) => {
-      const heading = headingAtStop(place, paths.get(shapeId) ?? []);
-      if (heading !== null && followsStopOrder(heading, places, index)) addTo(found, place, heading);
+      const headingDeg = headingAtStop(place, paths.get(shapeId) ?? []);
+      if (headingDeg === null) return;
+      addTo(passes, place, { headingDeg, legsDeg: legsDeg.slice(Math.max(0, index - 1), index + 1) });
     });
   }
-  const agreed = [...found].filter(([, all]) =>
-    all.every((other) => degreesApart(other, all[0]!) <= AGREEMENT_DEG),
-  );
-  return new Map(agreed.map(([place, [heading]]) => [place, Math.round(heading!) % 360]));
+  const sure = [...passes].filter(([, all]) => isSure(all));
+  return new Map(sure.map(([place, [typical]]) => [place, Math.round(typical!.headingDeg) % 360]));
 }
 
 /** "north side of Mount Auburn Street, buses head west". */
