@@ -37,6 +37,8 @@ export interface ApiRequest<T> {
   /** The answer's shape. With none, the answer must be empty or JSON. */
   schema?: z.ZodType<T>;
   signal?: AbortSignal;
+  /** Is given the headers of a successful answer. */
+  onHeaders?: (headers: AxiosResponse['headers']) => void;
 }
 
 export const pathTo = (collection: string, id: string, rest = ''): string =>
@@ -85,5 +87,6 @@ export async function request<T = void>(options: ApiRequest<T>): Promise<T> {
   const parsed = options.schema?.safeParse(data);
   if (parsed ? !parsed.success : status !== 204 && typeof data !== 'object') throw notOurs();
   noteServerTime(headers.date);
+  options.onHeaders?.(headers);
   return parsed?.data as T;
 }
