@@ -1,4 +1,5 @@
 const MEGABYTE = 1024 * 1024;
+export const DAY_MS = 24 * 3600_000;
 
 /** Limits that only the backend enforces. Those shared with the app are in core. */
 export const SERVER_LIMITS = {
@@ -9,7 +10,11 @@ export const SERVER_LIMITS = {
   alsoIds: 200,
   /** Clues by one author at one stop. */
   cluesPerAuthorAtStop: 50,
-  /** The oldest entries of a moderation list; the rest follow as those are dealt with. */
+  /** New clues by one author that await review. */
+  pendingCluesPerAuthor: 300,
+  /** By one account, in any 24 hours. */
+  flagsPerDay: 50,
+  /** Entries in one page of a moderation list. */
   moderationList: 500,
   /** Ids of deleted and folded saved routes remembered for one account. */
   rememberedRouteIds: 5000,

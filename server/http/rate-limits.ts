@@ -1,3 +1,4 @@
+import type { RateLimitOptions } from '@fastify/rate-limit';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 
 import { Refused } from '../refusal';
@@ -8,16 +9,21 @@ const TRACKED_KEYS = 50_000;
 
 export type Limiter = (request: FastifyRequest, reply: FastifyReply) => Promise<void>;
 
-/** A hook that allows `max` requests a minute for each key, which by default is the caller's address. */
-export function perMinute(api: Api, max: number, keyOf?: (request: FastifyRequest) => string): Limiter {
-  const options = { max, timeWindow: 60_000, cache: TRACKED_KEYS, ...(keyOf && { keyGenerator: keyOf }) };
+/** A hook that allows `max` requests in each window for each key, which by default is the caller's address. */
+export function limiter(api: Api, rule: RateLimitOptions, refusal: string): Limiter {
+  const options = { ...rule, cache: TRACKED_KEYS };
   const count = api.createRateLimit(options);
   return async (request, reply) => {
     const usage = await count(request);
     if (usage.isAllowed || !usage.isExceeded) return;
     reply.header('retry-after', usage.ttlInSeconds);
-    throw new Refused(429, 'rate_limited', 'Too many tries. Wait a minute and try again.');
+    throw new Refused(429, 'rate_limited', refusal);
   };
+}
+
+export function perMinute(api: Api, max: number, keyOf?: (request: FastifyRequest) => string): Limiter {
+  const options = { max, timeWindow: 60_000, ...(keyOf && { keyGenerator: keyOf }) };
+  return limiter(api, options, 'Too many tries. Wait a minute and try again.');
 }
 
 /** Counts a signed-in user alone, so that others at the same address cannot use up their share. */

@@ -4,7 +4,12 @@ import { NO_CONTENT } from './shapes';
 import { sessionSchema, type SignIn, signInSchema, signUpSchema } from '../../src/core/models/account';
 import { checkCredentials, createUser } from '../accounts/users';
 import type { Api, Context } from '../http/context';
-import { perMinute } from '../http/rate-limits';
+import { limiter, perMinute } from '../http/rate-limits';
+import { takeTurns } from '../http/turns';
+import { DAY_MS } from '../limits';
+
+/** Hashing shares Node's four worker threads with compression and token checks, which riders wait for. */
+const HASHES_AT_ONCE = 2;
 
 const emailOf = (request: FastifyRequest): string => (request.body as SignIn).email;
 
@@ -15,20 +20,29 @@ export function authRoutes(api: Api, { db, sessions, settings: { signInsPerMinut
     perMinute(api, signInsPerMinute * 5, emailOf),
     perMinute(api, signInsPerMinute * 10),
   ];
+  const signUpsPerDay = limiter(
+    api,
+    { max: signInsPerMinute * 6, timeWindow: DAY_MS },
+    'Too many accounts have been made from this network today. Try another network, or try tomorrow.',
+  );
+  const inTurn = takeTurns(HASHES_AT_ONCE);
 
   api.post(
     '/auth/signup',
     {
-      preHandler,
+      preHandler: [...preHandler, signUpsPerDay],
       schema: { summary: 'Make an account', body: signUpSchema, response: { 201: sessionSchema } },
     },
-    async ({ body }, reply) => reply.code(201).send(await sessions.begin(await createUser(db, body))),
+    async ({ ip, body }, reply) => {
+      const user = await inTurn(ip, () => createUser(db, body));
+      return reply.code(201).send(await sessions.begin(user));
+    },
   );
 
   api.post(
     '/auth/login',
     { preHandler, schema: { summary: 'Sign in', body: signInSchema, response: { 200: sessionSchema } } },
-    async ({ body }) => sessions.begin(await checkCredentials(db, body)),
+    async ({ ip, body }) => sessions.begin(await inTurn(ip, () => checkCredentials(db, body))),
   );
 
   api.post(
