@@ -31,7 +31,7 @@ test("the queue has flagged clues, then pending ones, with the stop and the auth
   const { moderator, add, addApproved, judge } = await startService(t);
   const [pending, flagged, rejected] = [await add(), await addApproved(), await add(), await addApproved()];
   for (const clue of [flagged, rejected]) await flag(moderator, clue);
-  await judge(rejected, 'reject', 'Unclear');
+  await judge({ id: rejected.id }, 'reject', 'Unclear');
   const { body } = await moderator(QUEUE);
   assert.deepEqual(
     body.map((clue) => [clue.id, clue.authorCount, clue.flags.length]),

@@ -6,8 +6,9 @@ import { USER_COLUMNS } from './users';
 import type { Session, User } from '../../src/core/models/account';
 import { settleMeta } from '../db/meta';
 import type { Db } from '../db/tables';
+import { DAY_MS } from '../limits';
 
-const SESSION_MS = 90 * 24 * 3600_000;
+const SESSION_MS = 90 * DAY_MS;
 
 export interface Caller {
   user: User;
@@ -16,7 +17,7 @@ export interface Caller {
 
 export interface Sessions {
   begin: (user: User) => Promise<Session>;
-  /** Null for a token that is forged, expired or signed out. The role is the database's, not the token's. */
+  /** Null for a token that is forged, expired, signed out or suspended. The role is the database's, not the token's. */
   callerOf: (token: string) => Promise<Caller | null>;
   end: (caller: Caller) => Promise<unknown>;
 }
@@ -54,6 +55,7 @@ export async function openSessions(db: Db, now: () => number): Promise<Sessions>
         .innerJoin('users', 'users.id', 'sessions.userId')
         .select(USER_COLUMNS)
         .where('sessions.id', '=', sessionId)
+        .where('suspended', '=', 0)
         .executeTakeFirst();
       return user ? { user, sessionId } : null;
     },

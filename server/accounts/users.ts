@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
+import { sql } from 'kysely';
+
 import type { SignIn, SignUp, User } from '../../src/core/models/account';
+import { restoreClues } from '../db/clues';
 import type { Db } from '../db/tables';
 import { Refused } from '../refusal';
 import { hashPassword, passwordMatches } from './passwords';
@@ -32,7 +35,8 @@ export async function checkCredentials(db: Db, { email, password }: SignIn): Pro
   if (!(await passwordMatches(password, row?.passwordHash)) || !row) {
     throw new Refused(401, 'bad_credentials', 'The email or password is wrong.');
   }
-  const { passwordHash: _secret, ...user } = row;
+  const { passwordHash: _secret, suspended, ...user } = row;
+  if (suspended) throw new Refused(403, 'suspended', 'This account has been suspended.');
   return user;
 }
 
@@ -51,10 +55,29 @@ export async function resetPassword(db: Db, user: User, password: string): Promi
   });
 }
 
-/** Approved clues and flags stay, with no author, since riders rely on them. All else goes. */
-export function deleteUser(db: Db, user: User): Promise<void> {
-  return db.transaction().execute(async (trx) => {
-    await trx.deleteFrom('clues').where('authorId', '=', user.id).where('status', '!=', 'approved').execute();
+/** Clues that were approved stay, with no author, since riders rely on them. Flags stay, but stop counting. */
+export async function deleteUser(db: Db, user: User): Promise<void> {
+  await db.transaction().execute(async (trx) => {
+    await trx.deleteFrom('clues').where('authorId', '=', user.id).where('approval', 'is', null).execute();
     await trx.deleteFrom('users').where('id', '=', user.id).execute();
+    await restoreClues(trx);
+  });
+  // Until this, the file and its log still hold the old pages.
+  await sql`PRAGMA wal_checkpoint(TRUNCATE)`.execute(db);
+}
+
+/** Ends an account's access and undoes what no moderator has checked. Counts what was dropped and restored. */
+export function suspendUser(db: Db, { id }: User): Promise<Record<'flags' | 'clues' | 'restored', number>> {
+  return db.transaction().execute(async (trx) => {
+    await trx.updateTable('users').set({ suspended: 1 }).where('id', '=', id).execute();
+    const flags = await trx.deleteFrom('flags').where('userId', '=', id).returning('id').execute();
+    const clues = await trx
+      .deleteFrom('clues')
+      .where('authorId', '=', id)
+      .where('status', '=', 'pending')
+      .where('approval', 'is not', 'current')
+      .returning('id')
+      .execute();
+    return { flags: flags.length, clues: clues.length, restored: await restoreClues(trx) };
   });
 }

@@ -1,7 +1,10 @@
+import { sql } from 'kysely';
+
 import type { User } from '../../src/core/models/account';
 import { type Clue, type ClueContent, isWithinCaptureRange, type NewClue } from '../../src/core/models/clue';
 import type { Stop } from '../../src/core/models/stop';
 import { findClue, reviseClue } from '../db/clues';
+import { findSite, tiedTo } from '../db/sites';
 import type { Db } from '../db/tables';
 import { SERVER_LIMITS } from '../limits';
 import { Refused } from '../refusal';
@@ -33,6 +36,21 @@ async function requireRoomAt(db: Db, stopId: string, author: User): Promise<void
   }
 }
 
+/** Clues that were once approved are left out, so that others' flags cannot use up an author's room. */
+async function requireRoomInQueue(db: Db, author: User): Promise<void> {
+  const waiting = await db
+    .selectFrom('clues')
+    .select('id')
+    .where('authorId', '=', author.id)
+    .where('status', '=', 'pending')
+    .where('approval', 'is', null)
+    .execute();
+  if (waiting.length >= SERVER_LIMITS.pendingCluesPerAuthor) {
+    const message = `You have ${waiting.length} clues waiting for review. Add more once some have been reviewed.`;
+    throw new Refused(422, 'too_many_pending', message);
+  }
+}
+
 /** A replay changes nothing and gets the clue as it now stands, even if its stop has since moved or gone. */
 export function addClue(
   db: Db,
@@ -51,11 +69,13 @@ export function addClue(
       throw new Refused(422, 'too_far', 'Move closer to the stop to add clues.');
     }
     await requireRoomAt(trx, draft.stopId, author);
+    await requireRoomInQueue(trx, author);
 
+    const site = tiedTo(await findSite(trx, draft.stopId));
     const now = new Date().toISOString();
     await trx
       .insertInto('clues')
-      .values({ ...draft, authorId: author.id, status: 'pending', createdAt: now, updatedAt: now })
+      .values({ ...draft, ...site, authorId: author.id, status: 'pending', createdAt: now, updatedAt: now })
       .execute();
     return { clue: await requireClue(trx, draft.id), isNew: true };
   });
@@ -68,19 +88,18 @@ export function editClue(db: Db, author: User, id: string, { permanent: _always,
     requireAuthor(clue, author);
     if (Object.entries(content).every(([field, value]) => clue[field as keyof Clue] === value)) return clue;
     requireNotRetired(clue);
-    await reviseClue(trx, clue, { ...content, status: 'pending', rejectReason: null });
+    const approval = sql<'outdated' | null>`iif(approval IS NULL, NULL, 'outdated')`;
+    await reviseClue(trx, clue, { ...content, status: 'pending', rejectReason: null, approval });
     return requireClue(trx, id);
   });
 }
 
-/** Returns the clue that went, or nothing when it was already gone. */
-export function deleteClue(db: Db, author: User, id: string): Promise<Clue | undefined> {
+export function deleteClue(db: Db, author: User, id: string): Promise<void> {
   return db.transaction().execute(async (trx) => {
     const clue = await findClue(trx, id);
-    if (!clue) return undefined;
+    if (!clue) return;
     requireAuthor(clue, author);
     await trx.deleteFrom('clues').where('id', '=', id).execute();
     await trx.insertInto('deletedClues').values({ id }).execute();
-    return clue;
   });
 }

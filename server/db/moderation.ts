@@ -1,88 +1,92 @@
-import { randomUUID } from 'node:crypto';
-
 import { sql } from 'kysely';
 
-import type { NewReport, QueuedClue, Report } from '../../src/core/models/moderation';
-import { spokenName } from '../../src/core/wording/spoken-names';
-import { SERVER_LIMITS } from '../limits';
-import { selectClues, toClue } from './clues';
+import { loadRiderClues, selectClues, toClue } from './clues';
+import { countRows, withStops } from './lists';
 import type { Db } from './tables';
+import type { ClueAtStop, ListPage, PageRange, QueuedClue } from '../../src/core/models/moderation';
+import { addTo } from '../../src/core/utils/collections';
+import { SERVER_LIMITS } from '../limits';
 
-const STOP_COLUMNS = ['stops.name as stopName', 'stops.streetSide'] as const;
+const FLAGGED_IDS = sql`SELECT clueId FROM flags WHERE state != 'overruled'`;
 
-function withStop<Row extends { stopId: string; stopName: string; streetSide: string }>(row: Row) {
-  const { stopName: name, streetSide, ...rest } = row;
-  return { ...rest, stop: { id: row.stopId, name, spokenName: spokenName(name), streetSide } };
-}
+// Worded so that SQLite starts from the few waiting ids: UNION, or status without the +, scans every clue.
+const IS_WAITING = sql<boolean>`id IN (SELECT id FROM clues WHERE status = 'pending' UNION ALL ${FLAGGED_IDS})
+  AND +status IN ('pending', 'approved')`;
 
-async function countApprovedBy(db: Db, authorIds: (string | null)[]): Promise<Map<string | null, number>> {
+const IS_IN_DOUBT = sql`(stopMove IS NOT NULL OR id IN (${FLAGGED_IDS}))`;
+
+/** A stop's clues stay together. Stops with a clue in doubt come first, then those that have waited longest. */
+const QUEUE_ORDER = sql`max(${IS_IN_DOUBT}) OVER (PARTITION BY stopId) DESC,
+  min(updatedAt) OVER (PARTITION BY stopId), stopId, ${IS_IN_DOUBT} DESC, updatedAt, id`;
+
+/** These users by id, each with how many approved clues they have. */
+async function loadPeople(db: Db, ids: (string | null)[]) {
   const rows = await db
-    .selectFrom('clues')
-    .select(['authorId', sql<number>`count(*)`.as('count')])
-    .where('authorId', 'in', [...new Set(authorIds)])
-    .where('status', '=', 'approved')
-    .groupBy('authorId')
+    .selectFrom('users')
+    .select(['id', 'displayName', 'email'])
+    .select(
+      sql<number>`(SELECT count(*) FROM clues WHERE authorId = users.id AND status = 'approved')`.as(
+        'approved',
+      ),
+    )
+    .where('id', 'in', [...new Set(ids)])
     .execute();
-  return new Map(rows.map((row) => [row.authorId, row.count]));
+  return new Map(rows.map((row) => [row.id as string | null, row]));
 }
 
-/** Pending clues, and approved ones with a flag. Flagged ones come first, then the longest waiting. */
-export async function listQueue(db: Db): Promise<QueuedClue[]> {
-  const rows = await selectClues(db)
-    .innerJoin('stops', 'stops.id', 'clues.stopId')
-    .select(STOP_COLUMNS)
-    // Worded so that SQLite starts from the few waiting ids: UNION, or status without the +, scans every clue.
-    .where(
-      sql<boolean>`clues.id IN (SELECT id FROM clues WHERE status = 'pending' UNION ALL SELECT clueId FROM flags)
-        AND +status IN ('pending', 'approved')`,
-    )
-    .orderBy(sql`flagCount = 0, updatedAt`)
-    .limit(SERVER_LIMITS.moderationList)
+async function loadOpenFlags(db: Db, clueIds: string[]): Promise<Map<string, QueuedClue['flags']>> {
+  const rows = await db
+    .selectFrom('flags')
+    .selectAll()
+    .where('clueId', 'in', clueIds)
+    .where('state', '!=', 'overruled')
+    .orderBy('createdAt')
     .execute();
-  const authorCounts = await countApprovedBy(
+  const people = await loadPeople(
+    db,
+    rows.map((row) => row.userId),
+  );
+  const flags = new Map<string, QueuedClue['flags']>();
+  for (const { clueId, userId, state, reason, createdAt } of rows) {
+    const user = people.get(userId) ?? null;
+    addTo(flags, clueId, { user, reason, createdAt, counted: user !== null && state === 'counted' });
+  }
+  return flags;
+}
+
+/** Pending clues, and approved ones with a flag. */
+export async function listQueue(db: Db, { offset, limit }: PageRange): Promise<ListPage<QueuedClue>> {
+  const waiting = selectClues(db).where(IS_WAITING);
+  const rows = await waiting.orderBy(QUEUE_ORDER).limit(limit).offset(offset).execute();
+  const authors = await loadPeople(
     db,
     rows.map((row) => row.authorId),
   );
-  const flaggedIds = rows.filter((row) => row.flagCount > 0).map((row) => row.id);
-  const flags = await db
-    .selectFrom('flags')
-    .selectAll()
-    .where('clueId', 'in', flaggedIds)
-    .orderBy('createdAt')
-    .execute();
-
-  return rows.map((row) => ({
-    ...withStop(toClue(row)),
-    authorCount: authorCounts.get(row.authorId) ?? 0,
-    flags: flags
-      .filter((flag) => flag.clueId === row.id)
-      .map(({ reason, createdAt }) => ({ reason, createdAt })),
+  const flags = await loadOpenFlags(
+    db,
+    rows.map((row) => row.id),
+  );
+  const heard = await loadRiderClues(
+    db,
+    rows.map((row) => row.stopId),
+  );
+  const items = (await withStops(db, rows.map(toClue))).map((clue) => ({
+    ...clue,
+    stop: { ...clue.stop, clues: heard.get(clue.stopId)! },
+    author: authors.get(clue.authorId) ?? null,
+    authorCount: authors.get(clue.authorId)?.approved ?? 0,
+    flags: flags.get(clue.id) ?? [],
   }));
+  return { items, total: await countRows(db, waiting) };
 }
 
-export async function addReport(
-  db: Db,
-  stopId: string,
-  { id = randomUUID(), reason }: NewReport,
-): Promise<string> {
-  const createdAt = new Date().toISOString();
-  await db.insertInto('reports').orIgnore().values({ id, stopId, reason, createdAt, dismissed: 0 }).execute();
-  return id;
-}
-
-export async function listReports(db: Db): Promise<Report[]> {
-  const rows = await db
-    .selectFrom('reports')
-    .innerJoin('stops', 'stops.id', 'reports.stopId')
-    .select(['reports.id', 'stopId', 'reason', 'createdAt', ...STOP_COLUMNS])
-    .where('dismissed', '=', 0)
-    .orderBy('createdAt')
+/** An author's rejected clues, the latest first. */
+export async function listRejections(db: Db, authorId: string): Promise<ClueAtStop[]> {
+  const rows = await selectClues(db)
+    .where('authorId', '=', authorId)
+    .where('status', '=', 'rejected')
+    .orderBy('updatedAt', 'desc')
     .limit(SERVER_LIMITS.moderationList)
     .execute();
-  return rows.map(withStop);
-}
-
-/** The text goes but the id stays, so that a replayed report does not return to the queue. */
-export async function dismissReport(db: Db, id: string): Promise<void> {
-  await db.updateTable('reports').set({ dismissed: 1, reason: '' }).where('id', '=', id).execute();
+  return withStops(db, rows.map(toClue));
 }

@@ -31,6 +31,8 @@ function openSqlite(path: string): Sqlite.Database {
     sqlite.pragma('journal_mode = WAL');
     // An acknowledged write must survive a power cut.
     sqlite.pragma('synchronous = FULL');
+    // What is deleted is overwritten, not just marked free.
+    sqlite.pragma('secure_delete = ON');
     migrate(sqlite);
     // From here on, the driver does the waiting.
     sqlite.pragma('busy_timeout = 0');

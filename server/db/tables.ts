@@ -1,4 +1,4 @@
-import type { Kysely } from 'kysely';
+import type { Generated, Kysely } from 'kysely';
 
 import type { User } from '../../src/core/models/account';
 import type { Clue } from '../../src/core/models/clue';
@@ -9,14 +9,37 @@ import type { StopTables } from './stop-tables';
 type Bit = 0 | 1;
 export const bit = (value: boolean): Bit => (value ? 1 : 0);
 
+/** Where the stop stood when a clue was written or last approved, or a beacon was loaded. */
+export interface SiteColumns {
+  siteLat: Generated<number>;
+  siteLon: Generated<number>;
+  siteHeadingDeg: number | null;
+  /** JSON of `StopMove`, while the stop stands elsewhere. */
+  stopMove: string | null;
+}
+
 export interface Tables extends StopTables {
-  beacons: Omit<Beacon, 'active'> & { active: Bit };
-  users: User & { passwordHash: string };
+  beacons: Omit<Beacon, 'active'> & SiteColumns & { active: Bit };
+  users: User & { passwordHash: string; suspended: Generated<Bit> };
   sessions: { id: string; userId: string; expiresAt: string };
-  clues: Omit<Clue, 'permanent' | 'flagCount'>;
+  clues: Omit<Clue, 'permanent' | 'flagCount' | 'stopMove'> &
+    SiteColumns & {
+      /** An edit outdates an approval. Flags or a move of the stop only hold the clue back, and can be undone. */
+      approval: 'current' | 'outdated' | null;
+    };
   /** So that a replayed create cannot bring a clue back. */
   deletedClues: { id: string };
-  flags: { id: string; clueId: string; userId: string | null; reason: string; createdAt: string };
+  flags: {
+    id: string;
+    clueId: string;
+    userId: string | null;
+    reason: string;
+    createdAt: string;
+    /** The clue's text when it was flagged. */
+    clueText: string;
+    /** An approval overrules a clue's flags. The same users' later flags on the same text are uncounted. */
+    state: 'counted' | 'uncounted' | 'overruled';
+  };
   reports: { id: string; stopId: string; reason: string; createdAt: string; dismissed: Bit };
   /** JSON of `RouteBackup`. */
   routeBackups: { userId: string; backup: string };

@@ -3,8 +3,10 @@ import * as z from 'zod';
 import { NO_CONTENT } from './shapes';
 import { accountChangeSchema, userSchema } from '../../src/core/models/account';
 import { LIMITS } from '../../src/core/models/limits';
+import { clueAtStopSchema } from '../../src/core/models/moderation';
 import { savedRouteSchema } from '../../src/core/models/saved-route';
 import { deleteUser, updateUser } from '../accounts/users';
+import { listRejections } from '../db/moderation';
 import { backUpSavedRoutes, listSavedRoutes } from '../db/saved-routes';
 import { userOf } from '../http/access';
 import type { Api, Context } from '../http/context';
@@ -43,6 +45,12 @@ export function accountRoutes(api: Api, { db }: Context): void {
       await deleteUser(db, userOf(request));
       return reply.code(204).send();
     },
+  );
+
+  api.get(
+    '/account/rejections',
+    { config, schema: { summary: 'Your rejected clues', response: { 200: z.array(clueAtStopSchema) } } },
+    (request) => listRejections(db, userOf(request).id),
   );
 
   api.get(

@@ -3,7 +3,8 @@ import * as z from 'zod';
 import { idParams as params, NO_CONTENT } from './shapes';
 import { clueContentSchema, clueSchema, flagRequestSchema, newClueSchema } from '../../src/core/models/clue';
 import { addClue, deleteClue, editClue } from '../clues/authoring';
-import { flagClue } from '../clues/review';
+import { flagClue } from '../clues/flags';
+import { asSeenBy } from '../clues/visibility';
 import { listCluesAt } from '../db/clues';
 import { userOf } from '../http/access';
 import type { Api, Context } from '../http/context';
@@ -22,7 +23,7 @@ export function clueRoutes(api: Api, { db, directory }: Context): void {
     },
     async (request) => {
       const stop = (await directory.catalog()).require(request.params.id);
-      return listCluesAt(db, stop.id, request.caller?.user ?? null);
+      return asSeenBy(request.caller?.user, await listCluesAt(db, stop.id), stop);
     },
   );
 

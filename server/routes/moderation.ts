@@ -1,31 +1,48 @@
+import type { FastifyReply } from 'fastify';
 import * as z from 'zod';
 
-import { idParams, NO_CONTENT } from './shapes';
+import { idParams, NO_CONTENT, queryNumber } from './shapes';
 import { clueSchema } from '../../src/core/models/clue';
 import {
+  type ListPage,
   newReportSchema,
   queuedClueSchema,
   reportSchema,
+  TOTAL_HEADER,
   verdictSchema,
 } from '../../src/core/models/moderation';
 import { judgeClue } from '../clues/review';
-import { addReport, dismissReport, listQueue, listReports } from '../db/moderation';
+import { listQueue } from '../db/moderation';
+import { addReport, dismissReport, listReports } from '../db/reports';
 import type { Api, Context } from '../http/context';
 import { perCaller } from '../http/rate-limits';
+import { SERVER_LIMITS } from '../limits';
 
 const config = { minRole: 'moderator' } as const;
 /** Reports need no account and land on a person's desk, so they get a small share of the request limit. */
 const REPORT_SHARE = 1 / 100;
 const MIN_REPORTS_PER_MINUTE = 10;
 
+const querystring = z.object({
+  offset: queryNumber(z.int().min(0)).default(0),
+  limit: queryNumber(z.int().min(1).max(SERVER_LIMITS.moderationList)).default(SERVER_LIMITS.moderationList),
+});
+
+const sendPage = (reply: FastifyReply, { items, total }: ListPage<unknown>): FastifyReply =>
+  reply.header(TOTAL_HEADER, total).send(items);
+
 export function moderationRoutes(api: Api, { db, directory, settings }: Context): void {
   api.get(
     '/moderation/clues',
     {
       config,
-      schema: { summary: 'Pending and flagged clues', response: { 200: z.array(queuedClueSchema) } },
+      schema: {
+        summary: 'Pending and flagged clues',
+        querystring,
+        response: { 200: z.array(queuedClueSchema) },
+      },
     },
-    () => listQueue(db),
+    async ({ query }, reply) => sendPage(reply, await listQueue(db, query)),
   );
 
   api.post(
@@ -56,8 +73,11 @@ export function moderationRoutes(api: Api, { db, directory, settings }: Context)
 
   api.get(
     '/moderation/reports',
-    { config, schema: { summary: "Riders' problem reports", response: { 200: z.array(reportSchema) } } },
-    () => listReports(db),
+    {
+      config,
+      schema: { summary: "Riders' problem reports", querystring, response: { 200: z.array(reportSchema) } },
+    },
+    async ({ query }, reply) => sendPage(reply, await listReports(db, query)),
   );
 
   api.delete(

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { idField, timeField } from './fields';
+import { idField, timeField, typedText } from './fields';
 import { LIMITS } from './limits';
 
 export const userSchema = z.object({
@@ -14,7 +14,7 @@ export type User = z.infer<typeof userSchema>;
 
 const emailField = z.string().trim().toLowerCase().max(LIMITS.emailMax).check(z.email());
 const passwordField = z.string().min(LIMITS.passwordMin).max(LIMITS.passwordMax);
-const displayNameField = z.string().trim().min(1).max(LIMITS.displayNameMax);
+const displayNameField = typedText(1, LIMITS.displayNameMax);
 /** Only the operator's command makes a moderator. */
 const chosenRoleField = z.enum(['rider', 'volunteer']);
 

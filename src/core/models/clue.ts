@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { idField, latField, lonField, reasonField, timeField } from './fields';
+import { idField, latField, lonField, reasonField, timeField, typedText } from './fields';
 import { LIMITS } from './limits';
 import { type LatLon, metersBetween } from '../utils/geometry';
 
@@ -9,7 +9,7 @@ export const CLUE_KINDS = ['curb', 'pole', 'building', 'fence', 'surface', 'othe
 /** What a volunteer writes, and all that an edit can change. */
 export const clueContentSchema = z.object({
   kind: z.enum(CLUE_KINDS),
-  text: z.string().trim().min(LIMITS.clueTextMin).max(LIMITS.clueTextMax),
+  text: typedText(LIMITS.clueTextMin, LIMITS.clueTextMax),
   /** The way a rider walks toward the sign, from true north. */
   approachBearingDeg: z.int().min(0).max(359),
   distanceFromSignFt: z.int().min(0).max(LIMITS.clueDistanceFt),
@@ -26,13 +26,20 @@ export const newClueSchema = clueContentSchema.extend({
 });
 export type NewClue = z.infer<typeof newClueSchema>;
 
+/** How a stop has moved since a clue was written or approved. */
+const stopMoveSchema = z.object({ distanceM: z.int(), otherSide: z.boolean() });
+export type StopMove = z.infer<typeof stopMoveSchema>;
+
 export const clueSchema = newClueSchema.extend({
   id: idField,
-  /** Null once the author has deleted their account. */
+  text: z.string(),
+  /** Null once the author has deleted their account, and for all but the author and moderators. */
   authorId: idField.nullable(),
   status: z.enum(['pending', 'approved', 'rejected', 'retired']),
   flagCount: z.int(),
   rejectReason: z.string().nullable(),
+  /** While there is one, an approved clue is pending again. */
+  stopMove: stopMoveSchema.optional(),
   createdAt: timeField,
   updatedAt: timeField,
 });

@@ -1,17 +1,31 @@
 import * as z from 'zod';
 
+import { userSchema } from './account';
 import { clueSchema } from './clue';
 import { idField, reasonField, timeField } from './fields';
-import { stopSchema } from './stop';
+import { stopSchema, stopWithCluesSchema } from './stop';
 
 /** Enough of a stop to name it, even one that the feed has since removed. */
 const stopNameSchema = stopSchema.pick({ id: true, name: true, spokenName: true, streetSide: true });
 
+export const clueAtStopSchema = clueSchema.extend({ stop: stopNameSchema });
+export type ClueAtStop = z.infer<typeof clueAtStopSchema>;
+
+/** Null once the account is deleted. */
+const personSchema = userSchema.pick({ displayName: true, email: true }).nullable();
+export type Person = z.infer<typeof personSchema>;
+
 export const queuedClueSchema = clueSchema.extend({
-  stop: stopNameSchema,
+  stop: stopNameSchema.extend(
+    stopWithCluesSchema.pick({ lat: true, lon: true, busHeadingDeg: true, inRoadway: true, clues: true })
+      .shape,
+  ),
+  author: personSchema,
   /** How many approved clues the author has. */
   authorCount: z.int(),
-  flags: z.array(z.object({ reason: z.string(), createdAt: timeField })),
+  flags: z.array(
+    z.object({ user: personSchema, reason: z.string(), counted: z.boolean(), createdAt: timeField }),
+  ),
 });
 export type QueuedClue = z.infer<typeof queuedClueSchema>;
 
@@ -41,3 +55,15 @@ export const reportSchema = z.object({
   createdAt: timeField,
 });
 export type Report = z.infer<typeof reportSchema>;
+
+/** Part of a moderation list. It travels as a plain array, with the total in a header. */
+export interface ListPage<Item> {
+  items: Item[];
+  total: number;
+}
+export const TOTAL_HEADER = 'x-total-count';
+
+export interface PageRange {
+  offset: number;
+  limit: number;
+}

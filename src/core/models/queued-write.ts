@@ -3,9 +3,12 @@ import * as z from 'zod';
 import { clueContentSchema, newClueSchema } from './clue';
 import { idField } from './fields';
 
+/** Text that today's rules refuse is still the author's: it is kept, and the backend says what is wrong. */
+const anyText = { text: z.string() };
+
 const writeSchema = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('add'), clue: newClueSchema }),
-  z.object({ type: z.literal('edit'), clueId: idField, content: clueContentSchema }),
+  z.object({ type: z.literal('add'), clue: newClueSchema.extend(anyText) }),
+  z.object({ type: z.literal('edit'), clueId: idField, content: clueContentSchema.extend(anyText) }),
   z.object({ type: z.literal('delete'), clueId: idField }),
   z.object({ type: z.literal('flag'), clueId: idField, reason: z.string() }),
   z.object({ type: z.literal('report'), reason: z.string() }),
