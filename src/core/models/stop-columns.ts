@@ -2,7 +2,10 @@ import * as z from 'zod';
 
 import { type StopWithClues, stopWithCluesSchema } from './stop';
 
-const columnsSchema = z.record(z.string(), z.array(z.unknown()));
+const columnsSchema = z
+  .record(z.string(), z.array(z.unknown()))
+  // A short column would shift its values onto other stops, and a field's default would hide that.
+  .refine((columns) => new Set(Object.values(columns).map((values) => values.length)).size <= 1);
 type Columns = z.infer<typeof columnsSchema>;
 
 /**

@@ -1,8 +1,10 @@
 import * as fc from 'fast-check';
 
-import { stop as STOP } from '../../../../server/stand-in/records.json';
+import { stop } from '../../../../server/stand-in/records.json';
+import { stopWithCluesSchema } from '../stop';
 import { areaSchema, toStopColumns } from '../stop-columns';
 
+const STOP = stopWithCluesSchema.parse(stop);
 const RUNS = { seed: 71, numRuns: 200 };
 const area = fc.array(fc.nat(4), { maxLength: 12 }).map((counts) =>
   counts.map((clueCount, at) => ({
