@@ -14,7 +14,7 @@ test("another process's clues show at once, and only an import indexes the stops
   async function served() {
     const catalog = await directory.catalog();
     const stop = catalog.require(STOP.id);
-    const { clueCount } = JSON.parse(catalog.toJson(stop));
+    const [{ clueCount }] = JSON.parse(await directory.toJson([stop]));
     const [{ clues }] = await directory.withClues([stop]);
     return { clueCount, ids: clues.map((clue) => clue.id), indexedAgain: catalog !== first };
   }

@@ -113,6 +113,7 @@ test('a bad parameter gets a 400 that names it', async (t) => {
     'nearby?lat=1&lon=1&limit=1.5': 'The limit field must be given, as a whole number.',
     'nearby?lat=1&lon=1&include=users': 'The include field must be clues.',
     [`nearby?lat=1&lon=1&alsoIds=${'a,'.repeat(201)}`]: 'The alsoIds field must have at most 200 entries.',
+    'search?q=elm&lat=42': 'The lat and lon fields must be given together.',
     'search?q=%20': 'The q field must not be empty.',
     [`search?q=${'a'.repeat(101)}`]: 'The q field must have at most 100 characters.',
   };

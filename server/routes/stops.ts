@@ -1,4 +1,7 @@
+import { setImmediate } from 'node:timers/promises';
+
 import type { FastifyReply } from 'fastify';
+import pLimit from 'p-limit';
 import * as z from 'zod';
 
 import { idList, idParams, queryNumber } from './shapes';
@@ -6,9 +9,11 @@ import { latField, lonField } from '../../src/core/models/fields';
 import { LIMITS } from '../../src/core/models/limits';
 import { type Stop, stopWithCluesSchema } from '../../src/core/models/stop';
 import { stopColumnsSchema, toStopColumns } from '../../src/core/models/stop-columns';
+import { AREA_RADIUS_M } from '../../src/core/search/nearest-stops';
+import type { LatLon } from '../../src/core/utils/geometry';
 import type { Api, Context } from '../http/context';
 import { SERVER_LIMITS } from '../limits';
-import type { Catalog } from '../stops/catalog';
+import { Refused } from '../refusal';
 
 const includeQuery = z.object({ include: z.literal('clues').optional() });
 type Included = z.infer<typeof includeQuery>;
@@ -20,27 +25,40 @@ const nearbyQuery = includeQuery.extend({
   alsoIds: idList(SERVER_LIMITS.alsoIds).optional(),
   layout: z.literal('columns').optional(),
 });
-const searchQuery = includeQuery.extend({ q: z.string().trim().min(1).max(LIMITS.searchTextMax) });
+const searchQuery = includeQuery.extend({
+  q: z.string().trim().min(1).max(LIMITS.searchTextMax),
+  lat: queryNumber(latField).optional(),
+  lon: queryNumber(lonField).optional(),
+});
+
+function optionalPosition({ lat, lon }: Partial<LatLon>): LatLon | null {
+  if (lat !== undefined && lon !== undefined) return { lat, lon };
+  if (lat === undefined && lon === undefined) return null;
+  throw new Refused(400, 'bad_request', 'The lat and lon fields must be given together.');
+}
 
 const stopAnswer = stopWithCluesSchema.partial({ clues: true });
 const stopList = { 200: z.array(stopAnswer) };
 const HOME_LIST_STOPS = 10;
 
-/** Sends JSON that is already written, which Fastify passes on untouched. */
+/** Fastify passes text on untouched. Checking a long list against its schema would cost more than making it. */
 const sendJson = (reply: FastifyReply, json: string): FastifyReply =>
   reply.type('application/json; charset=utf-8').send(json);
 
-const sendList = (reply: FastifyReply, items: string[]): FastifyReply => sendJson(reply, `[${items.join()}]`);
-
 export function stopRoutes(api: Api, { directory }: Context): void {
-  const toJson = async (catalog: Catalog, stops: Stop[], { include }: Included): Promise<string[]> =>
-    include
-      ? (await directory.withClues(stops)).map((stop) => JSON.stringify(stop))
-      : stops.map((stop) => catalog.toJson(stop));
+  const toJson = async (stops: Stop[], { include }: Included): Promise<string> =>
+    include ? JSON.stringify(await directory.withClues(stops)) : directory.toJson(stops);
+
+  // Writing and compressing an area takes up to 30 MB, so each is done in one go, with other requests let in between.
+  // Areas wider than the app's have their own queue, so that riders do not wait behind them.
+  const [usualAreas, wideAreas] = [pLimit(1), pLimit(1)];
+  const awaitTurn = (radiusM: number): Promise<void> =>
+    (radiusM > AREA_RADIUS_M ? wideAreas : usualAreas)(() => setImmediate());
 
   api.get(
     '/stops/nearby',
     {
+      compress: { syncThreshold: Infinity },
       schema: {
         summary: 'Stops near a point, nearest first',
         querystring: nearbyQuery,
@@ -48,13 +66,14 @@ export function stopRoutes(api: Api, { directory }: Context): void {
       },
     },
     async ({ query }, reply) => {
-      const catalog = await directory.catalog();
       // Asking for clues is filling a cache, which wants every stop in the radius.
       const withClues = Boolean(query.include ?? query.layout);
       const limit = query.limit ?? (withClues ? SERVER_LIMITS.nearbyStops : HOME_LIST_STOPS);
+      if (limit > HOME_LIST_STOPS) await awaitTurn(query.radiusM);
+      const catalog = await directory.catalog();
       const near = catalog.nearest(query, query.radiusM, limit);
       const stops = query.alsoIds ? [...new Set([...near, ...catalog.findAll(query.alsoIds)])] : near;
-      if (!query.layout) return sendList(reply, await toJson(catalog, stops, query));
+      if (!query.layout) return sendJson(reply, await toJson(stops, query));
       return sendJson(reply, JSON.stringify(toStopColumns(await directory.withClues(stops))));
     },
   );
@@ -70,7 +89,7 @@ export function stopRoutes(api: Api, { directory }: Context): void {
     },
     async ({ query }, reply) => {
       const catalog = await directory.catalog();
-      return sendList(reply, await toJson(catalog, catalog.search(query.q), query));
+      return sendJson(reply, await toJson(catalog.search(query.q, optionalPosition(query)), query));
     },
   );
 
@@ -84,10 +103,10 @@ export function stopRoutes(api: Api, { directory }: Context): void {
         response: { 200: stopAnswer },
       },
     },
-    async ({ params, query }, reply) => {
+    async ({ params, query }) => {
       const catalog = await directory.catalog();
-      const [json] = await toJson(catalog, [catalog.require(params.id)], query);
-      return sendJson(reply, json!);
+      const stop = (await directory.withClues([catalog.require(params.id)]))[0]!;
+      return query.include ? stop : { ...stop, clues: undefined };
     },
   );
 }

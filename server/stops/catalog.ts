@@ -1,8 +1,7 @@
 import { indexByPlace, type NearestFinder } from './nearby-grid';
 import { type StoredNetwork, toStop } from './network';
-import { type Beacon, servesPilotRoute, type Stop } from '../../src/core/models/stop';
-import { createStopFinder } from '../../src/core/search/stop-finder';
-import { addTo, getOrCreate } from '../../src/core/utils/collections';
+import type { Stop } from '../../src/core/models/stop';
+import { createStopFinder, type StopFinder } from '../../src/core/search/stop-finder';
 import { bearingBetween, metersBetween } from '../../src/core/utils/geometry';
 import { Refused } from '../refusal';
 
@@ -19,12 +18,11 @@ function neighborOf(stop: Stop, nearest: NearestFinder<Stop>): Stop['neighbor'] 
   };
 }
 
-/** The stops of one import that riders may see, held in memory and ready to send. */
+/** The stops of one import that riders may see, indexed in memory. The directory adds their clues and beacons. */
 export class Catalog {
   readonly nearest: NearestFinder<Stop>;
-  readonly search: (query: string) => Stop[];
+  readonly search: StopFinder<Stop>;
   private readonly stops = new Map<string, Stop>();
-  private readonly written = new Map<Stop, string>();
 
   constructor(readonly network: StoredNetwork) {
     const stops = network.stops.filter((stop) => stop.outdoor).map(toStop);
@@ -34,6 +32,10 @@ export class Catalog {
       stop.neighbor = neighborOf(stop, this.nearest);
       this.stops.set(stop.id, stop);
     }
+  }
+
+  toJson(stop: Stop): string {
+    return JSON.stringify(stop);
   }
 
   get size(): number {
@@ -56,29 +58,5 @@ export class Catalog {
   /** The routes that riders know a feed's route by; none for a train, a shuttle or an unknown route. */
   publicRouteIds(feedRouteId: string): string[] {
     return this.network.publicRouteIds.get(feedRouteId) ?? [];
-  }
-
-  /** Sets all that can change between imports. */
-  update(activeBeacons: Beacon[], clueCounts: Map<string, number>): void {
-    const beacons = new Map<string, Beacon[]>();
-    for (const beacon of activeBeacons) addTo(beacons, beacon.stopId, beacon);
-    for (const stop of this.stops.values()) {
-      stop.beacons = (servesPilotRoute(stop) && beacons.get(stop.id)) || [];
-      stop.beaconPilot = stop.beacons.length > 0;
-      stop.clueCount = clueCounts.get(stop.id) ?? 0;
-    }
-    this.written.clear();
-  }
-
-  setClueCount(stopId: string, count: number): void {
-    const stop = this.stops.get(stopId);
-    if (!stop || stop.clueCount === count) return;
-    stop.clueCount = count;
-    this.written.delete(stop);
-  }
-
-  /** Writing JSON would be most of a request's work, so each stop's is kept. */
-  toJson(stop: Stop): string {
-    return getOrCreate(this.written, stop, () => JSON.stringify(stop));
   }
 }

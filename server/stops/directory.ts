@@ -1,23 +1,26 @@
-import type { RiderClue } from '../../src/core/models/clue';
-import type { Stop, StopWithClues } from '../../src/core/models/stop';
+import { type Beacon, servesPilotRoute, type Stop, type StopWithClues } from '../../src/core/models/stop';
 import { loadActiveBeacons } from '../db/beacons';
-import { countRiderClues, loadRiderClues } from '../db/clues';
+import { loadRiderClues } from '../db/clues';
+import { type LastImport, readLastImport } from '../db/last-import';
 import { readMeta } from '../db/meta';
 import { loadNetwork } from '../db/stops';
 import type { Store } from '../db/store';
 import { Refused } from '../refusal';
 import { Catalog } from './catalog';
 
-interface Loaded {
+/** What has been read from one version of the database. */
+interface Snapshot {
   importedAt: string | undefined;
+  lastImport: LastImport | null;
   catalog: Catalog;
-  /** By stop id. A stop's are read when first asked for, as reading them all would hold riders up. */
-  clues: Map<string, RiderClue[]>;
+  beacons: Beacon[];
+  /** By stop id, filled as stops are asked for. */
+  json: Map<string, string>;
 }
 
-/** Keeps the catalog and riders' clues in step with the database, whichever process writes to it. */
+/** Gives stops as riders get them, in step with the database whichever process writes to it. */
 export class Directory {
-  private newest?: { version: number; loading: Promise<Loaded> };
+  private newest?: { version: number; loading: Promise<Snapshot> };
 
   constructor(
     private readonly store: Store,
@@ -32,27 +35,37 @@ export class Directory {
     return catalog;
   }
 
+  async lastImport(): Promise<LastImport | null> {
+    return (await this.latest()).lastImport;
+  }
+
+  /** Adds to the catalog's stops all that can change between imports: clues and beacons. */
   async withClues(stops: Stop[]): Promise<StopWithClues[]> {
-    const loaded = await this.latest();
-    const unread = stops.map((stop) => stop.id).filter((id) => !loaded.clues.has(id));
-    if (unread.length > 0) await this.readClues(loaded, unread);
-    return stops.map((stop) => ({ ...stop, clues: loaded.clues.get(stop.id)! }));
+    const snapshot = await this.latest();
+    const ids = stops.map(({ id }) => id);
+    const cluesByStop = await loadRiderClues(this.store.db, ids);
+    return stops.map((stop) => {
+      const clues = cluesByStop.get(stop.id) ?? [];
+      const beacons = servesPilotRoute(stop)
+        ? snapshot.beacons.filter(({ stopId }) => stopId === stop.id)
+        : [];
+      return { ...stop, beacons, beaconPilot: beacons.length > 0, clueCount: clues.length, clues };
+    });
   }
 
-  /** Call after this process changes which clues are approved at a stop. */
-  async refreshClues(stopId: string): Promise<void> {
-    await this.readClues(await this.latest(), [stopId]);
-  }
-
-  private async readClues({ catalog, clues }: Loaded, stopIds: string[]): Promise<void> {
-    for (const [stopId, list] of await loadRiderClues(this.store.db, stopIds)) {
-      clues.set(stopId, list);
-      catalog.setClueCount(stopId, list.length);
+  /** A JSON list of stops without their clues. Each stop's text is kept, which makes nearest and search twice as fast. */
+  async toJson(stops: Stop[]): Promise<string> {
+    const { json } = await this.latest();
+    const unwritten = stops.filter(({ id }) => !json.has(id));
+    if (unwritten.length > 0) {
+      for (const { clues, ...stop } of await this.withClues(unwritten))
+        json.set(stop.id, JSON.stringify(stop));
     }
+    return `[${stops.map(({ id }) => json.get(id)).join()}]`;
   }
 
-  private latest(): Promise<Loaded> {
-    const version = this.store.outsideVersion();
+  private latest(): Promise<Snapshot> {
+    const version = this.store.version();
     if (this.newest?.version === version) return this.newest.loading;
     const loading = this.load(this.newest?.loading);
     this.newest = { version, loading };
@@ -61,13 +74,13 @@ export class Directory {
   }
 
   /** Indexing the stops is the slow part, so only an import repeats it. */
-  private async load(previous?: Promise<Loaded>): Promise<Loaded> {
+  private async load(previous?: Promise<Snapshot>): Promise<Snapshot> {
     const last = await previous;
     const { db } = this.store;
     const importedAt = await readMeta(db, 'importedAt');
     const catalog =
       last && last.importedAt === importedAt ? last.catalog : new Catalog(await loadNetwork(db));
-    catalog.update(this.beaconPilot ? await loadActiveBeacons(db) : [], await countRiderClues(db));
-    return { importedAt, catalog, clues: new Map() };
+    const beacons = this.beaconPilot ? await loadActiveBeacons(db) : [];
+    return { importedAt, lastImport: await readLastImport(db), catalog, beacons, json: new Map() };
   }
 }

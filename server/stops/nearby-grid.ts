@@ -1,54 +1,31 @@
-import { addTo, getOrCreate } from '../../src/core/utils/collections';
-import {
-  type LatLon,
-  METERS_PER_DEGREE,
-  metersBetween,
-  RADIANS_PER_DEGREE,
-} from '../../src/core/utils/geometry';
+import KDBush from 'kdbush';
 
-const CELL_DEGREES = 0.0025;
+import { stopsAround } from '../../src/core/search/nearest-stops';
+import { type LatLon, METERS_PER_DEGREE, RADIANS_PER_DEGREE } from '../../src/core/utils/geometry';
+
 const FIRST_REACH_M = 300;
 
 export type NearestFinder<T> = (origin: LatLon, radiusM: number, limit: number) => T[];
 
-const cellOf = (degrees: number): number => Math.floor(degrees / CELL_DEGREES);
-
-/** Finds the nearest points by looking only at the map squares around the origin. */
+/** Finds the nearest points by measuring only those in a square around the origin. */
 export function indexByPlace<T extends LatLon>(points: readonly T[]): NearestFinder<T> {
-  const rows = new Map<number, Map<number, T[]>>();
-  for (const point of points) {
-    const row = getOrCreate(rows, cellOf(point.lat), () => new Map<number, T[]>());
-    addTo(row, cellOf(point.lon), point);
-  }
+  const index = new KDBush(points.length);
+  for (const { lat, lon } of points) index.add(lon, lat);
+  index.finish();
 
-  function within(origin: LatLon, radiusM: number): { point: T; meters: number }[] {
+  function within({ lat, lon }: LatLon, radiusM: number): T[] {
     const latSpan = radiusM / METERS_PER_DEGREE;
-    const poleward = Math.min(89, Math.abs(origin.lat) + latSpan);
-    const lonSpan = latSpan / Math.cos(poleward * RADIANS_PER_DEGREE);
-    const found = [];
-    for (let y = cellOf(origin.lat - latSpan); y <= cellOf(origin.lat + latSpan); y++) {
-      const row = rows.get(y);
-      for (let x = cellOf(origin.lon - lonSpan); row && x <= cellOf(origin.lon + lonSpan); x++) {
-        for (const point of row.get(x) ?? []) {
-          const meters = metersBetween(origin, point);
-          if (meters <= radiusM) found.push({ point, meters });
-        }
-      }
-    }
-    return found;
+    const lonSpan = latSpan / Math.cos(Math.min(89, Math.abs(lat) + latSpan) * RADIANS_PER_DEGREE);
+    const square = index
+      .range(lon - lonSpan, lat - latSpan, lon + lonSpan, lat + latSpan)
+      .map((at) => points[at]!);
+    return stopsAround(square, { lat, lon }, radiusM);
   }
 
   return (origin, radiusM, limit) => {
-    // Widen the search only while it has too few.
-    let reachM = Math.min(radiusM, FIRST_REACH_M);
-    let found = within(origin, reachM);
-    while (found.length < limit && reachM < radiusM) {
-      reachM = Math.min(radiusM, reachM * 2);
-      found = within(origin, reachM);
+    for (let reachM = FIRST_REACH_M; ; reachM *= 2) {
+      const found = within(origin, Math.min(reachM, radiusM));
+      if (found.length >= limit || reachM >= radiusM) return found.slice(0, limit);
     }
-    return found
-      .sort((a, b) => a.meters - b.meters)
-      .slice(0, limit)
-      .map(({ point }) => point);
   };
 }

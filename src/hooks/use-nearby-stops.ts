@@ -16,6 +16,8 @@ const SHORT_MOVE_M = 30;
 const POOR_ACCURACY_M = 50;
 
 export interface NearbyStops extends RiderPosition {
+  /** The position that the list was made for. */
+  anchor: Fix | null;
   radiusM: number;
   stops: CachedStop[];
   /** Offered once the rider has moved enough to change the order. */
@@ -55,6 +57,7 @@ export function useNearbyStops(radiusM: number, limit: number): NearbyStops {
   return {
     access,
     fix,
+    anchor,
     radiusM,
     stops,
     reorder: movedM > SHORT_MOVE_M ? () => setAnchor(fix) : null,

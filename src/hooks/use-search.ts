@@ -3,51 +3,55 @@ import { useEffect, useMemo, useState } from 'react';
 import { LIMITS } from '@/core/models/limits';
 import type { Stop } from '@/core/models/stop';
 import { createStopFinder } from '@/core/search/stop-finder';
-import { api } from '@/services/backend/api';
-import { useOnline } from '@/stores/connection';
+import type { LatLon } from '@/core/utils/geometry';
+import { searchQuery } from '@/queries/search';
+import { asRequestError, type RequestError } from '@/services/backend/request';
+import { usePosition } from '@/stores/position';
 import { listedStops, useStopCache } from '@/stores/stop-cache';
+
+import { useScreenQuery } from './use-screen-query';
 
 const TYPING_PAUSE_MS = 250;
 /** On a connection that hangs, the cache answers long before the request gives up. */
-const PATIENCE_MS = 1500;
+const SLOW_AFTER_MS = 1500;
+
+interface Asked {
+  query: string;
+  /** Where the rider stood on asking, so that rows hold their order as they walk. */
+  here: LatLon | null;
+  slow: boolean;
+}
 
 export interface SearchResult {
   query: string;
+  /** Only those stored on this phone, while `waiting` or after a `failure`. */
   stops: Stop[];
-  /** Whether only the stops on this phone were searched. */
-  fromCache: boolean;
+  waiting: boolean;
+  failure: RequestError | null;
 }
 
-/** The latest result, which lags behind `typed`. Null until there is something to search for. */
+/** The latest result, which lags behind `typed`. Null while there is nothing to show. */
 export function useSearch(typed: string): SearchResult | null {
-  const query = typed.trim();
-  const online = useOnline();
-  const cached = useStopCache((cache) => cache.stops);
-  const [answer, setAnswer] = useState<{ query: string; stops: Stop[] | null } | null>(null);
-  const searchable = query.length > 0 && query.length <= LIMITS.searchTextMax;
+  const text = typed.trim().length <= LIMITS.searchTextMax ? typed.trim() : '';
+  const [{ query, here, slow }, setAsked] = useState<Asked>({ query: '', here: null, slow: false });
 
   useEffect(() => {
-    if (!searchable) return;
-    let current = true;
-    const settle = (stops: Stop[] | null): void => {
-      clearTimeout(patience);
-      if (current) setAnswer({ query, stops });
-    };
-    const patience = setTimeout(() => settle(null), online ? PATIENCE_MS : TYPING_PAUSE_MS);
-    const pause = setTimeout(() => api.search(query).then(settle, () => settle(null)), TYPING_PAUSE_MS);
-    return () => {
-      current = false;
-      clearTimeout(pause);
-      clearTimeout(patience);
-    };
-  }, [query, searchable, online]);
+    const asked = { query: text, here: usePosition.getState().fix };
+    const timers = [
+      setTimeout(() => setAsked({ ...asked, slow: false }), TYPING_PAUSE_MS),
+      setTimeout(() => setAsked({ ...asked, slow: true }), SLOW_AFTER_MS),
+    ];
+    return () => timers.forEach(clearTimeout);
+  }, [text]);
 
-  const needsCache = answer?.stops === null;
-  const findCached = useMemo(() => needsCache && createStopFinder(listedStops(cached)), [needsCache, cached]);
+  const { data, error } = useScreenQuery({ ...searchQuery(query, here), enabled: query !== '' });
+  const cached = useStopCache((cache) => cache.stops);
+  const needsCache = query !== '' && !data && (slow || error !== null);
+  const stops = useMemo(
+    () => (needsCache ? createStopFinder(listedStops(cached))(query, here) : data),
+    [needsCache, cached, query, here, data],
+  );
 
-  return useMemo(() => {
-    if (!answer || !searchable) return null;
-    const stops = answer.stops ?? (findCached ? findCached(answer.query) : []);
-    return { query: answer.query, stops, fromCache: answer.stops === null };
-  }, [answer, searchable, findCached]);
+  if (!text || !stops) return null;
+  return { query, stops, waiting: !data && !error, failure: error && asRequestError(error) };
 }

@@ -8,8 +8,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { LIMITS } from '@/core/models/limits';
 import type { Stop } from '@/core/models/stop';
-import { routeAskedFor } from '@/core/search/stop-finder';
-import { addTo } from '@/core/utils/collections';
+import { indexByRoute } from '@/core/search/route-lists';
 import { joinSentences } from '@/core/wording/sentences';
 import { routeAndDirection } from '@/core/wording/stop-words';
 import { useRiderPosition } from '@/hooks/use-rider-position';
@@ -22,16 +21,17 @@ import { useOpenStop } from './use-open-stop';
 
 /** A route's stops under a heading for each direction; anything else under one. */
 function sectionsOf({ query, stops }: SearchResult): [title: string, stops: Stop[]][] {
-  const routeId = routeAskedFor(query, stops);
-  const sections = new Map<string, Stop[]>();
-  for (const stop of stops) {
-    const [route] = stop.routes
-      .filter((r) => r.routeId === routeId)
-      .sort((a, b) => a.directionId - b.directionId);
-    const title = route ? routeAndDirection(t, route) : t('search.results');
-    addTo(sections, title, stop);
-  }
-  return [...sections];
+  const lists = indexByRoute(stops)(query);
+  if (lists.length > 0) return lists.map((list) => [routeAndDirection(t, list.route), list.stops]);
+  return stops.length > 0 ? [[t('search.results'), stops]] : [];
+}
+
+function summaryOf({ stops, waiting, failure }: SearchResult): string {
+  const count = stops.length;
+  if (waiting) return t('search.soFar', { count });
+  const caveat =
+    failure && (failure.status ? t('search.failed', { cause: failure.message }) : t('search.cacheOnly'));
+  return joinSentences([t('search.count', { count }), caveat]);
 }
 
 export function StopSearchScreen({ route }: ScreenProps<'Search'>): ReactElement {
@@ -43,12 +43,7 @@ export function StopSearchScreen({ route }: ScreenProps<'Search'>): ReactElement
     query.trim().length > LIMITS.searchTextMax
       ? t('search.tooLong', { limit: LIMITS.searchTextMax })
       : undefined;
-  const summary =
-    result &&
-    joinSentences([
-      t('search.count', { count: result.stops.length }),
-      result.fromCache && t('search.cacheOnly'),
-    ]);
+  const summary = result && summaryOf(result);
   useSpoken(error ?? summary, result?.query);
 
   return (

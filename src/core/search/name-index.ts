@@ -1,112 +1,94 @@
-import { OTHER_ORDINAL, plainWords } from './search-words';
+import { plainWords } from './search-words';
+import { FIT, PLACE_WORDS, type Term, Vocabulary } from './vocabulary';
 import type { Stop } from '../models/stop';
-import { SHORT_FORMS } from '../wording/spoken-names';
+import { type LatLon, metersBetween } from '../utils/geometry';
 
-const JOINERS = new Set('and at opp opposite the of near corner'.split(' '));
-const COMPASS_WORDS = new Map(Object.entries({ n: 'north', s: 'south', e: 'east', w: 'west' }));
+const POINTS = { repeated: 1, town: 2, inPlace: 2, wholeName: 3 };
 
-/** A query word, as places in the sorted vocabulary. */
-interface Term {
-  /** The words that it starts: `from` up to, but not including, `to`. */
-  from: number;
-  to: number;
-  /** The words that it is, under any spelling. */
-  whole: number[];
+interface Name<S> {
+  stop: S;
+  /** Word ids: the spoken name, then other words for it, then the town. */
+  words: number[];
+  /** How many words name it, not counting a busway or berth. */
+  size: number;
+  townFrom: number;
 }
 
-const namingWords = (text: string): string[] => plainWords(text).filter((word) => !JOINERS.has(word));
-
-function spellings(word: string): string[] {
-  if (word === 'st') return [word, 'street', 'saint'];
-  const other = SHORT_FORMS.get(word) ?? COMPASS_WORDS.get(word) ?? OTHER_ORDINAL.get(word);
-  return other ? [word, other.toLowerCase()] : [word];
-}
-
-function firstNotBefore(sorted: string[], word: string): number {
-  let [low, high] = [0, sorted.length];
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (sorted[middle]! < word) low = middle + 1;
-    else high = middle;
-  }
-  return low;
-}
-
-const POINTS = { start: 1, whole: 3, inPlace: 1 };
-
-const fit = (term: Term, word: number): number =>
-  term.whole.includes(word) ? POINTS.whole : word >= term.from && word < term.to ? POINTS.start : 0;
-
-const topScore = (terms: Term[]): number =>
-  terms.reduce((sum, term) => sum + (term.whole.length ? POINTS.whole : POINTS.start) + POINTS.inPlace, 0);
-
-/** 0 unless every term is in the name. Terms that stand together as typed score more. */
-function scoreName(terms: Term[], words: number[]): number {
+/** 0 unless the name has every required term. Terms that stand together as typed score more. */
+function scoreName(terms: Term[], { words, size, townFrom }: Name<unknown>): number {
   let total = 0;
-  for (let t = 0; t < terms.length; t++) {
+  let taken = 0;
+  let leading = 0;
+  let previous = -1;
+  for (const { fits, optional } of terms) {
     let best = 0;
-    for (let w = 0; w < words.length; w++) {
-      const points = fit(terms[t]!, words[w]!);
-      if (points === 0) continue;
-      const inPlace = t === 0 ? w === 0 : w > 0 && fit(terms[t - 1]!, words[w - 1]!) > 0;
-      best = Math.max(best, points + (inPlace ? POINTS.inPlace : 0));
+    let bestAt = -1;
+    for (let at = 0; at < words.length; at++) {
+      const fit = fits[words[at]!];
+      if (!fit) continue;
+      const inName = fit + (at === previous + 1 ? POINTS.inPlace : 0);
+      const points = taken & (1 << at) ? POINTS.repeated : at < townFrom ? inName : POINTS.town;
+      if (points > best) [best, bestAt] = [points, at];
     }
+    if (best === 0 && optional) continue;
     if (best === 0) return 0;
+    if (bestAt === leading && fits[words[bestAt]!]! > FIT.start) leading++;
     total += best;
+    taken |= 1 << bestAt;
+    previous = bestAt;
   }
-  return total;
+  return total + (leading >= size ? POINTS.wholeName : 0);
 }
 
-/** Finds stops by the words of their names, in any order, best match first. */
-export function indexByName<S extends Stop>(stops: readonly S[]): (query: string, limit: number) => S[] {
-  // Shorter names first, so that a name's place in this list breaks ties.
-  const names = stops
-    .map((stop) => {
-      const spoken = namingWords(stop.spokenName);
-      const shortForms = namingWords(stop.name).filter((word) => !spoken.includes(word));
-      return { stop, size: spoken.length, text: spoken.join(' '), words: [...spoken, ...shortForms] };
-    })
-    .sort((a, b) => a.size - b.size || (a.text < b.text ? -1 : a.text > b.text ? 1 : 0));
-  const vocabulary = [...new Set(names.flatMap((name) => name.words))].sort();
-  const wordIds = new Map(vocabulary.map((word, id) => [word, id]));
-  const wordsOfName = names.map((name) => name.words.map((word) => wordIds.get(word)!));
-  const namesWithWord = vocabulary.map((): number[] => []);
-  wordsOfName.forEach((words, name) => new Set(words).forEach((word) => namesWithWord[word]!.push(name)));
-  const ranked = names.map((name) => name.stop);
+interface Match {
+  index: number;
+  score: number;
+  meters: number;
+}
 
-  const toTerm = (word: string): Term => ({
-    from: firstNotBefore(vocabulary, word),
-    to: firstNotBefore(vocabulary, `${word}~`),
-    whole: spellings(word).flatMap((spelling) => wordIds.get(spelling) ?? []),
-  });
-  const listsFor = ({ from, to, whole }: Term): number[][] => [
-    ...namesWithWord.slice(from, to),
-    ...whole.filter((word) => word < from || word >= to).map((word) => namesWithWord[word]!),
-  ];
-  const sizeOf = (lists: number[][]): number => lists.reduce((sum, list) => sum + list.length, 0);
+const compare = (a: Match, b: Match): number => b.score - a.score || a.meters - b.meters || a.index - b.index;
 
-  return (query, limit) => {
-    const words = namingWords(query);
-    // A lone "at" may be the start of "Atlantic".
-    const terms = (words.length > 0 ? words : plainWords(query)).map(toTerm);
-    if (terms.length === 0) return [];
-    const rarest = terms.map(listsFor).reduce((a, b) => (sizeOf(b) < sizeOf(a) ? b : a));
-    const keys: number[] = [];
-    const top = topScore(terms);
-    for (const list of rarest) {
-      let unbeatable = 0;
-      for (const name of list) {
-        const score = scoreName(terms, wordsOfName[name]!);
-        if (score > 0) keys.push((top - score) * ranked.length + name);
-        // The rest of this list could only tie with these, and ties go to the earlier name.
-        if (score === top && ++unbeatable === limit) break;
+/** Keeps the first `limit` in order. "Washington" has hundreds of matches, too many to sort for each request. */
+function keepBest(best: Match[], match: Match, limit: number): void {
+  let at = best.length;
+  while (at > 0 && compare(match, best[at - 1]!) < 0) at--;
+  if (at >= limit || best[at - 1]?.index === match.index) return;
+  best.splice(at, 0, match);
+  if (best.length > limit) best.pop();
+}
+
+export type NameFinder<S> = (words: string[], near: LatLon | null, limit: number) => S[];
+
+/** Finds stops by the words of their names and towns, in any order: best match first, then nearest, then shortest. */
+export function indexByName<S extends Stop>(stops: readonly S[]): NameFinder<S> {
+  const vocabulary = new Vocabulary();
+  const names = [...stops]
+    .sort(
+      (a, b) =>
+        a.spokenName.length - b.spokenName.length || Number(a.name > b.name) - Number(a.name < b.name),
+    )
+    .map((stop, index): Name<S> => {
+      const [spoken, written] = [plainWords(stop.spokenName), plainWords(stop.name)];
+      const others = [...written, ...(stop.stationId ? PLACE_WORDS : [])];
+      const own = [...spoken, ...others.filter((word) => !spoken.includes(word))];
+      const words = [...own, ...plainWords(stop.town)].map((word) => vocabulary.add(word, index));
+      return { stop, words, size: written.length, townFrom: own.length };
+    });
+
+  return (words, near, limit) => {
+    const best: Match[] = [];
+    for (const terms of vocabulary.readings(words)) {
+      const rarest = terms.filter((term) => !term.optional).sort((a, b) => a.count - b.count)[0];
+      for (const list of rarest?.names ?? []) {
+        for (const index of list) {
+          const name = names[index]!;
+          const score = scoreName(terms, name);
+          if (score > 0)
+            keepBest(best, { index, score, meters: near ? metersBetween(near, name.stop) : 0 }, limit);
+        }
       }
+      if (best.length > 0) break;
     }
-    const best = new Set<S>();
-    for (const key of Uint32Array.from(keys).sort()) {
-      if (best.size >= limit) break;
-      best.add(ranked[key % ranked.length]!);
-    }
-    return [...best];
+    return best.map(({ index }) => names[index]!.stop);
   };
 }

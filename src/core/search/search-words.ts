@@ -1,40 +1,36 @@
-const numbered = (words: string, first: number, step = 1): [string, number][] =>
-  words.split(' ').map((word, index) => [word, first + index * step]);
+import { OTHER_NUMERAL } from './number-words';
+import { SHORT_FORMS } from '../wording/spoken-names';
 
-const NUMBERS = new Map([
-  ...numbered('one two three four five six seven eight nine ten', 1),
-  ...numbered('eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen', 11),
-  ...numbered('twenty thirty forty fifty sixty seventy eighty ninety', 20, 10),
-]);
-
-const ORDINAL_WORDS = 'first second third fourth fifth sixth seventh eighth ninth tenth'.split(' ');
-const ORDINAL_DIGITS = '1st 2nd 3rd 4th 5th 6th 7th 8th 9th 10th'.split(' ');
-
-/** Each way of writing an ordinal to the other, since the feed has both "Third Ave" and "3rd Ave". */
-export const OTHER_ORDINAL: ReadonlyMap<string, string> = new Map(
-  ORDINAL_WORDS.flatMap((word, index): [string, string][] => [
-    [word, ORDINAL_DIGITS[index]!],
-    [ORDINAL_DIGITS[index]!, word],
-  ]),
+/** What else a typed word may stand for, besides the feed's own short forms. */
+const ALSO_MEANS = new Map(
+  Object.entries({
+    n: 'north',
+    s: 'south',
+    e: 'east',
+    w: 'west',
+    st: 'saint',
+    center: 'centre',
+    centre: 'center',
+    ctr: 'centre',
+    across: 'opposite',
+    mass: 'massachusetts',
+    comm: 'commonwealth',
+  }),
 );
 
-/** Lower-case words without accents, apostrophes or punctuation. */
+/** Lower-case words without accents, apostrophes or punctuation. "2,046" is one word, and "at" between words is "@". */
 export function plainWords(text: string): string[] {
   const plain = text
-    .normalize('NFD')
+    .normalize('NFKD')
     .toLowerCase()
-    .replace(/[\u0300-\u036f'’‘`ʼ]/g, '');
-  return plain.match(/[a-z\d]+/g) ?? [];
+    .replace(/[\u0300-\u036f'’‘`ʼ]/g, '')
+    .replace(/(\d),(?=\d{3}\b)/g, '$1')
+    .replace(/^\W+/, '')
+    .replace(/\sat\s/g, ' @ ');
+  return plain.match(/[a-z\d]+|@/g) ?? [];
 }
 
-/** Dictation may spell a number out: "seventy one" is 71 and "one eleven" is 111. */
-export function joinAsDigits(words: string[]): string {
-  return words
-    .map((word, index) => {
-      const value = NUMBERS.get(word);
-      if (value === undefined) return word;
-      const unitFollows = (NUMBERS.get(words[index + 1] ?? '') ?? 10) < 10;
-      return value >= 20 && unitFollows ? value / 10 : value;
-    })
-    .join('');
-}
+export const spellings = (word: string): string[] =>
+  [word, SHORT_FORMS.get(word)?.toLowerCase(), ALSO_MEANS.get(word), OTHER_NUMERAL.get(word)].filter(
+    (spelling) => spelling !== undefined,
+  );

@@ -7,7 +7,12 @@ import { pathTo, request } from './request';
 const MOST_STOPS = 1000;
 
 export const stopsApi = {
-  area: (center: LatLon, radiusM: number, alsoIds: string[], signal: AbortSignal): Promise<StopWithClues[]> =>
+  area: (
+    center: LatLon,
+    radiusM: number,
+    alsoIds: string[],
+    signal?: AbortSignal,
+  ): Promise<StopWithClues[]> =>
     request({
       path: '/stops/nearby',
       query: {
@@ -21,8 +26,8 @@ export const stopsApi = {
       schema: areaSchema,
       signal,
     }),
-  search: (q: string): Promise<Stop[]> =>
-    request({ path: '/stops/search', query: { q }, schema: stopSchema.array() }),
+  search: (q: string, near: LatLon | null, signal?: AbortSignal): Promise<Stop[]> =>
+    request({ path: '/stops/search', query: { q, ...near }, schema: stopSchema.array(), signal }),
   stop: (id: string, signal?: AbortSignal): Promise<StopWithClues> =>
     request({ path: pathTo('stops', id), query: { include: 'clues' }, schema: stopWithCluesSchema, signal }),
 };

@@ -1,13 +1,23 @@
 import * as fc from 'fast-check';
 
 import { spokenName } from '../../wording/spoken-names';
-import { createStopFinder, routeAskedFor } from '../stop-finder';
+import { withDigits } from '../number-words';
+import { indexByRoute } from '../route-lists';
+import { createStopFinder } from '../stop-finder';
 
-const on = (routeId, directionId, order, routeName = routeId) => ({ routeId, routeName, directionId, order });
+const on = (routeId, directionId, order, routeName = routeId) => ({
+  routeId,
+  routeName,
+  directionId,
+  order,
+  directionName: ['Outbound', 'Inbound'][directionId],
+  destination: ['Watertown Square', 'Harvard'][directionId],
+});
 const stop = (id, name, routes = [], outdoor = true) => ({
   id,
   name,
   spokenName: spokenName(name),
+  town: '',
   routes,
   outdoor,
 });
@@ -26,7 +36,7 @@ const STOPS = [
   stop('76121', 'Harvard', [on('71', 0, 1)], false),
 ];
 const find = createStopFinder(STOPS);
-const ids = (query, limit) => find(query, limit).map(({ id }) => id);
+const ids = (query, limit) => find(query, null, limit).map(({ id }) => id);
 
 test.each([
   ['Mt Auburn St @ Main St', '2048'],
@@ -47,6 +57,20 @@ test.each([
   ['stop #2046', '2046'],
   ['Stop 71', '71'],
   ['6276', '6276'],
+  ['stop twenty forty six', '2046'],
+  ['stop 2,046', '2046'],
+  ['stop 20 46', '2046'],
+  ['bus stop number two thousand and forty-six', '2046'],
+  ['two oh four six', '2046'],
+  ['the intersection of Main and Mount Auburn', '2048'],
+  ['Parker Road bus stop', '2046'],
+  ['mt aubrun and main', '2048'],
+  ['mt aburn and main', '2048'],
+  ['mt auburne and main', '2048'],
+  ['mt auborn and main', '2048'],
+  ['mountauburn and main', '2048'],
+  ['broad way', '155'],
+  ['Watertown Station', '8178'],
 ])('"%s" finds stop %s alone', (query, id) => {
   expect(ids(query)).toEqual([id]);
 });
@@ -57,6 +81,9 @@ test.each([
   ['the 71 bus', '71'],
   ['route seventy-one', '71'],
   ['one eleven', '111'],
+  ['a hundred and eleven', '111'],
+  ['71 bus stops', '71'],
+  ['71 Harvard Street', null],
   ['34 e', '34E'],
   ['SL4', '751'],
   ['s l 4', '751'],
@@ -67,11 +94,65 @@ test.each([
   ['route', null],
   ['main', null],
 ])('"%s" asks for route %s', (query, routeId) => {
-  expect(routeAskedFor(query, STOPS)).toBe(routeId);
+  expect(indexByRoute(STOPS)(query)[0]?.route.routeId ?? null).toBe(routeId);
 });
 
 test('a route gives all of its outdoor stops, by direction in riding order', () => {
   expect(ids('route 71', 2)).toEqual(['2050', '2046', '8178', '2048']);
+});
+
+test.each([
+  ['71 inbound', ['8178', '2048']],
+  ['in bound route seventy one', ['8178', '2048']],
+  ['71 to Harvard Square', ['8178', '2048']],
+  ['Route 71 outbound', ['2050', '2046', '8178']],
+  ['71 towards Watertown Sq', ['2050', '2046', '8178']],
+  ['71 to Union Square', ['2050', '2046', '8178', '2048']],
+])('"%s" gives the stops going that way, one served both ways included', (query, stopIds) => {
+  expect(ids(query)).toEqual(stopIds);
+});
+
+test('the exact name comes first however far, then the town that was typed, then the nearest', () => {
+  const findAmong = createStopFinder(
+    [
+      ['Centre St @ Elm St', 'Newton'],
+      ['Centre St opp Elm St', 'Newton'],
+      ['Elm St @ Centre St', 'Newton'],
+      ['Centre St @ Elm St', 'Quincy'],
+      ['Centre St @ Elm St Ct', 'Quincy'],
+    ].map(([name, town], at) => ({ ...stop(String(at), name), town, lat: 42 + at / 100, lon: -71 })),
+  );
+  const first = (query, at) => findAmong(query, { lat: 42 + at / 100, lon: -71 })[0].id;
+  expect(first('Centre Street opposite Elm Street', 0)).toBe('1');
+  expect(first('Centre Street at Elm Street', 1)).toBe('0');
+  expect(first('Centre Street at Elm Street', 4)).toBe('3');
+  expect(first('center and elm in Newton', 4)).toBe('1');
+  expect([0, 1, 3, 4].map((at) => first('center street', at))).toEqual(['0', '1', '3', '4']);
+});
+
+test('a number is the same however it is read out', () => {
+  const small =
+    'oh one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen'.split(
+      ' ',
+    );
+  const tens = '- - twenty thirty forty fifty sixty seventy eighty ninety'.split(' ');
+  const inFull = (n) => {
+    if (n >= 1000) return [...inFull(Math.floor(n / 1000)), 'thousand', ...inFull(n % 1000)];
+    if (n >= 100) return [small[Math.floor(n / 100)], 'hundred', ...inFull(n % 100)];
+    return n >= 20 ? [tens[Math.floor(n / 10)], ...inFull(n % 10)] : n ? [small[n]] : [];
+  };
+  const byDigit = (digits) => [...digits].map((digit) => small[digit]);
+  const inPairs = (digits) =>
+    digits
+      .split(/(?=(?:\d\d)+$)/)
+      .flatMap((pair) => (pair[0] === '0' ? byDigit(pair) : inFull(Number(pair))));
+  fc.assert(
+    fc.property(fc.integer({ min: 1, max: 99_999 }), (n) => {
+      for (const words of [inFull(n), byDigit(`${n}`), inPairs(`${n}`)])
+        expect(withDigits(words)).toEqual([`${n}`]);
+    }),
+    { seed: 3, numRuns: 500 },
+  );
 });
 
 test('whole words, and words that stand together, come first', () => {
@@ -80,7 +161,7 @@ test('whole words, and words that stand together, come first', () => {
   expect(ids('mt auburn', 2)).toHaveLength(2);
 });
 
-test.each(['', '  ', '@', 'harvard', '76121', 'auburn elm', 'uburn', 'constructor'])(
+test.each(['', '  ', '@', 'harvard', '76121', 'auburn elm', 'burn', 'mt abrun', '2047', 'constructor'])(
   '"%s" finds nothing',
   (query) => {
     expect(find(query)).toEqual([]);
@@ -120,7 +201,7 @@ test('a short list of matches is the start of the long one', () => {
       fc.integer({ min: 1, max: 6 }),
       (names, text, limit) => {
         const findAmong = createStopFinder(names.map((name, index) => stop(`id-${index}`, name)));
-        expect(findAmong(text, limit)).toEqual(findAmong(text, Infinity).slice(0, limit));
+        expect(findAmong(text, null, limit)).toEqual(findAmong(text, null, Infinity).slice(0, limit));
       },
     ),
     { seed: 2, numRuns: 300 },
