@@ -3,11 +3,10 @@ import { recordImport } from './last-import';
 import { readJsonMeta, writeMeta } from './meta';
 import { bit, type Db, type Tables } from './tables';
 import type { Stop, StopRoute } from '../../src/core/models/stop';
-import { addTo } from '../../src/core/utils/collections';
 import {
   type BusNetwork,
   type NetworkStop,
-  type NetworkTrip,
+  type TripGroup,
   type StoredNetwork,
   toStop,
 } from '../stops/network';
@@ -21,14 +20,11 @@ export function replaceNetwork(db: Db, network: BusNetwork): Promise<void> {
     routes: JSON.stringify(stop.routes),
     removed: bit(false),
   }));
-  const tripIds = new Map<NetworkTrip, string[]>();
-  for (const [id, trip] of network.trips) addTo(tripIds, trip, id);
-
   return db.transaction().execute(async (trx) => {
     await trx.updateTable('stops').set({ removed: 1 }).execute();
     for (const batch of inBatches(rows)) await trx.replaceInto('stops').values(batch).execute();
     await writeMeta(trx, 'publicRouteIds', JSON.stringify([...network.publicRouteIds]));
-    await writeMeta(trx, 'trips', JSON.stringify([...tripIds]));
+    await writeMeta(trx, 'trips', JSON.stringify(network.tripGroups));
     await writeMeta(trx, 'importedAt', new Date().toISOString());
     await recordImport(trx, 'imported');
   });
@@ -56,11 +52,11 @@ export async function loadStops(db: Db, ids: string[]): Promise<Map<string, Stop
 
 export async function loadNetwork(db: Db): Promise<StoredNetwork> {
   const removed = await db.selectFrom('stops').select('id').where('removed', '=', 1).orderBy('id').execute();
-  const tripIds = (await readJsonMeta<[NetworkTrip, string[]][]>(db, 'trips')) ?? [];
+  const tripGroups = (await readJsonMeta<TripGroup[]>(db, 'trips')) ?? [];
   return {
     stops: await loadServedStops(db),
     removedIds: new Set(removed.map((row) => row.id)),
     publicRouteIds: new Map(await readJsonMeta<[string, string[]][]>(db, 'publicRouteIds')),
-    trips: new Map(tripIds.flatMap(([trip, ids]) => ids.map((id) => [id, trip] as const))),
+    trips: new Map(tripGroups.flatMap(({ trip, ids }) => ids.map((id) => [id, trip] as const))),
   };
 }

@@ -14,7 +14,7 @@ export interface TableHeader<Name extends string> {
   /** The header's row, counted from 1 as a spreadsheet does. */
   row: number;
   /** Each column's place in a row; -1 when it is absent. */
-  columns: { name: Name; place: number }[];
+  columns: { name: Name; place: number; required: boolean }[];
   width: number;
 }
 
@@ -45,7 +45,11 @@ export function findHeader<Name extends string>(opening: string, columns: Column
       const names = [...columns.required, ...(columns.optional ?? [])];
       const repeated = names.find((name) => placesOf(name).length > 1);
       if (repeated) throw new Error(`its header has two columns for ${repeated}`);
-      const places = names.map((name) => ({ name, place: placesOf(name)[0] ?? -1 }));
+      const places = names.map((name) => ({
+        name,
+        place: placesOf(name)[0] ?? -1,
+        required: columns.required.includes(name),
+      }));
       return { delimiter, newline, row: index + 1, columns: places, width: cells.length };
     }
   }

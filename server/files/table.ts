@@ -26,23 +26,36 @@ async function* decode(bytes: AsyncIterable<Uint8Array>): AsyncGenerator<string,
   for await (const chunk of bytes) yield decoder.write(chunk);
 }
 
-/** Gives `onCells` each row below the header that is not blank. */
-function parseRows(
+function parseRows<Name extends string>(
   text: Readable,
-  { delimiter, newline, row: headerRow }: TableHeader<string>,
-  onCells: (cells: string[], rowNumber: number) => void,
+  header: TableHeader<Name>,
+  onRow: RowHandler<Name>,
 ): Promise<unknown> {
+  const { delimiter, newline, columns, width } = header;
   let [rowNumber, charsRead] = [0, 0];
+  let cells: string[] = [];
   text.on('data', (chunk: string) => (charsRead += chunk.length));
+
+  const cellAt = (place: number): string => (place < 0 ? '' : (cells[place]?.trim() ?? ''));
+
+  function validate(): void {
+    const blank = columns.find(({ required, place }) => required && cellAt(place) === '');
+    if (blank) throw new Error(`${blank.name} is missing`);
+    if (cells.length > width && !isBlank(cells.slice(width)))
+      throw new Error('it has more cells than the header');
+  }
 
   function chunk({ data, errors, meta }: Papa.ParseResult<string[]>): void {
     try {
-      data.forEach((cells, index) => {
-        if (++rowNumber <= headerRow || isBlank(cells)) return;
+      const misquoted = data[errors[0]?.row ?? data.length];
+      for (cells of data) {
+        if (++rowNumber <= header.row || isBlank(cells)) continue;
         // The rows after it may have been swallowed, so this fails even in a row that goes unused.
-        if (index === errors[0]?.row) throw new Error('a quotation mark is out of place');
-        onCells(cells, rowNumber);
-      });
+        if (cells === misquoted) throw new Error('a quotation mark is out of place');
+        const row = {} as Record<Name, string>;
+        for (const { name, place } of columns) row[name] = cellAt(place);
+        onRow(row, validate, rowNumber);
+      }
     } catch (cause) {
       throw new Error(`row ${rowNumber}`, { cause });
     }
@@ -67,15 +80,7 @@ export async function readTable<Name extends string>(
     const { value: opening = '' } = await chunks.next();
     const header = findHeader(opening, columns);
     text.unshift(opening);
-    await parseRows(text, header, (cells, rowNumber) => {
-      const row = {} as Record<Name, string>;
-      for (const { name, place } of header.columns) row[name] = place < 0 ? '' : (cells[place]?.trim() ?? '');
-      const validate = (): void => {
-        for (const name of columns.required) if (row[name] === '') throw new Error(`${name} is missing`);
-        if (!isBlank(cells.slice(header.width))) throw new Error('it has more cells than the header');
-      };
-      onRow(row, validate, rowNumber);
-    });
+    await parseRows(text, header, onRow);
   } catch (cause) {
     throw new Error(fileName, { cause });
   } finally {

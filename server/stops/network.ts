@@ -26,16 +26,23 @@ export interface NetworkTrip {
   destination: string;
 }
 
+/** Trips that are alike. */
+export interface TripGroup {
+  trip: NetworkTrip;
+  ids: string[];
+}
+
 /** What an agency's adapter makes of its timetable. */
 export interface BusNetwork {
   stops: NetworkStop[];
   /** For each route id in the agency's feeds, the routes that riders know it by. */
   publicRouteIds: Map<string, string[]>;
-  /** Bus trips of every season, by id. Trips that are alike share one object. */
-  trips: Map<string, NetworkTrip>;
+  tripGroups: TripGroup[];
 }
 
-export interface StoredNetwork extends BusNetwork {
+export interface StoredNetwork extends Omit<BusNetwork, 'tripGroups'> {
+  /** Bus trips of every season, by id. */
+  trips: Map<string, NetworkTrip>;
   /** Stops that an earlier import had. */
   removedIds: Set<string>;
 }

@@ -44,7 +44,7 @@ export function openTables(files: FeedFiles, report: Progress, doubt: (cause: st
       await readTable(table, withProgress(table, file, report), columns, onRow);
     },
     expect(table, named, found) {
-      const ids = [...new Set(named)].filter((id) => id !== '');
+      const ids = [...named].filter((id) => id !== '');
       const lacking = ids.filter((id) => !found.has(id));
       if (lacking.length <= ids.length * LOOSE_SHARE) return;
       const share = `${lacking.length} of the ${ids.length} ids that other tables name`;

@@ -17,7 +17,8 @@ export async function readStopTimes(
   allTrips: TripTable,
   wanted: Trip[],
 ): Promise<{ byTrip: Map<string, StopTime[]>; stopIds: Set<string> }> {
-  const byTrip = new Map(wanted.map((trip): [string, StopTime[]] => [trip.id, []]));
+  const byTrip = new Map<string, StopTime[]>();
+  for (const { id } of wanted) byTrip.set(id, []);
   const unknownIds = new Set<string>();
   // Two million rows hold only some thousands of different stop times, so trips share them.
   const shared = new Map<string, StopTime>();

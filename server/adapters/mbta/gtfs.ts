@@ -11,7 +11,7 @@ import { routesByStop } from './stop-routes';
 import { busHeadings, streetSideWords } from './street-side';
 import { getOrCreate } from '../../../src/core/utils/collections';
 import { spokenName } from '../../../src/core/wording/spoken-names';
-import type { BusNetwork, NetworkStop, NetworkTrip } from '../../stops/network';
+import type { BusNetwork, NetworkStop, TripGroup } from '../../stops/network';
 
 const idsIn = (trips: Trip[], field: 'serviceId' | 'shapeId'): Set<string> =>
   new Set(trips.map((trip) => trip[field]).filter((id) => id !== ''));
@@ -25,17 +25,15 @@ function publicRouteIds(patterns: Pattern[]): Map<string, string[]> {
   return byRoute;
 }
 
-function networkTrips(trips: Trip[]): Map<string, NetworkTrip> {
-  const [byId, alike] = [new Map<string, NetworkTrip>(), new Map<string, NetworkTrip>()];
+function tripGroups(trips: Trip[]): TripGroup[] {
+  const groups = new Map<string, TripGroup>();
   for (const { id, route, directionId, headsign } of trips) {
-    const describe = (): NetworkTrip => ({
-      routeId: route.id,
-      directionId,
-      destination: spokenName(headsign),
-    });
-    byId.set(id, getOrCreate(alike, `${route.id}\n${directionId}\n${headsign}`, describe));
+    getOrCreate(groups, JSON.stringify([route.id, directionId, headsign]), () => ({
+      trip: { routeId: route.id, directionId, destination: spokenName(headsign) },
+      ids: [],
+    })).ids.push(id);
   }
-  return byId;
+  return [...groups.values()];
 }
 
 /** Reads the MBTA's GTFS down to the bus stops where a rider can board in the season of `nowMs`. */
@@ -56,5 +54,5 @@ export async function readBusNetwork(tables: FeedTables, nowMs: number): Promise
     return { ...facts, routes, busHeadingDeg, streetSide };
   });
   if (stops.length === 0) throw new Error('it has no bus stops that can be boarded');
-  return { stops, publicRouteIds: publicRouteIds(patterns), trips: networkTrips(busTrips) };
+  return { stops, publicRouteIds: publicRouteIds(patterns), tripGroups: tripGroups(busTrips) };
 }
