@@ -1,13 +1,11 @@
 import { addApprovedClues, call } from './support/api';
 import { auditFaults, measuredFaults } from './support/audit';
-import { expect, MBTA_FEED, test } from './support/fixtures';
+import { expect, test } from './support/fixtures';
 import { placeRider } from './support/walk';
 
 /** The longest spoken name in the feed. */
 const STOP_ID = '8471';
 const CLUE = 'An uninterrupted wrought-iron fence runs along your right. '.repeat(4).slice(0, 199) + '.';
-
-test.skip(Boolean(MBTA_FEED.skip), String(MBTA_FEED.skip));
 
 for (const scale of [2, 3]) {
   test(`the longest name and a 200-character clue fit 320 points at ${scale * 100}% text`, async ({

@@ -1,17 +1,16 @@
 import * as app from './support';
-import { sharedData } from '../../server/__tests__/support/spawn';
+import { withSharedData } from '../../server/__tests__/support/shared-data';
 
 const { launch, lines, phone, press } = app;
-const feed = sharedData('mbta/gtfs');
 const WATERTOWN = { lat: 42.3666, lon: -71.184 };
 
-(feed.skip ? describe.skip : describe)("on the MBTA's own stops", () => {
-  app.withBackend({ gtfsSource: feed.path });
+withSharedData(test, "the app on the MBTA's own stops", (shared) => {
+  app.withBackend({ gtfsSource: shared('mbta/gtfs') });
   beforeEach(() => void (phone.position = WATERTOWN));
 
   test('acceptance 1: a fresh install in Watertown lists the ten nearest stops with distances', async () => {
     await launch();
-    expect(lines(/\d+ feet, no clues$/)).toHaveLength(10);
+    expect(lines(/\d+ feet\. .*, no clues$/)).toHaveLength(10);
     expect(app.page()).toContain('No saved routes yet.');
     expect(app.screenFaults()).toEqual([]);
   });
