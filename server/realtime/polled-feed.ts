@@ -9,9 +9,9 @@ import type { Snapshot } from './snapshots';
 const FAILURES_BRIDGED = 2;
 const CLOCK_SKEW_MS = 2 * 60_000;
 
-export interface FeedPlan<Item> {
+export interface FeedPlan<Reading extends Snapshot> {
   name: string;
-  read: (signal: AbortSignal) => Promise<Snapshot<Item>>;
+  read: (signal: AbortSignal) => Promise<Reading>;
   everyMs: number;
   timeoutMs: number;
   /** A feed whose own timestamp is older than this is frozen. */
@@ -19,14 +19,14 @@ export interface FeedPlan<Item> {
 }
 
 /** Reads one feed for all riders, so their number never reaches the agency. */
-export class PolledFeed<Item> {
-  private snapshot: Snapshot<Item> | null = null;
+export class PolledFeed<Reading extends Snapshot> {
+  private snapshot: Reading | null = null;
   private failures = 0;
   private firstPoll?: Promise<void>;
   private readonly stopping = new AbortController();
 
   constructor(
-    private readonly plan: FeedPlan<Item>,
+    private readonly plan: FeedPlan<Reading>,
     private readonly now: () => number,
   ) {}
 
@@ -43,14 +43,14 @@ export class PolledFeed<Item> {
   }
 
   /** Null while the feed is down or frozen. */
-  async latest(): Promise<Snapshot<Item> | null> {
+  async latest(): Promise<Reading | null> {
     await this.firstPoll;
     return this.snapshot && this.failures <= FAILURES_BRIDGED && !this.isStale(this.snapshot)
       ? this.snapshot
       : null;
   }
 
-  private isStale({ timestampMs }: Snapshot<Item>): boolean {
+  private isStale({ timestampMs }: Reading): boolean {
     return this.now() - timestampMs > this.plan.staleAfterMs;
   }
 

@@ -1,26 +1,33 @@
-import type { StopAlert } from '../../src/core/models/realtime';
+import type { BusAlert } from '../../src/core/models/realtime';
 
-/** One reading of a realtime feed, as an agency's adapter gives it. */
-export interface Snapshot<Item> {
+/** One reading of a realtime feed, as an agency's adapter gives it. Its route ids are the feed's own. */
+export interface Snapshot {
   /** The feed's own time. */
   timestampMs: number;
-  byStopId: Map<string, Item[]>;
 }
 
 /** A bus that will take riders at a stop. */
-export interface BusCall {
-  feedRouteId: string;
+export interface Departure {
+  /** Empty when the feed names no trip. */
+  tripId: string;
+  /** The feed may leave the route and direction to the timetable's trip. */
+  feedRouteId?: string;
   directionId?: number;
+  /** An extra or rerouted trip, which may stop where the timetable never does. */
+  isOffTimetable: boolean;
   arrivalMs: number;
   departureMs: number;
   isRealtime: boolean;
-  /** An extra trip, which the timetable knows nothing about. */
-  isAdded: boolean;
+  isDelayed: boolean;
 }
 
-/** An alert about one stop, which may be for later or for only some of its buses. */
-export interface StopNotice extends Pick<StopAlert, 'id' | 'effect' | 'text'> {
-  periods: { startMs: number; endMs: number }[];
-  /** A missing field matches anything. */
-  scopes: { feedRouteId?: string; directionId?: number }[];
+export interface DeparturesSnapshot extends Snapshot {
+  byStopId: Map<string, Departure[]>;
 }
+
+export interface AlertsSnapshot extends Snapshot {
+  alerts: BusAlert[];
+}
+
+export type BusCall = DeparturesSnapshot;
+export type StopNotice = AlertsSnapshot;

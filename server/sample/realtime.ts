@@ -22,8 +22,8 @@ export const sampleTripUpdates: FeedBytes = async () => {
       const start = (Math.floor(now / headway) + bus) * headway;
       const stopTimeUpdate = stopIds.slice(0, -1).flatMap((stopId, index) => {
         const time = start + index * SECONDS_BETWEEN_STOPS;
-        const call = { stopId, arrival: { time }, departure: { time: time + DWELL_SECONDS } };
-        return stopId === SAMPLE_STOP_IDS.closed ? [] : [call];
+        const stopTime = { stopId, arrival: { time }, departure: { time: time + DWELL_SECONDS } };
+        return stopId === SAMPLE_STOP_IDS.closed ? [] : [stopTime];
       });
       return { id: `${id}-${start}`, tripUpdate: { trip: { routeId, directionId }, stopTimeUpdate } };
     });
@@ -32,7 +32,7 @@ export const sampleTripUpdates: FeedBytes = async () => {
 };
 
 export const sampleAlerts: FeedBytes = async () => {
-  const text = 'This stop is closed for sidewalk repairs. Board at Lantern Avenue at Kelp Court instead.';
+  const text = 'During sidewalk repairs, board at Lantern Ave @ Kelp Ct.';
   const alert = {
     effect: realtime.Alert.Effect.NO_SERVICE,
     informedEntity: [{ stopId: SAMPLE_STOP_IDS.closed }],

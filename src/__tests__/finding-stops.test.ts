@@ -61,7 +61,7 @@ test('the cache is filled again when the rider moves on or it ages', async () =>
   await app.stand(1);
   expect([requestsLike(/nearby/).length, stopRows()[0]]).toEqual([
     2,
-    expect.stringContaining('Lighthouse Park, 70'),
+    expect.stringMatching(/Lighthouse Park, \d+ feet\. 70/),
   ]);
   jest.setSystemTime(Date.now() + 16 * 60_000);
   await app.stand(5);
@@ -229,9 +229,11 @@ test('the escape gesture goes back, from a view that the platform cannot flatten
 test('a crash in one screen shows an accessible way back', async () => {
   await launch();
   const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
-  const crashing = jest.spyOn(jest.requireActual('@/core/arrivals'), 'routeTimes').mockImplementation(() => {
-    throw new Error('A made-up fault');
-  });
+  const crashing = jest
+    .spyOn(jest.requireActual('@/core/wording/arrival-words'), 'routeTimes')
+    .mockImplementation(() => {
+      throw new Error('A made-up fault');
+    });
   await app.openNearestStop().finally(() => [logged, crashing].forEach((spy) => spy.mockRestore()));
   expect([heading(), app.screenFaults()]).toEqual(['This screen stopped working', []]);
   await press('Back');

@@ -1,105 +1,77 @@
-import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { isSameRoute, type Prediction, type RouteDirection, type StopPredictions } from './models/realtime';
+import { routeAtStopKey } from './models/saved-route';
+import type { StopRoute } from './models/stop';
+import { AREA_RADIUS_M, CACHE_RADIUS_M } from './search/nearest-stops';
+import { addTo } from './utils/collections';
 
-import type { Prediction, StopPredictions } from './models/realtime';
-import type { Stop, StopRoute } from './models/stop';
-import { getOrCreate } from './utils/collections';
-import { joinSentences, type Translate } from './wording/sentences';
-import { routeAndDirection } from './wording/stop-words';
+export const ARRIVALS_RADIUS_M = 400;
+/** Measured from a grid square's centre, so that it covers a rider anywhere in the square. */
+export const ARRIVALS_AREA_RADIUS_M = ARRIVALS_RADIUS_M + AREA_RADIUS_M - CACHE_RADIUS_M;
 
 const SHOWN_PER_ROUTE = 3;
-const MINUTE_MS = 60_000;
-const FRESH_MS = 2 * MINUTE_MS;
+/** More than are shown, so that a stored list outlasts its first buses. */
+const KEPT_PER_ROUTE = 6;
+const FRESH_MS = 2 * 60_000;
 /** A bus stays "Arriving" this long past its time, which is one refresh. */
 const LINGER_MS = 30_000;
 
-/** How the latest attempt to refresh went. */
-export type RefreshOutcome = 'waiting' | 'fresh' | 'offline' | 'feedDown';
+export interface UpcomingBus extends Prediction {
+  route: StopRoute;
+  waitMs: number;
+}
 
 export const isOutOfDate = (asOfMs: number, nowMs: number): boolean => nowMs - asOfMs > FRESH_MS;
 
-const isUpcoming = (prediction: Prediction, nowMs: number): boolean =>
-  Date.parse(prediction.arrivalTime) > nowMs - LINGER_MS;
+const waitMs = (bus: Prediction, nowMs: number): number => Date.parse(bus.arrivalTime) - nowMs;
 
-export function nextBuses(known: StopPredictions | undefined, route: StopRoute, nowMs: number): Prediction[] {
-  return (known?.predictions ?? [])
-    .filter((p) => p.routeId === route.routeId && p.directionId === route.directionId && isUpcoming(p, nowMs))
-    .sort((a, b) => Date.parse(a.arrivalTime) - Date.parse(b.arrivalTime))
-    .slice(0, SHOWN_PER_ROUTE);
+export const isUpcoming = (bus: Prediction, nowMs: number): boolean => waitMs(bus, nowMs) > -LINGER_MS;
+
+/** Shortens a soonest-first list route by route, so that a hub's frequent buses cannot crowd out a rare one. */
+export function soonestOfEachRoute(buses: Prediction[]): Prediction[] {
+  const counts = new Map<string, number>();
+  return buses.filter((bus) => {
+    const key = routeAtStopKey(bus);
+    const earlier = counts.get(key) ?? 0;
+    counts.set(key, earlier + 1);
+    return earlier < KEPT_PER_ROUTE;
+  });
 }
 
-/** Rounds down, so that a rider never thinks they have more time than they do. */
-export function waitWords(t: Translate, prediction: Prediction, nowMs: number): string {
-  const count = differenceInMinutes(prediction.arrivalTime, nowMs);
-  const wait = count < 1 ? t('arrivals.arriving') : t('arrivals.minutes', { count });
-  return prediction.isRealtime ? wait : t('arrivals.scheduled', { wait });
-}
-
-export interface RouteTimes {
-  /** "4 minutes", or why there is no time. */
-  first: string;
-  /** "Then 12 minutes, 20 minutes", with any doubt about them. */
-  rest: string;
-  hasBuses: boolean;
-  /** "Route 70 inbound, 4 minutes. To University Park. Then ..." */
-  spoken: string;
-}
-
-export function routeTimes(
-  t: Translate,
-  route: StopRoute,
+export const nextBuses = (
   known: StopPredictions | undefined,
-  outcome: RefreshOutcome,
+  route: StopRoute,
   nowMs: number,
-): RouteTimes {
-  const [next, ...later] = nextBuses(known, route, nowMs).map((bus) => waitWords(t, bus, nowMs));
-  const stale = known !== undefined && isOutOfDate(known.asOfMs, nowMs);
-  // Only a fresh answer can show that nothing is coming.
-  const none =
-    outcome === 'fresh' && known && !stale ? 'noneDue' : outcome === 'waiting' ? 'checking' : 'noTimes';
-  const first = next ?? t(`arrivals.${none}`);
-  const rest = joinSentences([
-    later.length > 0 && t('arrivals.then', { waits: later.join(', ') }),
-    next && stale && t('arrivals.outOfDate'),
-  ]);
-  const heading = route.destination && t('arrivals.to', { destination: route.destination });
-  const spoken = joinSentences([`${routeAndDirection(t, route)}, ${first}.`, heading, rest]);
-  return { first, rest, hasBuses: next !== undefined, spoken };
+): UpcomingBus[] =>
+  (known?.predictions ?? [])
+    .filter((bus) => isSameRoute(bus, route) && isUpcoming(bus, nowMs))
+    .map((bus) => ({ ...bus, route, waitMs: waitMs(bus, nowMs) }))
+    .sort((a, b) => a.waitMs - b.waitMs)
+    .slice(0, SHOWN_PER_ROUTE);
+
+/** One place to board a route in one direction. */
+interface Boarding {
+  route: RouteDirection;
+  isClosed: boolean;
+  isSaved: boolean;
+  hasBuses: boolean;
 }
 
-/** What to say above the times when they are not live, or null when they are. */
-export function arrivalsCaveat(
-  t: Translate,
-  known: (StopPredictions | undefined)[],
-  outcome: RefreshOutcome,
-  nowMs: number,
-): string | null {
-  const shown = known.flatMap((stop) => (stop?.predictions.some((p) => isUpcoming(p, nowMs)) ? [stop] : []));
-  const failed = outcome === 'offline' || outcome === 'feedDown';
-  if (!shown.length) return failed ? t('arrivals.unavailable') : null;
-  const asOfMs = Math.min(...shown.map((stop) => stop.asOfMs));
-  if (!failed && !isOutOfDate(asOfMs, nowMs)) return null;
-  const count = differenceInMinutes(nowMs, asOfMs);
-  const age = count < 1 ? t('arrivals.ageUnderMinute') : t('arrivals.age', { count });
-  return t(failed ? `arrivals.cached.${outcome}` : 'arrivals.cached.old', { age });
-}
+const bestFirst = (a: Boarding, b: Boarding): number =>
+  Number(a.isClosed) - Number(b.isClosed) ||
+  Number(b.hasBuses) - Number(a.hasBuses) ||
+  Number(b.isSaved) - Number(a.isSaved);
 
-export interface RouteGroup<S> {
-  routeId: string;
-  routeName: string;
-  calls: { stop: S; route: StopRoute }[];
-}
-
-/** Each route with the stops where it calls. Routes and stops keep the order of `stops`. */
-export function groupByRoute<S extends Stop>(
-  stops: S[],
-  wanted: (stop: S, route: StopRoute) => boolean,
-): RouteGroup<S>[] {
-  const groups = new Map<string, RouteGroup<S>>();
-  for (const stop of stops) {
-    for (const route of stop.routes.filter((candidate) => wanted(stop, candidate))) {
-      const { routeId, routeName } = route;
-      getOrCreate(groups, routeId, () => ({ routeId, routeName, calls: [] })).calls.push({ stop, route });
-    }
+/**
+ * Where to board each route and direction that has buses due, grouped by route: at the saved stop, or else
+ * the first open one in `boardings`. One whose stops are all closed is listed too, to say so.
+ */
+export function bestBoardings<B extends Boarding>(boardings: B[]): B[][] {
+  const byDirection = new Map<string, B[]>();
+  for (const each of boardings) addTo(byDirection, `${each.route.directionId} ${each.route.routeId}`, each);
+  const byRoute = new Map<string, B[]>();
+  for (const choices of byDirection.values()) {
+    const best = choices.sort(bestFirst)[0]!;
+    if (best.isClosed || choices.some(({ hasBuses }) => hasBuses)) addTo(byRoute, best.route.routeId, best);
   }
-  return [...groups.values()];
+  return [...byRoute.values()];
 }

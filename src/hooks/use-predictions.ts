@@ -1,40 +1,50 @@
-import { useCallback, useState } from 'react';
-
-import type { RefreshOutcome } from '@/core/arrivals';
-import type { StopPredictions } from '@/core/models/realtime';
+import type { Stop } from '@/core/models/stop';
+import type { LatLon } from '@/core/utils/geometry';
+import { isClosedFor, rowLead, warningsFor } from '@/core/wording/alert-words';
+import { arrivalsCaveat, type RouteArrivals, routeTimes } from '@/core/wording/arrival-words';
+import { t } from '@/i18n';
+import { predictionsQuery } from '@/queries/predictions';
+import { asRequestError } from '@/services/backend/request';
 import { serverNow } from '@/services/backend/server-clock';
 import { useOnline } from '@/stores/connection';
-import { predictions, refreshPredictions } from '@/stores/predictions';
+import { predictions } from '@/stores/predictions';
 
-import { useRefreshed } from './use-refreshed';
-import { useWhileVisible } from './use-while-visible';
+import { useRedrawEvery } from './use-redraw-every';
+import { useScreenQuery } from './use-screen-query';
+import { useWarningsAt } from './use-warnings';
 
-const REFRESH_MS = 30_000;
 const COUNTDOWN_MS = 5000;
 
-export interface LivePredictions {
-  byStop: Record<string, StopPredictions | undefined>;
-  outcome: RefreshOutcome;
-  nowMs: number;
+interface LivePredictions {
+  arrivalsAt(stop: Stop): RouteArrivals[];
+  /** Why the times are not live, if they are not. */
+  caveat: string | null;
+  isWaiting: boolean;
 }
 
-/** Predictions for these stops, cached ones first, refreshed silently while the screen is in view. */
-export function usePredictions(stopIds: string[]): LivePredictions {
-  const [nowMs, setNowMs] = useState(serverNow);
+/** Predictions for these stops, stored ones first, refreshed silently while the screen is in view. */
+export function usePredictions(stopIds: string[], around?: LatLon): LivePredictions {
+  const { isFetchedAfterMount, error } = useScreenQuery(predictionsQuery(stopIds, around));
+  const byStop = predictions.use();
+  const warningsAt = useWarningsAt();
   const online = useOnline();
-  const ids = [...stopIds].sort().join();
+  useRedrawEvery(COUNTDOWN_MS);
 
-  const load = useCallback(async () => {
-    if (ids) await refreshPredictions(ids.split(','));
-    setNowMs(serverNow());
-  }, [ids]);
-  const { settled, failure } = useRefreshed(load, REFRESH_MS);
-  useWhileVisible(
-    useCallback(() => setNowMs(serverNow()), []),
-    COUNTDOWN_MS,
-  );
-
+  const nowMs = serverNow();
   const unanswered = online ? 'waiting' : 'offline';
-  const answered = !failure ? 'fresh' : failure.status === null ? 'offline' : 'feedDown';
-  return { byStop: predictions.use(), outcome: settled ? answered : unanswered, nowMs };
+  const answered = !error ? 'fresh' : asRequestError(error).status === null ? 'offline' : 'feedDown';
+  const outcome = isFetchedAfterMount ? answered : unanswered;
+
+  function arrivalsAt(stop: Stop): RouteArrivals[] {
+    const warnings = warningsAt(stop);
+    return stop.routes.map((route) => ({
+      stop,
+      route,
+      lead: rowLead(warningsFor(route, warnings)),
+      times: isClosedFor(route, warnings) ? null : routeTimes(t, route, byStop[stop.id], outcome, nowMs),
+    }));
+  }
+
+  const known = stopIds.map((id) => byStop[id]);
+  return { arrivalsAt, caveat: arrivalsCaveat(t, known, outcome, nowMs), isWaiting: outcome === 'waiting' };
 }

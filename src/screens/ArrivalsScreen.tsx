@@ -1,40 +1,51 @@
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useRef } from 'react';
 
 import { ArrivalGroups } from '@/components/transit/ArrivalGroups';
 import { NearbyGate } from '@/components/transit/NearbyGate';
+import { UncheckedClosures } from '@/components/transit/UncheckedClosures';
 import { Choice } from '@/components/ui/Choice';
 import { Screen } from '@/components/ui/Screen';
+import { ARRIVALS_RADIUS_M } from '@/core/arrivals';
 import { LIMITS } from '@/core/models/limits';
 import { metersBetween } from '@/core/utils/geometry';
 import { useNearbyStops } from '@/hooks/use-nearby-stops';
+import { useSpoken } from '@/hooks/use-spoken';
 import { useCachedStop } from '@/hooks/use-stop';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/navigation/route-types';
+import { changeSettings, useSettings } from '@/stores/settings';
 
 import { useOpenStop } from './use-open-stop';
 
-const RADIUS_M = 400;
-
 export function ArrivalsScreen({ route }: ScreenProps<'Arrivals'>): ReactElement {
   const heading = useRef(null);
-  const [savedOnly, setSavedOnly] = useState(false);
-  const nearby = useNearbyStops(RADIUS_M, LIMITS.predictionStops - 1);
+  const filtered = useSettings((settings) => settings.savedRoutesOnly);
+  const nearby = useNearbyStops(ARRIVALS_RADIUS_M, LIMITS.predictionStops - 1);
   const openStop = useOpenStop('StopDetail');
-  const reached = useCachedStop(route.params?.firstStopId ?? '');
+  const lastReached = useCachedStop(route.params?.firstStopId ?? '');
+  const center = nearby.anchor ?? lastReached;
   // The tab keeps its parameter long after the rider has ridden away.
-  const first =
-    reached && (!nearby.fix || metersBetween(nearby.fix, reached) <= RADIUS_M) ? reached : undefined;
-  const stops = first ? [first, ...nearby.stops.filter((stop) => stop !== first)] : nearby.stops;
-  const groups = (
+  const isStillNear = lastReached && center && metersBetween(center, lastReached) <= ARRIVALS_RADIUS_M;
+  const reached = isStillNear ? lastReached : undefined;
+  const stops = reached ? [reached, ...nearby.stops.filter((stop) => stop !== reached)] : nearby.stops;
+  useSpoken(filtered ? t('arrivals.filtered') : null);
+
+  const groups = center && (
     <>
-      <Choice role="switch" label={t('arrivals.savedOnly')} value={savedOnly} onChange={setSavedOnly} />
-      <ArrivalGroups stops={stops} first={first} from={nearby.fix} savedOnly={savedOnly} onOpen={openStop} />
+      <Choice
+        role="switch"
+        label={t('arrivals.savedOnly')}
+        value={filtered}
+        onChange={(savedRoutesOnly) => void changeSettings({ savedRoutesOnly })}
+      />
+      <UncheckedClosures />
+      <ArrivalGroups stops={stops} center={center} reached={reached} from={nearby.fix} onOpen={openStop} />
     </>
   );
 
   return (
     <Screen title={t('arrivals.title')} headingRef={heading}>
-      {first ? (
+      {reached ? (
         groups
       ) : (
         <NearbyGate nearby={nearby} heading={heading}>

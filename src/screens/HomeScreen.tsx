@@ -1,9 +1,9 @@
 import SearchIcon from 'lucide-react-native/icons/search';
-import { memo, type ReactElement, useDeferredValue, useRef, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 
+import { MostUsedRoutes } from '@/components/transit/MostUsedRoutes';
 import { NearbyGate } from '@/components/transit/NearbyGate';
 import { ResumeOffer } from '@/components/transit/ResumeOffer';
-import { SavedRouteRow } from '@/components/transit/SavedRouteRow';
 import { StopList } from '@/components/transit/StopList';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
@@ -21,8 +21,6 @@ import { useOpenStop } from './use-open-stop';
 
 const NEAREST_SHOWN = 10;
 
-type Props = ScreenProps<'Home'>;
-
 function SearchEntry({ onSearch }: { onSearch(query: string): void }): ReactElement {
   const [query, setQuery] = useState('');
   const search = (): void => onSearch(query);
@@ -37,30 +35,14 @@ function SearchEntry({ onSearch }: { onSearch(query: string): void }): ReactElem
   );
 }
 
-const MostUsedRoutes = memo(function MostUsedRoutes({ navigation }: Pick<Props, 'navigation'>): ReactElement {
-  const saved = byUse(savedRoutes.use());
-  // These lie below the nearest stops, so launch does not wait for them.
-  const complete = useDeferredValue(true, false);
-  return (
-    <Section title={t('saved.title')}>
-      {saved.length === 0 && <Text>{t('saved.none')}</Text>}
-      {complete &&
-        saved.map((entry) => (
-          <SavedRouteRow
-            key={entry.id}
-            entry={entry}
-            onOpen={(stop) => navigation.navigate('StopDetail', stop)}
-          />
-        ))}
-    </Section>
-  );
-});
-
-export function HomeScreen({ navigation }: Props): ReactElement {
+export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const heading = useRef(null);
   const nearestHeading = useRef(null);
   const nearby = useNearbyStops(CACHE_RADIUS_M, NEAREST_SHOWN);
   const openStop = useOpenStop('StopDetail');
+  const saved = byUse(savedRoutes.use());
+  // Without location, Home offers search only.
+  const hasLocation = (nearby.access ?? 'granted') === 'granted';
 
   return (
     <Screen title={t('home.title')} headingRef={heading}>
@@ -68,13 +50,24 @@ export function HomeScreen({ navigation }: Props): ReactElement {
         heading={heading}
         onResume={(stopId) => navigation.navigate('Guidance', { kind: 'resume', stopId })}
       />
+      {hasLocation && saved.length > 0 && (
+        <MostUsedRoutes
+          entries={saved}
+          from={nearby.fix}
+          onOpen={(stop) => navigation.navigate('StopDetail', stop)}
+        />
+      )}
       <SearchEntry onSearch={(query) => navigation.navigate('Search', { query })} />
       <Section title={t('home.nearest')} focusRef={nearestHeading}>
         <NearbyGate nearby={nearby} heading={nearestHeading}>
           <StopList stops={nearby.stops} from={nearby.fix} onOpen={openStop} />
         </NearbyGate>
       </Section>
-      {(nearby.access ?? 'granted') === 'granted' && <MostUsedRoutes navigation={navigation} />}
+      {hasLocation && saved.length === 0 && (
+        <Section title={t('saved.title')}>
+          <Text>{t('saved.none')}</Text>
+        </Section>
+      )}
     </Screen>
   );
 }

@@ -2,9 +2,11 @@ import PencilLine from 'lucide-react-native/icons/pencil-line';
 import type { ReactElement } from 'react';
 
 import { CluePreview } from '@/components/transit/CluePreview';
+import { OpenAlternatives } from '@/components/transit/OpenAlternatives';
 import { ReportButton } from '@/components/transit/ReportButton';
 import { StartGuidanceButton } from '@/components/transit/StartGuidanceButton';
 import { StopArrivals } from '@/components/transit/StopArrivals';
+import { UncheckedClosures } from '@/components/transit/UncheckedClosures';
 import { Warnings } from '@/components/transit/Warnings';
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
@@ -12,9 +14,13 @@ import { Section } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { stopBriefing } from '@/core/guidance';
+import { isAboutStop } from '@/core/wording/alert-words';
 import { joinSentences } from '@/core/wording/sentences';
+import { distanceToStop } from '@/core/wording/stop-words';
+import { useRiderPosition } from '@/hooks/use-rider-position';
 import { useSpoken } from '@/hooks/use-spoken';
-import { useStop, useStopWarnings } from '@/hooks/use-stop';
+import { useStop } from '@/hooks/use-stop';
+import { useWarnings } from '@/hooks/use-warnings';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/navigation/route-types';
 import { useUser } from '@/stores/account';
@@ -22,12 +28,15 @@ import { useSettings } from '@/stores/settings';
 
 export function StopDetailScreen({ navigation, route }: ScreenProps<'StopDetail'>): ReactElement {
   const { stopId, stopName } = route.params;
-  const { stop, problem, alertsFailed, refresh } = useStop(stopId);
-  const warnings = useStopWarnings(stop);
+  const { stop, problem, refresh } = useStop(stopId);
+  const alerts = useWarnings(stop);
+  const warnings = alerts.filter(isAboutStop).map(({ text }) => text);
+  const notices = alerts.filter((alert) => !isAboutStop(alert));
+  const { fix } = useRiderPosition();
   const units = useSettings((settings) => settings.units);
   const role = useUser()?.role ?? 'rider';
   // A warning can arrive after the rider has swiped past its place.
-  useSpoken(stop ? warnings.join(' ') : problem);
+  useSpoken(stop ? joinSentences([...warnings, ...notices.map(({ lead }) => lead)]) : problem);
 
   if (!stop) {
     return (
@@ -38,11 +47,25 @@ export function StopDetailScreen({ navigation, route }: ScreenProps<'StopDetail'
     );
   }
 
+  const briefing = stopBriefing(stop, units, t);
   const summary = [
-    ...stopBriefing(stop, units, t),
+    // The briefing opens by saying that a platform is between traffic lanes, and that stays first.
+    ...briefing.splice(0, stop.inRoadway ? 1 : 0),
+    fix && t('stop.distance', { distance: distanceToStop(t, fix, stop, units) }),
+    ...briefing,
     stop.clueCount > 0 && t('stop.hasClues', { count: stop.clueCount }),
-    alertsFailed && t('alert.unchecked'),
   ];
+
+  const alternatives = (closeDialog: () => void): ReactElement => (
+    <OpenAlternatives
+      closed={stop}
+      from={fix}
+      onOpen={(other) => {
+        closeDialog();
+        navigation.push('StopDetail', { stopId: other.id, stopName: other.spokenName });
+      }}
+    />
+  );
 
   return (
     <Screen title={stop.spokenName}>
@@ -50,9 +73,14 @@ export function StopDetailScreen({ navigation, route }: ScreenProps<'StopDetail'
       {!stop.removed && (
         <>
           <Text>{joinSentences(summary)}</Text>
+          {notices.map(({ text }) => (
+            <Callout key={text}>{text}</Callout>
+          ))}
+          <UncheckedClosures />
           <StartGuidanceButton
             label={t('stop.start')}
             warnings={warnings}
+            alternatives={alerts.some(({ kind }) => kind === 'closed') ? alternatives : undefined}
             onStart={() => navigation.navigate('Guidance', { kind: 'new', stopId, heardWarnings: warnings })}
           />
           <StopArrivals stop={stop} />

@@ -1,20 +1,34 @@
-import { type StopAlert, stopAlertSchema } from '@/core/models/realtime';
-import { api } from '@/services/backend/api';
+import * as z from 'zod';
+
+import { busAlertSchema, type StopAlert, stopAlertSchema } from '@/core/models/realtime';
+import { realtimeApi } from '@/services/backend/realtime-api';
 
 import { type Persisted, persisted } from './persisted';
 
-const ALERTS_KEPT = 100;
+const knownAlertsSchema = z.object({
+  list: busAlertSchema.array(),
+  /** When the backend last answered, by the phone's clock. */
+  checkedAtMs: z.number(),
+});
+type KnownAlerts = z.infer<typeof knownAlertsSchema>;
 
-/** The alerts last seen at each stop. They are stored, since a closure still matters with no signal. */
-export const alerts: Persisted<StopAlert[]> = persisted({
-  name: 'alerts',
-  schema: stopAlertSchema.array(),
-  initial: [],
+/** Version 1 stored alerts stop by stop, with no periods. They hold until the next answer. */
+const fromVersion1 = (stored: StopAlert[]): KnownAlerts => ({
+  list: stored.map(({ stopId, routeIds, ...alert }) => ({
+    ...alert,
+    periods: [{}],
+    scopes: routeIds.length ? routeIds.map((routeId) => ({ stopId, routeId })) : [{ stopId }],
+  })),
+  checkedAtMs: 0,
 });
 
-export async function refreshAlerts(stopId: string): Promise<void> {
-  const answer = await api.alerts(stopId);
-  const others = alerts.get().filter((alert) => alert.stopId !== stopId);
-  if (answer.length || others.length < alerts.get().length)
-    alerts.set([...answer, ...others].slice(0, ALERTS_KEPT));
+/** Every current and coming alert. They are stored, since a closure still matters with no signal. */
+export const alerts: Persisted<KnownAlerts> = persisted({
+  name: 'alerts',
+  schema: knownAlertsSchema.or(stopAlertSchema.array().transform(fromVersion1)),
+  initial: { list: [], checkedAtMs: 0 },
+});
+
+export async function refreshAlerts(_stopId: string): Promise<void> {
+  await alerts.set({ list: await realtimeApi.alerts(), checkedAtMs: Date.now() });
 }

@@ -1,15 +1,13 @@
 import * as z from 'zod';
 
-import { isOutOfDate } from '@/core/arrivals';
+import { isOutOfDate, soonestOfEachRoute } from '@/core/arrivals';
 import { type StopPredictions, stopPredictionsSchema } from '@/core/models/realtime';
-import { api } from '@/services/backend/api';
 import { isClockWrong, serverNow } from '@/services/backend/server-clock';
 
 import { type Persisted, persisted } from './persisted';
 
 /** Two neighbourhoods' worth, which keeps the entry far below Android's limit. */
 const STOPS_KEPT = 60;
-const BUSES_KEPT_PER_STOP = 40;
 
 export const predictions: Persisted<Record<string, StopPredictions>> = persisted({
   name: 'predictions',
@@ -29,19 +27,15 @@ export async function loadPredictions(): Promise<void> {
   predictions.use.setState(Object.fromEntries(datable), true);
 }
 
-export async function refreshPredictions(stopIds: string[]): Promise<void> {
-  const answer = await api.predictions(stopIds);
-  const asOfMs = answer[0] ? Date.parse(answer[0].fetchedAt) : serverNow();
+/** Keeps what an answer says of these stops, and drops the oldest of the others to make room. */
+export function keepPredictions(stopIds: string[], answer: StopPredictions): void {
+  const soonest = soonestOfEachRoute(answer.predictions);
   const fresh = stopIds.map((id): [string, StopPredictions] => [
     id,
-    {
-      predictions: answer.filter(({ stopId }) => stopId === id).slice(0, BUSES_KEPT_PER_STOP),
-      asOfMs,
-      clockWrong: isClockWrong(),
-    },
+    { ...answer, predictions: soonest.filter(({ stopId }) => stopId === id), clockWrong: isClockWrong() },
   ]);
   const others = Object.entries(predictions.get())
     .filter(([id]) => !stopIds.includes(id))
     .sort(([, a], [, b]) => b.asOfMs - a.asOfMs);
-  predictions.set(Object.fromEntries([...fresh, ...others].slice(0, STOPS_KEPT)));
+  void predictions.set(Object.fromEntries([...fresh, ...others].slice(0, STOPS_KEPT)));
 }

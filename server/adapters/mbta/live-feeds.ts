@@ -5,15 +5,15 @@ import { readTripUpdates } from './trip-updates';
 import { readSource, upTo } from '../../files/source';
 import { SERVER_LIMITS } from '../../limits';
 import type { FeedPlan } from '../../realtime/polled-feed';
-import type { BusCall, StopNotice } from '../../realtime/snapshots';
+import type { AlertsSnapshot, DeparturesSnapshot } from '../../realtime/snapshots';
 
 const MINUTE_MS = 60_000;
 
 export type FeedBytes = (signal: AbortSignal) => Promise<Uint8Array>;
 
 export interface FeedPlans {
-  predictions: FeedPlan<BusCall>;
-  alerts: FeedPlan<StopNotice>;
+  predictions: FeedPlan<DeparturesSnapshot>;
+  alerts: FeedPlan<AlertsSnapshot>;
 }
 
 export const bytesAt =

@@ -14,6 +14,9 @@ export function decodeMessage(bytes: Uint8Array): { timestampMs: number; entitie
   } catch (cause) {
     throw new Error('it is not GTFS-realtime', { cause });
   }
+  // It lists only what has changed, so reading it as the whole feed would wipe out all else.
+  if (message.header.incrementality === realtime.FeedHeader.Incrementality.DIFFERENTIAL)
+    throw new Error('it is a differential message, and only full ones can be read');
   const timestampMs = toMs(message.header.timestamp);
   if (timestampMs === undefined) throw new Error('it has no timestamp');
   return { timestampMs, entities: message.entity.filter((entity) => !entity.isDeleted) };

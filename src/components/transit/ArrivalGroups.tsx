@@ -4,98 +4,101 @@ import { Callout } from '@/components/ui/Callout';
 import { CardLink } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-import { arrivalsCaveat, groupByRoute, nextBuses, routeTimes } from '@/core/arrivals';
+import { bestBoardings } from '@/core/arrivals';
 import type { Fix } from '@/core/models/position';
+import { isSameRoute } from '@/core/models/realtime';
 import { routeAtStopKey } from '@/core/models/saved-route';
-import type { Stop, StopRoute } from '@/core/models/stop';
+import type { Stop } from '@/core/models/stop';
 import { inRiderOrder } from '@/core/saved-routes';
-import { distanceToStop } from '@/core/wording/stop-words';
+import type { LatLon } from '@/core/utils/geometry';
+import { arrivalsWords, type RouteArrivals } from '@/core/wording/arrival-words';
+import { distanceToStop, joinPhrases } from '@/core/wording/stop-words';
 import { usePredictions } from '@/hooks/use-predictions';
-import { useSpoken } from '@/hooks/use-spoken';
-import { useStopWarnings } from '@/hooks/use-stop';
+import { useWarnings } from '@/hooks/use-warnings';
 import { t } from '@/i18n';
-import type { CachedStop } from '@/services/storage/stop-files';
 import { savedRoutes } from '@/stores/saved-routes';
 import { useSettings } from '@/stores/settings';
 
-import { RouteLine } from './RouteLine';
-import { TimesLines } from './TimesLines';
+import { ArrivalLines } from './ArrivalLines';
 import { Warnings } from './Warnings';
 
 interface Props {
+  /** The stops within reach of `center`, nearest first. */
   stops: Stop[];
-  /** The stop that the rider has just said they are at. It must be among `stops`. */
-  first: CachedStop | undefined;
+  center: LatLon;
+  /** The stop that the rider has just said they are at. It must be the first of `stops`. */
+  reached: Stop | undefined;
   from: Fix | null;
-  savedOnly: boolean;
   onOpen(stop: Stop): void;
 }
 
-const keyOf = (stop: Stop, route: StopRoute): string => routeAtStopKey({ ...route, stopId: stop.id });
+const keyOf = ({ stop, route }: RouteArrivals): string => routeAtStopKey({ ...route, stopId: stop.id });
 
 /** The buses due at these stops, by route. */
-export function ArrivalGroups({ stops, first, from, savedOnly, onOpen }: Props): ReactElement {
-  const { byStop, outcome, nowMs } = usePredictions(stops.map((stop) => stop.id));
-  const units = useSettings((settings) => settings.units);
+export function ArrivalGroups({ stops, center, reached, from, onOpen }: Props): ReactElement {
+  const stopIds = stops.map((stop) => stop.id);
+  const { arrivalsAt, caveat, isWaiting } = usePredictions(stopIds, center);
+  const { units, savedRoutesOnly } = useSettings();
   const saved = inRiderOrder(savedRoutes.use());
-  const warnings = useStopWarnings(first);
+  const warnings = useWarnings(reached);
+  const rows = stops.flatMap(arrivalsAt);
 
   // A row stays once it has been listed, so that its last bus leaving does not take focus with it.
-  const [listed, setListed] = useState(new Set<string>());
-  const newlyDue = stops
-    .flatMap((stop) =>
-      stop.routes.filter((r) => nextBuses(byStop[stop.id], r, nowMs).length).map((r) => keyOf(stop, r)),
-    )
-    .filter((key) => !listed.has(key));
-  if (newlyDue.length) setListed(new Set([...listed, ...newlyDue]));
+  const [everDue, setEverDue] = useState(new Set<string>());
+  const newlyDue = rows.filter((row) => row.times?.hasBuses && !everDue.has(keyOf(row)));
+  if (newlyDue.length) setEverDue(new Set([...everDue, ...newlyDue.map(keyOf)]));
 
-  const passes = (route: StopRoute): boolean =>
-    !savedOnly ||
-    saved.some((entry) => entry.routeId === route.routeId && entry.directionId === route.directionId);
-  const here = first?.routes.filter(passes).map((route) => ({ stop: first, route })) ?? [];
-  const sections = [
-    ...(here.length ? [{ title: t('arrivals.thisStop'), calls: here }] : []),
-    ...groupByRoute(
-      stops,
-      (stop, route) => stop !== first && passes(route) && listed.has(keyOf(stop, route)),
-    ).map(({ routeName, calls }) => ({ title: t('arrivals.route', { route: routeName }), calls })),
-  ];
-  const caveat = arrivalsCaveat(
-    t,
-    stops.map((stop) => byStop[stop.id]),
-    outcome,
-    nowMs,
+  const savedKeys = saved.map(routeAtStopKey);
+  const here = rows.filter(({ stop }) => stop === reached);
+  const groups = bestBoardings(
+    rows
+      .filter(
+        ({ stop, route }) => stop !== reached && !here.some((h) => h.times && isSameRoute(h.route, route)),
+      )
+      .filter(({ route }) => !savedRoutesOnly || saved.some((entry) => isSameRoute(entry, route)))
+      .map((row) => ({
+        ...row,
+        isClosed: !row.times,
+        isSaved: savedKeys.includes(keyOf(row)),
+        hasBuses: everDue.has(keyOf(row)),
+      })),
   );
-  const empty =
-    outcome === 'waiting' ? 'arrivals.checking' : savedOnly ? 'arrivals.noneSaved' : 'arrivals.noneNearby';
-  useSpoken(savedOnly ? t('arrivals.filtered') : null);
+  const empty = isWaiting ? 'checking' : savedRoutesOnly ? 'noneSaved' : 'noneNearby';
+
+  function card(row: RouteArrivals): ReactElement {
+    const { stop, route } = row;
+    const distance = from && stop !== reached && distanceToStop(t, from, stop, units);
+    const place = joinPhrases([stop.spokenName, distance]);
+    return (
+      <CardLink
+        key={`${route.routeId} ${route.directionId}`}
+        name={`${arrivalsWords(t, row)} ${t('arrivals.at', { place })}`}
+        onPress={() => onOpen(stop)}
+      >
+        <ArrivalLines {...row} />
+        <Text>{place}</Text>
+      </CardLink>
+    );
+  }
 
   return (
     <>
       {caveat && <Callout tone="warning">{caveat}</Callout>}
-      {!caveat && !sections.length && <Callout>{t(empty)}</Callout>}
-      {sections.map(({ title, calls }) => (
-        <Section key={title} title={title}>
-          {calls === here && <Warnings warnings={warnings} />}
-          {calls.map(({ stop, route }) => {
-            const times = routeTimes(t, route, byStop[stop.id], outcome, nowMs);
-            const place = [stop.spokenName, from && stop !== first && distanceToStop(t, from, stop, units)]
-              .filter(Boolean)
-              .join(', ');
-            return (
-              <CardLink
-                key={keyOf(stop, route)}
-                name={`${times.spoken} ${t('arrivals.at', { place })}`}
-                onPress={() => onOpen(stop)}
-              >
-                <RouteLine {...route} />
-                <TimesLines times={times} />
-                <Text>{place}</Text>
-              </CardLink>
-            );
-          })}
+      {!caveat && !reached && !groups.length && <Callout>{t(`arrivals.${empty}`)}</Callout>}
+      {reached && (
+        <Section title={t('arrivals.thisStop')}>
+          <Warnings warnings={warnings.map(({ text }) => text)} />
+          {here.map(card)}
         </Section>
-      ))}
+      )}
+      {groups.map((group) => {
+        const { routeId, routeName } = group[0]!.route;
+        return (
+          <Section key={routeId} title={t('arrivals.route', { route: routeName })}>
+            {group.map(card)}
+          </Section>
+        );
+      })}
     </>
   );
 }

@@ -3,15 +3,20 @@ import { View } from 'react-native';
 
 import { Inline } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import { hoursWords } from '@/core/wording/stop-words';
 import { t } from '@/i18n';
 
 interface Props {
   routeName: string;
   destination: string;
+  limitedHours?: string;
 }
 
 /** A route's badge and where it goes. */
-export function RouteLine({ routeName, destination }: Props): ReactElement {
+export function RouteLine({ routeName, destination, limitedHours }: Props): ReactElement {
+  const words = [destination && t('stop.toward', { destination }), hoursWords(t, limitedHours)].filter(
+    Boolean,
+  );
   return (
     <Inline>
       <View className="min-w-12 max-w-full items-center rounded-md bg-badge px-2">
@@ -19,7 +24,7 @@ export function RouteLine({ routeName, destination }: Props): ReactElement {
           {routeName}
         </Text>
       </View>
-      {destination !== '' && <Text>{t('stop.toward', { destination })}</Text>}
+      {words.length > 0 && <Text>{words.join(', ')}</Text>}
     </Inline>
   );
 }

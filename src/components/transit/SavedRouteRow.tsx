@@ -4,13 +4,18 @@ import { CardLink } from '@/components/ui/Card';
 import type { ControlAction } from '@/components/ui/Control';
 import { Text } from '@/components/ui/Text';
 import type { SavedRoute } from '@/core/models/saved-route';
+import { rowLead, warningsFor } from '@/core/wording/alert-words';
+import type { RouteTimes } from '@/core/wording/arrival-words';
 import { joinSentences } from '@/core/wording/sentences';
-import { savedRouteWords } from '@/core/wording/stop-words';
+import { joinPhrases, savedRouteWords } from '@/core/wording/stop-words';
 import { useCachedStop } from '@/hooks/use-stop';
+import { useWarnings } from '@/hooks/use-warnings';
 import { t } from '@/i18n';
 import { countUse } from '@/stores/saved-routes';
 
+import { Wait } from './ArrivalLines';
 import { RouteLine } from './RouteLine';
+import { RowWarning } from './Warnings';
 
 export function SavedRouteLines({ entry }: { entry: SavedRoute }): ReactElement {
   return (
@@ -23,26 +28,38 @@ export function SavedRouteLines({ entry }: { entry: SavedRoute }): ReactElement 
 
 interface Props {
   entry: SavedRoute;
+  times?: RouteTimes | null;
+  distance?: string | null;
   actions?: ControlAction[];
   onOpen(stop: { stopId: string; stopName: string }): void;
 }
 
-export function SavedRouteRow({ entry, actions, onOpen }: Props): ReactElement {
-  const removed = useCachedStop(entry.stopId)?.removed ? t('saved.stopRemoved') : null;
+/** The entry names the route's usual destination, which the next bus may not share. */
+function destinationNote(entry: SavedRoute, { hasBuses, destination }: RouteTimes): string {
+  if (!hasBuses || destination === entry.destination) return '';
+  return destination ? t('arrivals.goesTo', { destination }) : t('arrivals.destinationUnknown');
+}
+
+export function SavedRouteRow({ entry, times, distance, actions, onOpen }: Props): ReactElement {
+  const stop = useCachedStop(entry.stopId);
+  const warnings = useWarnings(stop);
+  const lead = stop?.removed ? t('saved.stopRemoved') : rowLead(warningsFor(entry, warnings));
+  const notes = times ? joinSentences([destinationNote(entry, times), times.note]) : '';
+  const wait = times && (times.hasBuses ? t('arrivals.next', { wait: times.first }) : times.first);
+  const words = [joinPhrases([savedRouteWords(t, entry), distance]), wait, notes].filter(Boolean).join('. ');
 
   function open(): void {
-    countUse(({ id }) => id === entry.id);
+    void countUse(({ id }) => id === entry.id);
     onOpen({ stopId: entry.stopId, stopName: entry.stopName || entry.stopId });
   }
 
   return (
-    <CardLink name={joinSentences([removed, savedRouteWords(t, entry)])} actions={actions} onPress={open}>
-      {removed && (
-        <Text variant="strong" className="text-danger">
-          {removed}
-        </Text>
-      )}
+    <CardLink name={joinSentences([lead, words])} actions={actions} onPress={open}>
+      <RowWarning>{lead}</RowWarning>
       <SavedRouteLines entry={entry} />
+      {distance && <Text variant="detail">{distance}</Text>}
+      {times && <Wait times={times} />}
+      {notes !== '' && <Text variant="detail">{notes}</Text>}
     </CardLink>
   );
 }

@@ -1,8 +1,9 @@
 import Navigation from 'lucide-react-native/icons/navigation';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { Confirm, Dialog } from '@/components/ui/Dialog';
+import { Dialog } from '@/components/ui/Dialog';
+import { Text } from '@/components/ui/Text';
 import { useAction } from '@/hooks/use-action';
 import { t } from '@/i18n';
 import type { LocationAccess } from '@/services/position/position-source';
@@ -14,10 +15,12 @@ interface Props {
   label: string;
   /** Reasons why this is the wrong place to wait. The rider is asked before going there. */
   warnings: string[];
+  /** Other places to go, offered with the warnings. */
+  alternatives?(closeDialog: () => void): ReactNode;
   onStart(): void;
 }
 
-export function StartGuidanceButton({ label, warnings, onStart }: Props): ReactElement {
+export function StartGuidanceButton({ label, warnings, alternatives, onStart }: Props): ReactElement {
   const [obstacle, setObstacle] = useState<Exclude<LocationAccess, 'granted'> | 'warnings' | null>(null);
   const { run } = useAction();
   const close = (): void => setObstacle(null);
@@ -33,13 +36,18 @@ export function StartGuidanceButton({ label, warnings, onStart }: Props): ReactE
     <>
       <Button label={label} icon={Navigation} variant="primary" size="large" onPress={() => run(start)} />
       {obstacle === 'warnings' && (
-        <Confirm
-          title={t('stop.warningTitle')}
-          message={warnings.join(' ')}
-          confirmLabel={t('stop.startAnyway')}
-          onConfirm={onStart}
-          onClose={close}
-        />
+        <Dialog title={t('stop.warningTitle')} onClose={close}>
+          <Text>{warnings.join(' ')}</Text>
+          {alternatives?.(close)}
+          <Button
+            label={t('stop.startAnyway')}
+            variant={alternatives ? 'outline' : 'primary'}
+            onPress={() => {
+              close();
+              onStart();
+            }}
+          />
+        </Dialog>
       )}
       {obstacle && obstacle !== 'warnings' && (
         <Dialog title={t('location.cannotStart')} closeLabel={t('common.close')} onClose={close}>

@@ -1,32 +1,42 @@
-import { memo, type ReactElement, useDeferredValue } from 'react';
+import { memo, type ReactElement, useMemo } from 'react';
 
 import { CardLink } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import type { Fix } from '@/core/models/position';
 import type { Stop } from '@/core/models/stop';
-import { distanceToStop, distinctStopWords } from '@/core/wording/stop-words';
+import { rowLead } from '@/core/wording/alert-words';
+import { joinSentences } from '@/core/wording/sentences';
+import { distanceToStop, joinPhrases, type StopLabel, stopLabels } from '@/core/wording/stop-words';
+import { useWarningsAt } from '@/hooks/use-warnings';
 import { t } from '@/i18n';
 import { useSettings } from '@/stores/settings';
 
 import { RouteLine } from './RouteLine';
-
-const FIRST_SCREENFUL = 4;
+import { RowWarning } from './Warnings';
 
 interface RowProps {
   stop: Stop;
-  words: string;
-  facts: string;
+  lead: string;
+  label: StopLabel;
+  distance: string | null;
   onOpen(stop: Stop): void;
 }
 
-const StopRow = memo(function StopRow({ stop, words, facts, onOpen }: RowProps): ReactElement {
+const StopRow = memo(function StopRow({ stop, lead, label, distance, onOpen }: RowProps): ReactElement {
+  const clues = t('stop.clueCount', { count: stop.clueCount });
+  const place = joinPhrases([label.title, distance]);
   return (
-    <CardLink name={`${words}. ${facts}`} onPress={() => onOpen(stop)}>
-      <Text variant="strong">{stop.spokenName}</Text>
-      {stop.routes.map(({ routeId, directionId, routeName, destination }) => (
-        <RouteLine key={`${routeId} ${directionId}`} routeName={routeName} destination={destination} />
+    <CardLink
+      name={joinSentences([lead, `${place}. ${label.spokenRoutes}, ${clues}`])}
+      onPress={() => onOpen(stop)}
+    >
+      <RowWarning>{lead}</RowWarning>
+      <Text variant="strong">{label.title}</Text>
+      <Text variant="detail">{joinPhrases([distance, clues])}</Text>
+      {label.routes.map((route) => (
+        <RouteLine key={`${route.routeId} ${route.directionId}`} {...route} />
       ))}
-      <Text variant="detail">{facts}</Text>
+      {label.more !== '' && <Text>{label.more}</Text>}
     </CardLink>
   );
 });
@@ -35,27 +45,22 @@ interface Props {
   stops: Stop[];
   /** Distances are given when the rider's position is known. */
   from: Fix | null;
+  withTown?: boolean;
   onOpen(stop: Stop): void;
 }
 
-export function StopList({ stops, from, onOpen }: Props): ReactElement[] {
+export function StopList({ stops, from, withTown = false, onOpen }: Props): ReactElement[] {
   const units = useSettings((settings) => settings.units);
-  const words = distinctStopWords(t, stops);
-  // Drawing rows is most of a launch or a long search, so those out of sight wait for a second pass.
-  const complete = useDeferredValue(true, false);
-  return (complete ? stops : stops.slice(0, FIRST_SCREENFUL)).map((stop, index) => {
-    const facts = [
-      from && distanceToStop(t, from, stop, units),
-      t('stop.clueCount', { count: stop.clueCount }),
-    ];
-    return (
-      <StopRow
-        key={stop.id}
-        stop={stop}
-        words={words[index]!}
-        facts={facts.filter(Boolean).join(', ')}
-        onOpen={onOpen}
-      />
-    );
-  });
+  const warningsAt = useWarningsAt();
+  const labels = useMemo(() => stopLabels(t, stops, withTown), [stops, withTown]);
+  return stops.map((stop, index) => (
+    <StopRow
+      key={stop.id}
+      stop={stop}
+      lead={rowLead(warningsAt(stop))}
+      label={labels[index]!}
+      distance={from && distanceToStop(t, from, stop, units)}
+      onOpen={onOpen}
+    />
+  ));
 }

@@ -2,7 +2,8 @@ import * as fc from 'fast-check';
 
 import { t } from '@/i18n';
 
-import { arrivalsCaveat, groupByRoute, nextBuses, routeTimes, waitWords } from '../arrivals';
+import { bestBoardings, nextBuses, soonestOfEachRoute } from '../arrivals';
+import { arrivalsCaveat, arrivalsWords, busWords, routeTimes, waitWords } from '../wording/arrival-words';
 
 const RUNS = { seed: 70 };
 const NOW = Date.parse('2025-03-01T14:00:00Z');
@@ -17,6 +18,8 @@ const ROUTE = {
 const bus = (seconds, changes = {}) => ({
   ...ROUTE,
   arrivalTime: new Date(NOW + seconds * 1000).toISOString(),
+  route: ROUTE,
+  waitMs: seconds * 1000,
   isRealtime: true,
   ...changes,
 });
@@ -25,7 +28,7 @@ const known = (ageSeconds, ...predictions) => ({ predictions, asOfMs: NOW - ageS
 test('a wait is never overstated, and under a minute is "Arriving"', () => {
   fc.assert(
     fc.property(fc.integer({ min: -29, max: 7200 }), (seconds) => {
-      const words = waitWords(t, bus(seconds), NOW);
+      const words = waitWords(t, bus(seconds));
       expect(words).toMatch(
         seconds < 60 ? /^Arriving$/ : new RegExp(`^${Math.floor(seconds / 60)} minutes?$`),
       );
@@ -49,7 +52,36 @@ test('the next buses are the three soonest of that route and direction that have
   );
 });
 
+test('a bus is named by its destination, or else by its direction', () => {
+  expect([bus(250), bus(5, { destination: '' })].map((each) => busWords(t, each))).toEqual([
+    '70 to Central, 4 minutes',
+    '70 inbound, arriving',
+  ]);
+});
+
+test('a rare route is not crowded out of what is kept for a stop', () => {
+  const frequent = Array.from({ length: 50 }, (_, index) => bus(index, { routeId: '71' }));
+  expect(soonestOfEachRoute([...frequent, bus(3000)])).toEqual([...frequent.slice(0, 6), bus(3000)]);
+});
+
+const spoken = (route, ...state) => arrivalsWords(t, { route, times: routeTimes(t, route, ...state, NOW) });
+
 test.each([
+  [
+    known(0, bus(60, { destination: 'Waltham' }), bus(120), bus(180, { destination: '' })),
+    'fresh',
+    '1 minute. To Waltham. Then 2 minutes, to Central; 3 minutes, inbound.',
+  ],
+  [
+    known(0, bus(60, { destination: '' }), bus(120, { destination: '' })),
+    'fresh',
+    '1 minute. Then 2 minutes.',
+  ],
+  [
+    known(0, bus(30, { isDelayed: true }), bus(120, { isDelayed: true })),
+    'fresh',
+    'Delayed. To Central. Then 2 minutes (delayed).',
+  ],
   [
     known(120, bus(250), bus(700, { isRealtime: false })),
     'fresh',
@@ -61,7 +93,13 @@ test.each([
   [known(0), 'feedDown', 'No times. To Central.'],
   [undefined, 'waiting', 'Checking times. To Central.'],
 ])('route times, case %#', (stop, outcome, words) => {
-  expect(routeTimes(t, ROUTE, stop, outcome, NOW).spoken).toBe(`Route 70 inbound, ${words}`);
+  expect(spoken(ROUTE, stop, outcome)).toBe(`Route 70 inbound, ${words}`);
+});
+
+test('a route that stops only at odd hours says so, with a bus due or without', () => {
+  const route = { ...ROUTE, limitedHours: 'late nights' };
+  for (const stop of [known(0), known(0, bus(60))])
+    expect(spoken(route, stop, 'fresh')).toMatch(/To Central\. Stops here late nights only\.$/);
 });
 
 test.each([
@@ -72,25 +110,28 @@ test.each([
     'No connection. These times are from 3 minutes ago.',
   ],
   [[known(130, bus(60))], 'fresh', 'These times are from 2 minutes ago and may be out of date.'],
+  [[known(540)], 'fresh', 'These times are from 9 minutes ago and may be out of date.'],
   [[known(600, bus(-300)), undefined], 'feedDown', 'Arrival times unavailable.'],
 ])('the caveat, case %#', (stops, outcome, words) => {
   expect(arrivalsCaveat(t, stops, outcome, NOW)).toBe(words);
 });
 
-test('grouping keeps every wanted call once, under its own route', () => {
-  const stops = fc
-    .array(fc.uniqueArray(fc.nat(5)))
-    .map((all) => all.map((ids, id) => ({ id, routes: ids.map((routeId) => ({ routeId })) })));
+test('each route and direction is listed once, and never at a closed stop while one is open', () => {
+  const boarding = fc.record({
+    route: fc.record({ routeId: fc.nat(2), directionId: fc.nat(1) }),
+    isClosed: fc.boolean(),
+    isSaved: fc.boolean(),
+    hasBuses: fc.constant(true),
+  });
+  const key = ({ route }) => `${route.routeId} ${route.directionId}`;
   fc.assert(
-    fc.property(stops, (all) => {
-      const groups = groupByRoute(all, (_, { routeId }) => routeId !== 0);
-      expect(
-        groups.flatMap(({ routeId, calls }) => calls.map(({ stop }) => `${routeId} ${stop.id}`)).sort(),
-      ).toEqual(
-        all
-          .flatMap(({ id, routes }) => routes.filter((r) => r.routeId).map((r) => `${r.routeId} ${id}`))
-          .sort(),
-      );
+    fc.property(fc.array(boarding), (all) => {
+      const listed = bestBoardings(all).flat();
+      expect(listed.map(key).sort()).toEqual([...new Set(all.map(key))].sort());
+      for (const best of listed) {
+        const open = all.filter((each) => key(each) === key(best) && !each.isClosed);
+        if (open.length) expect(best).toBe(open.find(({ isSaved }) => isSaved) ?? open[0]);
+      }
     }),
     RUNS,
   );

@@ -1,8 +1,7 @@
 import { compassWord, distanceWords } from './measures';
-import type { Translate } from './sentences';
+import type { Sentence, Translate } from './sentences';
 import type { RiderClue } from '../models/clue';
 import type { Fix } from '../models/position';
-import type { StopAlert } from '../models/realtime';
 import type { SavedRoute } from '../models/saved-route';
 import type { Settings } from '../models/settings';
 import type { Stop, StopRoute } from '../models/stop';
@@ -10,38 +9,63 @@ import { METERS_PER_FOOT, metersBetween } from '../utils/geometry';
 
 type NamedRoute = Pick<StopRoute, 'routeName' | 'destination'>;
 
+export const joinPhrases = (phrases: Sentence[]): string => phrases.filter(Boolean).join(', ');
+
 /** "71 to Harvard" */
 export const routeWords = (t: Translate, { routeName, destination }: NamedRoute): string =>
   destination ? t('stop.routeTo', { route: routeName, destination }) : routeName;
 
+/** "70 inbound" */
+export const routeWay = ({ routeName, directionName }: StopRoute): string =>
+  `${routeName} ${directionName.toLowerCase()}`.trim();
+
 /** "Route 70 inbound" */
 export const routeAndDirection = (t: Translate, route: StopRoute): string =>
-  t('stop.routeDirection', { route: route.routeName, direction: route.directionName.toLowerCase() }).trim();
+  t('arrivals.route', { route: routeWay(route) });
 
-/** A name alone is not enough: 1,376 MBTA stops share theirs with another within 100 m. */
-const stopWords = (t: Translate, stop: Stop): string =>
-  [stop.spokenName, ...stop.routes.map((route) => routeWords(t, route))].join(', ');
+/** "late nights only", or nothing for a route that runs all day. */
+export const hoursWords = (t: Translate, hours: string | undefined): string =>
+  hours ? t('stop.limitedHours', { hours }) : '';
 
-/** Labels for a list of stops, with the stop number added to any that would still sound alike. */
-export function distinctStopWords(t: Translate, stops: Stop[]): string[] {
-  const labels = stops.map((stop) => stopWords(t, stop));
-  return labels.map((label, index) =>
-    labels.indexOf(label) === labels.lastIndexOf(label)
-      ? label
-      : t('stop.numbered', { label, id: stops[index]!.id }),
-  );
+/** A hub has up to 18 routes, which would take half a minute to hear. */
+const ROUTES_IN_ROW = 3;
+
+/** What tells a stop from the others in a list. */
+export interface StopLabel {
+  /** Its name, with its town or number where those are called for. */
+  title: string;
+  routes: StopRoute[];
+  /** "and 12 more routes", or empty. */
+  more: string;
+  /** "71 to Harvard, 70 to Central Square" */
+  spokenRoutes: string;
 }
 
-/** What happened first, then the agency's own words. */
-export function alertWords(t: Translate, alert: StopAlert, stop: Stop | undefined): string {
-  const routes = stop?.routes ?? [];
-  const affected = routes.filter((route) => alert.routeIds.includes(route.routeId));
-  const partly = affected.length > 0 && affected.length < routes.length;
-  const names = [...new Set(affected.map((route) => route.routeName))];
-  const lead = partly
-    ? t(`alert.${alert.effect}For`, { count: names.length, routes: names.join(', ') })
-    : t(`alert.${alert.effect}`);
-  return `${lead} ${alert.text}`;
+function stopLabel(t: Translate, stop: Stop, withTown: boolean): StopLabel {
+  const routes = stop.routes.length > ROUTES_IN_ROW ? stop.routes.slice(0, ROUTES_IN_ROW - 1) : stop.routes;
+  const count = new Set(stop.routes.slice(routes.length).map((route) => route.routeId)).size;
+  const more = count > 0 ? t('stop.moreRoutes', { count }) : '';
+  const parts = routes.flatMap((route) => [routeWords(t, route), hoursWords(t, route.limitedHours)]);
+  return {
+    title: joinPhrases([stop.spokenName, withTown && stop.town]),
+    routes,
+    more,
+    spokenRoutes: joinPhrases([...parts, more]),
+  };
+}
+
+/**
+ * A name alone is not enough: 1,376 MBTA stops share theirs with another within 100 m.
+ * Stops that their routes do not tell apart get their numbers.
+ */
+export function stopLabels(t: Translate, stops: Stop[], withTown: boolean): StopLabel[] {
+  const labels = stops.map((stop) => stopLabel(t, stop, withTown));
+  const words = labels.map(({ title, spokenRoutes }) => title + spokenRoutes);
+  return labels.map((label, index) =>
+    words.indexOf(words[index]!) === words.lastIndexOf(words[index]!)
+      ? label
+      : { ...label, title: t('stop.numbered', { label: label.title, id: stops[index]!.id }) },
+  );
 }
 
 /** "Route 71 to Harvard, from Mount Auburn Street at Main Street" */
@@ -53,7 +77,7 @@ export const savedRouteWords = (t: Translate, entry: SavedRoute): string =>
 
 /** A stop told apart by its number and side, for where its routes are not at hand. */
 export const namedStop = (t: Translate, stop: Pick<Stop, 'id' | 'spokenName' | 'streetSide'>): string =>
-  [t('stop.numbered', { label: stop.spokenName, id: stop.id }), stop.streetSide].filter(Boolean).join(', ');
+  joinPhrases([t('stop.numbered', { label: stop.spokenName, id: stop.id }), stop.streetSide]);
 
 /** No list gives a distance finer than this, whatever accuracy the phone claims. */
 const LEAST_ERROR_M = 5;

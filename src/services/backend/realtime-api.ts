@@ -1,15 +1,33 @@
-import { type Prediction, predictionSchema, type StopAlert, stopAlertSchema } from '@/core/models/realtime';
+import {
+  type BusAlert,
+  busAlertSchema,
+  predictionSchema,
+  type StopPredictions,
+} from '@/core/models/realtime';
+import type { LatLon } from '@/core/utils/geometry';
 
-import { pathTo, request } from './request';
+import { type ApiRequest, pathTo, request } from './request';
+import { serverNow } from './server-clock';
+
+async function predictionsFrom(
+  target: Pick<ApiRequest<unknown>, 'path' | 'query' | 'signal'>,
+): Promise<StopPredictions> {
+  let lastModified = '';
+  const predictions = await request({
+    ...target,
+    schema: predictionSchema.array(),
+    onHeaders: (headers) => (lastModified = String(headers['last-modified'])),
+  });
+  return { predictions, asOfMs: Date.parse(predictions[0]?.fetchedAt ?? lastModified) || serverNow() };
+}
 
 export const realtimeApi = {
-  alerts: (stopId: string): Promise<StopAlert[]> =>
-    request({ path: pathTo('stops', stopId, '/alerts'), schema: stopAlertSchema.array() }),
-  predictions: (stopIds: string[]): Promise<Prediction[]> =>
-    request({
-      ...(stopIds.length === 1
-        ? { path: pathTo('stops', stopIds[0]!, '/predictions') }
-        : { path: '/predictions', query: { stopIds: stopIds.join() } }),
-      schema: predictionSchema.array(),
-    }),
+  alerts: (signal?: AbortSignal): Promise<BusAlert[]> =>
+    request({ path: '/alerts', schema: busAlertSchema.array(), signal }),
+  predictionsAt: (stopIds: string[], signal: AbortSignal): Promise<StopPredictions> =>
+    stopIds.length === 1
+      ? predictionsFrom({ path: pathTo('stops', stopIds[0]!, '/predictions'), signal })
+      : predictionsFrom({ path: '/predictions', query: { stopIds: stopIds.join() }, signal }),
+  predictionsAround: (square: LatLon, signal: AbortSignal): Promise<StopPredictions> =>
+    predictionsFrom({ path: '/predictions', query: { ...square }, signal }),
 };
