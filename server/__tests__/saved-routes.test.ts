@@ -47,6 +47,26 @@ test("a deleted entry stays gone under either phone's id, and can be saved afres
   assert.deepEqual(ids(await user(PUT, [entry('a', 'home', { deleted: true }), entry('c', 'home')])), ['c']);
 });
 
+test("order=backup keeps the backup's order, also for a route saved again, and puts new entries last", async (t) => {
+  const { volunteer: user } = await startService(t);
+  await user(PUT, [entry('a', 'home'), entry('b', 'work')]);
+  const sent = [
+    entry('c', 'gym'),
+    entry('b', 'work'),
+    entry('d', 'home'),
+    entry('a', 'home', { deleted: true }),
+  ];
+  assert.deepEqual(ids(await user(`${PUT}?order=backup`, sent)), ['d', 'b', 'c']);
+});
+
+test('an entry that has followed a renumbered stop on one phone is not doubled by the other', async (t) => {
+  const { volunteer: user } = await startService(t);
+  await user(PUT, [entry('b', 'old')]);
+  await user(PUT, [entry('a', 'old')]);
+  await user(PUT, [entry('a', 'new')]);
+  assert.deepEqual(ids(await user(PUT, [entry('b', 'old')])), ['b']);
+});
+
 test('nothing is dropped past 20, and past 200 the backup is refused whole', async (t) => {
   const { volunteer: user } = await startService(t);
   const many = (from, count) =>
@@ -64,19 +84,23 @@ test('any run of merges loses nothing undeleted, revives nothing, and is safe to
       entry(`${id}`, `${id % 4}`, { useCount, sortOrder, deleted: chance === 0 }),
     );
   fc.assert(
-    fc.property(fc.array(fc.array(route), { minLength: 1 }), (uploads) => {
-      const backup = uploads.reduce(mergeIntoBackup, EMPTY_BACKUP);
-      const live = new Map(backup.entries.map((each) => [routeAtStopKey(each.route), each]));
-      assert.equal(live.size, backup.entries.length);
-      const sent = uploads.flat();
-      for (const each of sent) {
-        const kept = live.get(routeAtStopKey(each));
-        if (each.deleted) assert.ok(!kept?.ids.includes(each.id));
-        const wasEverDeleted = sent.some((other) => other.deleted && other.stopId === each.stopId);
-        if (!wasEverDeleted) assert.ok(kept.route.useCount >= each.useCount);
-      }
-      assert.deepEqual(mergeIntoBackup(backup, uploads.at(-1)), backup);
-    }),
+    fc.property(
+      fc.array(fc.array(route), { minLength: 1 }),
+      fc.constantFrom('sent', 'backup'),
+      (uploads, order) => {
+        const backup = uploads.reduce((before, sent) => mergeIntoBackup(before, sent, order), EMPTY_BACKUP);
+        const live = new Map(backup.entries.map((each) => [routeAtStopKey(each.route), each]));
+        assert.equal(live.size, backup.entries.length);
+        const sent = uploads.flat();
+        for (const each of sent) {
+          const kept = live.get(routeAtStopKey(each));
+          if (each.deleted) assert.ok(!kept?.ids.includes(each.id));
+          const wasEverDeleted = sent.some((other) => other.deleted && other.stopId === each.stopId);
+          if (!wasEverDeleted) assert.ok(kept.route.useCount >= each.useCount);
+        }
+        assert.deepEqual(mergeIntoBackup(backup, uploads.at(-1), order), backup);
+      },
+    ),
     { seed: 2 },
   );
 });

@@ -1,4 +1,4 @@
-import { routeAtStopKey, type SavedRoute } from '../../src/core/models/saved-route';
+import { type MergeOrder, routeAtStopKey, type SavedRoute } from '../../src/core/models/saved-route';
 import { SERVER_LIMITS } from '../limits';
 
 interface Entry {
@@ -26,8 +26,8 @@ function fold(kept: Entry, other: Entry): Entry {
   };
 }
 
-/** Unites a phone's list with the backup. The phone's order and ids come first, and only a deletion drops an entry. */
-export function mergeIntoBackup(backup: RouteBackup, sent: SavedRoute[]): RouteBackup {
+/** Unites a phone's list with the backup. The phone's ids and names are kept, and only a deletion drops an entry. */
+export function mergeIntoBackup(backup: RouteBackup, sent: SavedRoute[], order: MergeOrder): RouteBackup {
   const deleted = new Set([
     ...backup.deletedIds,
     ...sent.filter((route) => route.deleted).map(({ id }) => id),
@@ -43,13 +43,19 @@ export function mergeIntoBackup(backup: RouteBackup, sent: SavedRoute[]): RouteB
   const keyOfId = new Map<string, string>();
   for (const entry of [...fromPhone, ...backup.entries]) {
     if (deleted.has(entry.route.id)) continue;
-    const key = keyOfId.get(entry.route.id) ?? routeAtStopKey(entry.route);
+    // An entry that has followed a renumbered route or stop is still known by its id.
+    const key = entry.ids.map((id) => keyOfId.get(id)).find(Boolean) ?? routeAtStopKey(entry.route);
     const kept = merged.get(key);
     merged.set(key, kept ? fold(kept, entry) : entry);
     keyOfId.set(entry.route.id, key);
   }
+  const first =
+    order === 'backup'
+      ? backup.entries.map(({ route }) => keyOfId.get(route.id) ?? routeAtStopKey(route))
+      : [];
+  const ordered = [...new Set([...first, ...merged.keys()])].flatMap((key) => merged.get(key) ?? []);
   return {
-    entries: [...merged.values()].map(({ route, ids }, sortOrder) => ({
+    entries: ordered.map(({ route, ids }, sortOrder) => ({
       route: { ...route, sortOrder },
       ids,
     })),

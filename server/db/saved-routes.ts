@@ -1,5 +1,5 @@
 import { LIMITS } from '../../src/core/models/limits';
-import type { SavedRoute } from '../../src/core/models/saved-route';
+import type { MergeOrder, SavedRoute } from '../../src/core/models/saved-route';
 import { EMPTY_BACKUP, mergeIntoBackup, type RouteBackup } from '../accounts/route-backup';
 import { Refused } from '../refusal';
 import type { Db } from './tables';
@@ -10,7 +10,7 @@ async function loadBackup(db: Db, userId: string): Promise<RouteBackup> {
     .select('backup')
     .where('userId', '=', userId)
     .executeTakeFirst();
-  return row ? JSON.parse(row.backup) : EMPTY_BACKUP;
+  return row ? (JSON.parse(row.backup) as RouteBackup) : EMPTY_BACKUP;
 }
 
 const liveRoutes = (backup: RouteBackup, userId: string): SavedRoute[] =>
@@ -19,9 +19,14 @@ const liveRoutes = (backup: RouteBackup, userId: string): SavedRoute[] =>
 export const listSavedRoutes = async (db: Db, userId: string): Promise<SavedRoute[]> =>
   liveRoutes(await loadBackup(db, userId), userId);
 
-export function backUpSavedRoutes(db: Db, userId: string, sent: SavedRoute[]): Promise<SavedRoute[]> {
+export function backUpSavedRoutes(
+  db: Db,
+  userId: string,
+  sent: SavedRoute[],
+  order: MergeOrder = 'sent',
+): Promise<SavedRoute[]> {
   return db.transaction().execute(async (trx) => {
-    const backup = mergeIntoBackup(await loadBackup(trx, userId), sent);
+    const backup = mergeIntoBackup(await loadBackup(trx, userId), sent, order);
     if (backup.entries.length > LIMITS.savedRouteRecords) {
       const message = `An account can back up ${LIMITS.savedRouteRecords} saved routes. Delete some first.`;
       throw new Refused(422, 'too_many_saved_routes', message);

@@ -3,26 +3,33 @@ import { watchForeground } from '@/services/device/app-state';
 import { session } from '@/stores/account';
 import { useOnline } from '@/stores/connection';
 import { flushOutbox } from '@/stores/outbox';
-import { backUpSavedRoutes } from '@/stores/saved-routes';
+import { followFeedChanges, retryFailedBackup, syncSavedRoutes } from '@/stores/saved-routes';
+import { useStopCache } from '@/stores/stop-cache';
 
 import { connectQueries } from './client';
 import { keepAreaFilled } from './stops';
 
 /** A backend that was up but failing gives NetInfo nothing to report when it recovers. */
-const OUTBOX_RETRY_MS = 60_000;
+const RETRY_MS = 60_000;
 
 function catchUp(): void {
   void flushOutbox();
-  void backUpSavedRoutes();
+  syncSavedRoutes();
+}
+
+function retryWrites(): void {
+  void flushOutbox();
+  retryFailedBackup();
 }
 
 /** Catches up with the backend at launch, on reconnecting, on returning to the app and on signing in. */
 export function keepInSync(): () => void {
   catchUp();
-  const retrying = setInterval(flushOutbox, OUTBOX_RETRY_MS);
+  const retrying = setInterval(retryWrites, RETRY_MS);
   const cleanups = [
     connectQueries(),
     keepAreaFilled(),
+    useStopCache.subscribe(({ stops }) => followFeedChanges(stops)),
     () => clearInterval(retrying),
     useOnline.subscribe((online) => online && catchUp()),
     watchConnectivity((online) => useOnline.setState(online, true)),

@@ -7,15 +7,14 @@ import { Confirm } from '@/components/ui/Dialog';
 import { LIMITS } from '@/core/models/limits';
 import type { SavedRoute } from '@/core/models/saved-route';
 import type { Stop, StopRoute } from '@/core/models/stop';
-import { displacedBy, findSaved } from '@/core/saved-routes';
+import { displacedBy, findSaved, routeToSave } from '@/core/saved-routes';
 import { routeWords, savedRouteWords } from '@/core/wording/stop-words';
 import { t } from '@/i18n';
 import { notify } from '@/stores/notice';
 import { savedRoutes, saveRoute } from '@/stores/saved-routes';
 
 export function SaveRouteButton({ stop, route }: { stop: Stop; route: StopRoute }): ReactElement {
-  const { routeId, directionId, routeName, destination } = route;
-  const entry = { routeId, directionId, routeName, destination, stopId: stop.id, stopName: stop.spokenName };
+  const entry = routeToSave(stop, route);
   const saved = savedRoutes.use((records) => findSaved(records, entry) !== undefined);
   const [displaced, setDisplaced] = useState<SavedRoute>();
   const words = routeWords(t, route);
@@ -29,7 +28,7 @@ export function SaveRouteButton({ stop, route }: { stop: Stop; route: StopRoute 
   function press(): void {
     const lowest = displacedBy(savedRoutes.get(), entry);
     if (lowest) setDisplaced(lowest);
-    else save();
+    else void save();
   }
 
   return (
@@ -43,7 +42,7 @@ export function SaveRouteButton({ stop, route }: { stop: Stop; route: StopRoute 
             entry: savedRouteWords(t, displaced),
           })}
           confirmLabel={t('saved.replace')}
-          onConfirm={() => save(displaced)}
+          onConfirm={() => void save(displaced)}
           onClose={() => setDisplaced(undefined)}
         />
       )}

@@ -30,9 +30,12 @@ test('any run of changes keeps the order, the limit, the ranking and the deletio
         const known = model.find(({ routeId }) => routeId === String(number));
         const others = model.filter((entry) => entry !== known);
         if (kind === 'save') {
-          records = withSaved(records, routeOf(number), `id ${step}`, now);
-          if (known) known.lastUsedAt = now;
-          else if (model.length < 20)
+          if (!displacedBy(records, routeOf(number)))
+            records = withSaved(records, routeOf(number), `id ${step}`, now);
+          if (known) {
+            deleted.push(known.id);
+            Object.assign(known, { id: `id ${step}`, lastUsedAt: now });
+          } else if (model.length < 20)
             model.push({ ...routeOf(number), id: `id ${step}`, useCount: 0, lastUsedAt: now });
         } else if (known && kind === 'delete') {
           [records, model] = [withDeleted(records, known.id), others];

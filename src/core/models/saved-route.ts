@@ -13,7 +13,7 @@ export const savedRouteSchema = z.object({
   sortOrder: z.int().min(0),
   lastUsedAt: timeField,
   useCount: z.int().min(0),
-  /** Names as they were when saved, so an entry still reads well after its stop is removed. */
+  /** Names as last known, so an entry still reads well after its stop is removed. */
   routeName: labelField,
   destination: labelField,
   stopName: labelField,
@@ -21,6 +21,19 @@ export const savedRouteSchema = z.object({
   deleted: z.boolean().default(false),
 });
 export type SavedRoute = z.infer<typeof savedRouteSchema>;
+
+/** A saved route as the phone stores it. */
+export const routeRecordSchema = savedRouteSchema.extend({
+  /** It belongs to an account other than the last one to sign in on this phone. */
+  setAside: z.boolean().optional(),
+  /** The rider has changed the order since the last backup. */
+  reordered: z.boolean().optional(),
+});
+export type RouteRecord = z.infer<typeof routeRecordSchema>;
+
+/** Whose order a merge keeps. The other side's new entries go last. */
+export const mergeOrderField = z.enum(['sent', 'backup']).default('sent');
+export type MergeOrder = z.infer<typeof mergeOrderField>;
 
 export type RouteAtStop = Pick<SavedRoute, 'routeId' | 'directionId' | 'stopId'>;
 

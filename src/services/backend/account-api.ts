@@ -7,7 +7,7 @@ import {
   type User,
   userSchema,
 } from '@/core/models/account';
-import { type SavedRoute, savedRouteSchema } from '@/core/models/saved-route';
+import { type MergeOrder, type SavedRoute, savedRouteSchema } from '@/core/models/saved-route';
 
 import { request } from './request';
 
@@ -21,6 +21,12 @@ export const accountApi = {
   changeAccount: (body: AccountChange): Promise<User> =>
     request({ method: 'PUT', path: '/account', body, schema: userSchema }),
   deleteAccount: (): Promise<void> => request({ method: 'DELETE', path: '/account' }),
-  mergeSavedRoutes: (body: SavedRoute[]): Promise<SavedRoute[]> =>
-    request({ method: 'PUT', path: '/saved-routes', body, schema: savedRouteSchema.array() }),
+  mergeSavedRoutes: (body: SavedRoute[], order: MergeOrder): Promise<SavedRoute[]> =>
+    request({
+      method: 'PUT',
+      path: '/saved-routes',
+      query: { order },
+      body,
+      schema: savedRouteSchema.array(),
+    }),
 };
