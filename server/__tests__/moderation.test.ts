@@ -2,13 +2,9 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
-import { assertRefused, startService, STOP } from './support/service';
+import { assertRefused, edit, flag, startService, STOP } from './support/service';
 
 const QUEUE = 'GET /moderation/clues';
-const flag = (caller, clue, reason = 'The fence is gone.') =>
-  caller(`POST /clues/${clue.id}/flags`, { reason });
-const edit = (author, clue, text = 'A hedge has replaced the fence.') =>
-  author(`PUT /clues/${clue.id}`, { ...clue, text });
 
 test("three people's flags withdraw a clue, and approval clears them", async (t) => {
   const { as, volunteer, moderator, addApproved, judge, heard } = await startService(t);

@@ -40,26 +40,18 @@ export async function listCluesAt(db: Db, stopId: string): Promise<Clue[]> {
   return (await selectClues(db).where('stopId', '=', stopId).orderBy(WALKING_ORDER).execute()).map(toClue);
 }
 
-const approvedClues = (db: Db) => db.selectFrom('clues').where('status', '=', 'approved');
-
 /** The clues that riders get at each of these stops. */
 export async function loadRiderClues(db: Db, stopIds: string[]): Promise<Map<string, RiderClue[]>> {
-  const rows = await approvedClues(db)
+  const rows = await db
+    .selectFrom('clues')
     .select(['stopId', 'id', 'status', 'kind', 'approachBearingDeg', 'distanceFromSignFt', 'text'])
     .where('stopId', 'in', stopIds)
+    .where('status', '=', 'approved')
     .orderBy(WALKING_ORDER)
     .execute();
   const clues = new Map(stopIds.map((id): [string, RiderClue[]] => [id, []]));
   for (const { stopId, ...clue } of rows) addTo(clues, stopId, clue);
   return clues;
-}
-
-export async function countRiderClues(db: Db): Promise<Map<string, number>> {
-  const rows = await approvedClues(db)
-    .select(['stopId', db.fn.countAll<number>().as('count')])
-    .groupBy('stopId')
-    .execute();
-  return new Map(rows.map((row) => [row.stopId, row.count]));
 }
 
 /** Makes a new version of a clue. One with a current approval then goes to riders unless it is held back. */

@@ -17,7 +17,6 @@ export const findSite = (db: Db, stopId: string): Promise<Site> =>
     .selectFrom('stops')
     .select(['lat', 'lon', 'busHeadingDeg'])
     .where('id', '=', stopId)
-    .$narrowType<{ busHeadingDeg: number | null }>()
     .executeTakeFirstOrThrow();
 
 /** The rows of a table that are out of step with their stops, each with the change that it needs. */
@@ -30,7 +29,6 @@ async function findChanges(db: Db, table: 'clues' | 'beacons') {
     .where(
       sql<boolean>`(siteLat, siteLon, siteHeadingDeg, stopMove) IS NOT (stops.lat, stops.lon, busHeadingDeg, NULL)`,
     )
-    .$narrowType<{ busHeadingDeg: number | null }>()
     .execute();
   return rows.flatMap((row) => {
     const move = stopMove({ lat: row.siteLat, lon: row.siteLon, busHeadingDeg: row.siteHeadingDeg }, row);

@@ -17,7 +17,6 @@ export interface Store {
   dataDir: string;
   /** Changes after any write, by this process or another. */
   version: () => number;
-  outsideVersion: () => number;
   /** Copies the database as it stands, even while it is being written. */
   backUpTo: (path: string) => Promise<unknown>;
   close: () => Promise<void>;
@@ -63,7 +62,6 @@ export async function openStore(dataDir: string, kind?: DataKind): Promise<Store
     db,
     dataDir,
     version: () => othersWrites.get()! + ownWrites.get()!,
-    outsideVersion: () => othersWrites.get()! + ownWrites.get()!,
     backUpTo: (path) => sql`VACUUM INTO ${path}`.execute(db),
     close: async () => {
       await db.destroy();

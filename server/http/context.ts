@@ -6,7 +6,7 @@ import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Sessions } from '../accounts/sessions';
 import type { Db } from '../db/tables';
 import type { PolledFeed } from '../realtime/polled-feed';
-import type { BusCall, StopNotice } from '../realtime/snapshots';
+import type { AlertsSnapshot, DeparturesSnapshot } from '../realtime/snapshots';
 import type { ServerSettings } from '../settings';
 import type { Directory } from '../stops/directory';
 
@@ -24,7 +24,7 @@ export interface Context {
   db: Db;
   directory: Directory;
   sessions: Sessions;
-  predictions: PolledFeed<BusCall>;
-  alerts: PolledFeed<StopNotice>;
+  predictions: PolledFeed<DeparturesSnapshot>;
+  alerts: PolledFeed<AlertsSnapshot>;
   now: () => number;
 }

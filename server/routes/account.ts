@@ -4,7 +4,7 @@ import { NO_CONTENT } from './shapes';
 import { accountChangeSchema, userSchema } from '../../src/core/models/account';
 import { LIMITS } from '../../src/core/models/limits';
 import { clueAtStopSchema } from '../../src/core/models/moderation';
-import { savedRouteSchema } from '../../src/core/models/saved-route';
+import { mergeOrderField, savedRouteSchema } from '../../src/core/models/saved-route';
 import { deleteUser, updateUser } from '../accounts/users';
 import { listRejections } from '../db/moderation';
 import { backUpSavedRoutes, listSavedRoutes } from '../db/saved-routes';
@@ -65,10 +65,11 @@ export function accountRoutes(api: Api, { db }: Context): void {
       config,
       schema: {
         summary: 'Merge saved routes into the backup',
+        querystring: z.object({ order: mergeOrderField }),
         body: savedRoutes,
         response: { 200: savedRoutes },
       },
     },
-    (request) => backUpSavedRoutes(db, userOf(request).id, request.body),
+    (request) => backUpSavedRoutes(db, userOf(request).id, request.body, request.query.order),
   );
 }

@@ -33,6 +33,7 @@ export const goodRequests = ({ own, others, account = signUp() }) => ({
   'GET /stops/{id}/clues': ['anyone', { id: STOP.id }],
   'GET /stops/{id}/predictions': ['anyone', { id: STOP.id }],
   'GET /stops/{id}/alerts': ['anyone', { id: STOP.id }],
+  'GET /alerts': ['anyone'],
   'GET /predictions': ['anyone', { query: { stopIds: STOP.id } }],
   'POST /stops/{id}/reports': ['anyone', { id: STOP.id, body: { id: own.id, reason: 'No sign' } }],
   'POST /auth/signup': ['anyone', { body: account }],

@@ -80,6 +80,12 @@ export const verdict = (clue, action, reason = undefined) => ({
   updatedAt: clue.updatedAt,
 });
 
+export const flag = (caller, clue, reason = 'The fence is gone.') =>
+  caller(`POST /clues/${clue.id}/flags`, { reason });
+
+export const edit = (author, clue, text = 'A hedge has replaced the fence.') =>
+  author(`PUT /clues/${clue.id}`, { ...clue, text });
+
 /** The real backend in this process, on loopback and a real database. It has the sample's stops and no clues. */
 export async function startService(
   t,
@@ -132,6 +138,7 @@ export async function startService(
   const addApproved = async (changes = {}, author = volunteer) =>
     (await judge(await add(changes, author), 'approve')).body;
   const anyone = client(url);
+  const queue = async () => (await moderator('GET /moderation/clues')).body;
 
   /** The ids of the clues that reach riders, after checking that every way of asking agrees. */
   async function heard(stopId = STOP.id) {
@@ -140,5 +147,5 @@ export async function startService(
     assert.deepEqual([stop.clues.map((clue) => clue.id), stop.clueCount], [listed, listed.length]);
     return listed;
   }
-  return { url, store, importFrom, as, anyone, volunteer, moderator, add, judge, addApproved, heard };
+  return { url, store, importFrom, as, anyone, volunteer, moderator, add, judge, addApproved, heard, queue };
 }
