@@ -14,12 +14,15 @@ const CARRIED_OVER_MS = 1000;
 /** The latest result of an action. It stays on screen for braille displays and loud streets. */
 export const useNotice = create<Notice | null>(() => null);
 
-export const speak = (text: string): void => announcer.say({ text, priority: 'normal', subject: 'notice' });
+export const speak = (text: string): void => announcer.say({ text, priority: 'normal', subject: 'status' });
+
+export const showNotice = (text: string, tone: Notice['tone']): void =>
+  useNotice.setState({ text, tone, postedAt: Date.now() }, true);
 
 export function notify(text: string, tone: Notice['tone'] = 'done'): void {
-  useNotice.setState({ text, tone, postedAt: Date.now() }, true);
+  showNotice(text, tone);
   // Only a later result can push a result out unheard, and nothing can push out a problem.
-  announcer.say({ text, priority: 'normal', subject: tone === 'problem' ? undefined : 'result' });
+  announcer.say({ text, priority: 'normal', subject: tone === 'problem' ? `problem:${text}` : 'result' });
 }
 
 export const dismissNotice = (): void => useNotice.setState(null, true);

@@ -1,13 +1,17 @@
-import type { SpeechPriority } from '@/core/models/speech';
+import { speakingTimeMs, type SpeechOutcome, type SpeechPriority } from '@/core/models/speech';
 
 import type { Voice } from './voice';
 
 export interface Message {
-  text: string;
+  /** Its identity. A newer message on this subject replaces a waiting one. */
+  subject: string;
+  /** A function words the message when its turn comes, and gives null if it no longer holds. */
+  text: string | (() => string | null);
   priority: SpeechPriority;
-  /** A newer message on this subject makes a waiting one out of date. */
-  subject?: string;
-  aloud?: boolean;
+  /** Guidance is spoken with no screen reader too, and is said once more if a touch or a press cuts it off. */
+  isGuidance?: boolean;
+  /** Called once, when the queue is done with the message. */
+  onEnd?(outcome: SpeechOutcome): void;
 }
 
 export interface SpeechQueue {
@@ -15,17 +19,33 @@ export interface SpeechQueue {
   say(...messages: Message[]): void;
   /** Keeps all but urgent speech waiting, while a screen reader reads a newly focused element. */
   holdFor(ms: number): void;
-  /** Drops waiting messages that have turned out to be wrong. */
-  retract(isWrong: (text: string) => boolean): void;
+  /** Drops what is waiting on this subject. If it is being spoken, it will not be said again. */
+  retract(subject: string): void;
   silence(): void;
 }
 
+/** A replay runs the queue on a clock of its own. */
+export interface Clock {
+  now(): number;
+  /** Returns the way to cancel. */
+  after(ms: number, run: () => void): () => void;
+}
+
+const REAL_CLOCK: Clock = {
+  now: () => performance.now(),
+  after(ms, run) {
+    const timer = setTimeout(run, ms);
+    return () => clearTimeout(timer);
+  },
+};
+
 interface Queued extends Message {
   staleAt: number;
+  retried?: boolean;
+  retracted?: boolean;
 }
 
 const RANK: Record<SpeechPriority, number> = { urgent: 3, reply: 2, normal: 1, routine: 0 };
-/** A distance is wrong after a few steps. */
 const SHELF_LIFE_MS: Record<SpeechPriority, number> = {
   urgent: 30_000,
   reply: 20_000,
@@ -34,78 +54,106 @@ const SHELF_LIFE_MS: Record<SpeechPriority, number> = {
 };
 /** iOS loses an announcement made at the moment of a press. */
 const AFTER_PRESS_MS = 150;
-/** A screen reader's default pace, about 170 words a minute. */
-const MS_PER_CHARACTER = 65;
-/** Where an end event is due, the timer only guards against a lost one, so it allows for slow voices. */
+/** The timer only guards against a lost end event, so it allows for slow voices. */
 const LOST_EVENT_ALLOWANCE = 2;
 
-export function createSpeechQueue(voice: Voice): SpeechQueue {
+export function createSpeechQueue(voice: Omit<Voice, 'connect'>, clock: Clock = REAL_CLOCK): SpeechQueue {
   let waiting: Queued[] = [];
   let current: Queued | undefined;
-  let timer: ReturnType<typeof setTimeout> | undefined;
+  let cancelTimer = (): void => {};
   let heldUntil = 0;
+  /** Reported only once the queue is in order, since a listener may say something. */
+  const ended: [Queued, SpeechOutcome][] = [];
 
-  function advance(): void {
-    clearTimeout(timer);
+  function reportEnds(): void {
+    for (const [message, outcome] of ended.splice(0)) message.onEnd?.(outcome);
+  }
+
+  function drop(isUnwanted: (message: Queued) => boolean): void {
+    const unwanted = waiting.filter(isUnwanted);
+    waiting = waiting.filter((message) => !unwanted.includes(message));
+    for (const message of unwanted) ended.push([message, 'dropped']);
+  }
+
+  /** What a warning cuts off is always read again. What the rider cuts off gets one more try, if it is guidance. */
+  function endCurrent(how: 'heard' | 'cutByWarning' | 'cutByRider'): void {
+    const message = current;
     current = undefined;
-    const now = performance.now();
-    waiting = waiting.filter((message) => message.staleAt > now);
+    if (!message) return;
+    const { priority, isGuidance, retried, retracted } = message;
+    const insists = isGuidance && priority !== 'reply' && !retried;
+    if (how === 'heard') ended.push([message, 'heard']);
+    else if (retracted || priority === 'routine' || (how === 'cutByRider' && !insists))
+      ended.push([message, 'cut']);
+    else waiting.unshift({ ...message, retried: true });
+  }
+
+  function speakNext(): void {
+    cancelTimer();
+    const now = clock.now();
+    drop(({ staleAt }) => staleAt <= now);
     const [next] = waiting;
     if (!next) return;
     if (next.priority !== 'urgent' && now < heldUntil && voice.sharesScreenReader()) {
-      timer = setTimeout(advance, heldUntil - now);
+      cancelTimer = clock.after(heldUntil - now, advance);
       return;
     }
+    const text = typeof next.text === 'string' ? next.text : next.text();
+    if (text === null) {
+      drop((message) => message === next);
+      return speakNext();
+    }
     current = waiting.shift();
-    const expectedMs = 400 + next.text.length * MS_PER_CHARACTER;
-    timer = setTimeout(advance, expectedMs * LOST_EVENT_ALLOWANCE);
-    voice.speak({ text: next.text, priority: next.priority, aloud: next.aloud ?? false }, () => {
-      if (current === next) advance();
-    });
+    const finish = (heardOut: boolean): void => {
+      if (current !== next) return;
+      endCurrent(heardOut ? 'heard' : 'cutByRider');
+      advance();
+    };
+    cancelTimer = clock.after(speakingTimeMs(text) * LOST_EVENT_ALLOWANCE, () => finish(true));
+    voice.speak({ text, priority: next.priority, aloud: next.isGuidance ?? false }, finish);
+  }
+
+  function advance(): void {
+    if (!current) speakNext();
+    reportEnds();
   }
 
   function holdFor(ms: number): void {
-    heldUntil = Math.max(heldUntil, performance.now() + ms);
-  }
-
-  /** A routine message takes over the turn of a weightier one on its subject, or both could go unheard. */
-  function updatesWaiting({ text, priority, subject }: Message): boolean {
-    const old = waiting.find((message) => message.subject === subject && message.priority === 'normal');
-    if (!old || !subject || priority !== 'routine') return false;
-    old.text = text;
-    return true;
+    heldUntil = Math.max(heldUntil, clock.now() + ms);
   }
 
   return {
     holdFor,
 
-    say(...given) {
-      const messages = given.filter((message) => !updatesWaiting(message));
-      const has = (priority: SpeechPriority): boolean => messages.some((m) => m.priority === priority);
-      const cutsIn = current?.priority !== 'urgent' && (has('urgent') || has('reply'));
-      // A clue that a warning cuts off is read again. One that the rider cuts off is not.
-      if (cutsIn && current && current.priority !== 'routine' && !has('reply')) waiting.unshift(current);
+    say(...messages) {
+      const has = (priority: SpeechPriority): boolean =>
+        messages.some((message) => message.priority === priority);
       if (has('reply')) holdFor(AFTER_PRESS_MS);
-
-      const outdated = (old: Queued): boolean =>
-        (old.priority === 'routine' && (cutsIn || has('routine'))) ||
-        messages.some(({ text, subject }) => text === old.text || (subject && subject === old.subject));
-      const now = performance.now();
+      if (current?.priority !== 'urgent') {
+        if (has('reply')) endCurrent('cutByRider');
+        // TalkBack may finish what it is saying first, and reading that again would be saying it twice.
+        else if (has('urgent')) endCurrent(voice.canInterrupt() ? 'cutByWarning' : 'heard');
+      }
+      drop((old) => messages.some(({ subject }) => subject === old.subject));
+      const now = clock.now();
       waiting = [
-        ...waiting.filter((old) => !outdated(old)),
+        ...waiting,
         ...messages.map((message) => ({ ...message, staleAt: now + SHELF_LIFE_MS[message.priority] })),
       ].sort((a, b) => RANK[b.priority] - RANK[a.priority]);
-      if (cutsIn || !current) advance();
+      advance();
     },
 
-    retract(isWrong) {
-      waiting = waiting.filter(({ text }) => !isWrong(text));
+    retract(subject) {
+      if (current?.subject === subject) current.retracted = true;
+      drop((message) => message.subject === subject);
+      reportEnds();
     },
 
     silence() {
-      waiting = [];
-      advance();
+      endCurrent('cutByRider');
+      drop(() => true);
       voice.stop();
+      advance();
     },
   };
 }
