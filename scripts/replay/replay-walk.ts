@@ -1,27 +1,33 @@
 import type { Walk, WalkEvent } from './walk-format';
 import { createRangeEstimator } from '../../src/core/beacon/estimator';
-import { type Cue, type GuidanceInput, startGuidance, stepGuidance } from '../../src/core/guidance';
+import type { Cue, GuidanceInput } from '../../src/core/guidance';
 import { DEFAULT_SETTINGS } from '../../src/core/models/settings';
 import { t } from '../../src/i18n';
+import { startNarrator } from '../../src/walk/narrator';
+import { simulateSpeech } from './simulated-speech';
+
+const toMs = (seconds: number): number => Math.round(seconds * 1000);
 
 export type TimedCue = Cue & { t: number };
 
-/** Runs one walk through the app's own estimator, engine and wording, on a simulated clock. */
+/** Runs one walk through the app's own estimator, engine, wording and speech queue, on a simulated clock. */
 export function replayWalk({ stop, clues, events, endT, txPowerDbm }: Walk): TimedCue[] {
   const estimator = createRangeEstimator(txPowerDbm);
-  const start = startGuidance({ stop, clues, settings: DEFAULT_SETTINGS }, 0, t);
-  const heard: TimedCue[] = start.cues.map((cue) => ({ t: 0, ...cue }));
-  let { state } = start;
+  const { speech, now, runUntil } = simulateSpeech();
+  const heard: TimedCue[] = [];
+  const narrate = startNarrator(
+    { stop, clues, settings: DEFAULT_SETTINGS },
+    { speech, now, onStep: ({ cues }) => heard.push(...cues.map((cue) => ({ t: now() / 1000, ...cue }))) },
+  );
 
   function send(seconds: number, input: GuidanceInput): void {
-    const step = stepGuidance(state, { ...input, atMs: seconds * 1000 }, t);
-    state = step.state;
-    for (const cue of step.cues) heard.push({ t: seconds, ...cue });
+    runUntil(toMs(seconds));
+    narrate(input);
   }
 
   function play({ t: seconds, fix, compassDeg, press, rssi, beaconM }: WalkEvent): void {
     if (compassDeg !== undefined) send(seconds, { type: 'compass', headingDeg: compassDeg });
-    if (fix) send(seconds, { type: 'fix', fix: { ...fix, timestampMs: seconds * 1000 } });
+    if (fix) send(seconds, { type: 'fix', fix: { ...fix, timestampMs: toMs(seconds) } });
     if (rssi !== undefined) estimator.hear(rssi);
     if (beaconM !== undefined) send(seconds, { type: 'beacon', distanceM: beaconM });
     if (press) send(seconds, { type: 'press', control: press });

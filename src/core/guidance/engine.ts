@@ -1,10 +1,13 @@
-import { stopBriefing } from './briefing';
 import { wrapDegrees } from '../utils/geometry';
 import type { Translate } from '../wording/sentences';
+import { noteSpoken, speakIfQuiet } from './agenda';
 import { pickDirection, refreshClues } from './clues/changes';
-import { listHeading, markCluesBehind, readClue, setList } from './clues/list';
+import { markList } from './clues/list';
 import { approvedOnly } from './clues/order';
-import { type Draft, hint, say, setPhase } from './draft';
+import { type Draft, say } from './draft';
+import { arrive, endGuidance, endIfOver } from './ending';
+import { forgetPosition, restoreWalk, setPaused } from './gaps';
+import { postNotice, takeClosures } from './notices';
 import { NEW_FIX_CLOCK } from './position/fix-clock';
 import { answerPress } from './presses';
 import {
@@ -16,66 +19,71 @@ import {
   usesBeacon,
   watchBeaconLoss,
 } from './proximity';
-import { forgetPosition, reviewPosition, takeFix } from './sensing';
-import { type GuidanceState, type GuidanceStep, isPaused } from './state';
+import { reviewPosition, takeFix } from './sensing';
+import { noteLocationBlocked } from './signal';
+import { type GuidanceState, type GuidanceStep, isGuiding } from './state';
 import type { GuidanceEvent, GuidanceSetup } from './types';
 
 /** Ticks come every second, so a gap this long is a frozen app or a changed clock. */
 const CLOCK_JUMP_MS = 60_000;
-/** A pause this soon, as for the Bluetooth permission dialog, has cut the briefing short. */
-const BRIEFING_MS = 5000;
-
-const briefingFor = ({ state, t }: Draft): string[] =>
-  stopBriefing({ ...state.stop, clueCount: state.clues.length }, state.settings.units, t);
+/** An older fix may be one of a bunch, so speech waits for the rest of them, or the next tick. */
+const PROMPT_FIX_MS = 1500;
 
 const bearingOrNull = (deg: number | null | undefined): number | null =>
   typeof deg === 'number' && Number.isFinite(deg) ? wrapDegrees(deg) : null;
 
-function firstState({ stop, clues, settings, bearingDeg }: GuidanceSetup, atMs: number): GuidanceState {
+function firstState(setup: GuidanceSetup, atMs: number): GuidanceState {
   return {
-    stop,
-    clues: approvedOnly(clues),
-    settings,
+    stop: setup.stop,
+    clues: approvedOnly(setup.clues),
+    settings: setup.settings,
     phase: 'approach',
-    pausedAtMs: null,
+    endReason: null,
+    paused: false,
     nowMs: 0,
     wallMs: atMs,
+    pending: [],
+    messageCount: 0,
+    told: [],
+    notices: [],
+    closures: setup.closures ?? [],
     fixClock: NEW_FIX_CLOCK,
     track: null,
+    travel: null,
     compassDeg: null,
     sighting: null,
     signal: 'waiting',
     signalSinceMs: 0,
+    blocked: null,
     heardAtMs: 0,
+    gap: null,
     lastCall: null,
     callOwed: true,
     hourOwed: false,
+    quietFrom: null,
     overshoot: null,
     list: null,
-    pickedBearingDeg: bearingOrNull(bearingDeg),
+    pickedBearingDeg: bearingOrNull(setup.bearingDeg),
     nearConfirmed: false,
     newWay: null,
     lastRead: 'position',
+    rodeAtMs: null,
+    standingSinceMs: null,
+    waited: false,
+    progress: { distanceM: null, atMs: 0 },
+    street: { seen: null, toldHand: null, acrossSinceMs: null },
+    buses: [],
+    toldBuses: {},
     beacon: NO_BEACON,
   };
 }
 
-/** Its cues give the briefing, or the clue that the rider had reached. */
+/** Stop Detail has just described the stop, so only a hazard is said before the first distance. */
 export function startGuidance(setup: GuidanceSetup, atMs: number, t: Translate): GuidanceStep {
   const draft: Draft = { state: firstState(setup, atMs), cues: [], t };
-  const { state, cues } = draft;
-  const { stop, resumeAt } = setup;
-  const name = stop.spokenName;
-  if (resumeAt?.clueId && state.clues.length) {
-    setPhase(draft, 'clues');
-    const bearingDeg = state.pickedBearingDeg ?? bearingOrNull(resumeAt.bearingDeg);
-    const list = setList(draft, { bearingDeg, guessed: state.pickedBearingDeg === null }, resumeAt.clueId);
-    readClue(draft, 'normal', t('guidance.session.restored', { name }), ...listHeading(draft, list));
-  } else {
-    const opening = hint(draft, 'guidance.session.start', { name }) || t('guidance.session.startShort');
-    say(draft, 'notice', 'normal', opening, ...briefingFor(draft));
-  }
-  return { state, cues };
+  if (setup.stop.inRoadway) say(draft, 'notice:roadway', 'normal', t('guidance.briefing.roadway'));
+  if (setup.resumeAt) restoreWalk(draft, setup.resumeAt);
+  return { state: draft.state, cues: draft.cues };
 }
 
 function advanceClock(draft: Draft, atMs: number): void {
@@ -86,65 +94,74 @@ function advanceClock(draft: Draft, atMs: number): void {
   else if (elapsedMs > 0) state.nowMs += elapsedMs;
 }
 
-function finish(draft: Draft, phase: 'arrived' | 'ended'): void {
-  dropBeacon(draft);
-  setPhase(draft, phase);
-}
-
-function setPaused(draft: Draft, paused: boolean): void {
-  const { state, t } = draft;
-  const { pausedAtMs } = state;
-  if (isPaused(state) === paused) return;
-  state.pausedAtMs = paused ? state.nowMs : null;
-  state.compassDeg = null;
-  forgetPosition(draft);
-  markCluesBehind(draft);
-  dropBeacon(draft, state.beacon.trouble === 'unavailable' ? 'unavailable' : null);
-  if (pausedAtMs === null) return;
-  say(draft, 'notice', 'normal', t('guidance.session.resumed'));
-  if (pausedAtMs < BRIEFING_MS) say(draft, 'notice', 'normal', ...briefingFor(draft));
+/** The events that matter only on the way to the sign. */
+function applyWhileGuiding(draft: Draft, event: GuidanceEvent): void {
+  const { state } = draft;
+  switch (event.type) {
+    case 'beacon':
+      if (!state.paused) hearBeacon(draft, event.distanceM);
+      return markList(draft);
+    case 'beaconUnavailable':
+      return noteBeaconUnavailable(draft);
+    case 'press':
+      state.progress = { ...state.progress, atMs: state.nowMs };
+      return event.control === 'here' ? arrive(draft) : answerPress(draft, event.control);
+    case 'direction':
+      return pickDirection(draft, bearingOrNull(event.bearingDeg));
+    case 'clues':
+      return refreshClues(draft, event.clues);
+  }
 }
 
 function applyEvent(draft: Draft, event: GuidanceEvent): void {
   const { state } = draft;
   switch (event.type) {
     case 'tick':
-      if (isPaused(state)) return;
+      if (state.paused) return;
       watchBeaconLoss(draft);
-      return reviewPosition(draft, false);
+      reviewPosition(draft, false);
+      return endIfOver(draft);
     case 'fix':
-      if (!isPaused(state) && takeFix(draft, event.fix)) reviewPosition(draft, true);
+      if (!state.paused && takeFix(draft, event.fix)) reviewPosition(draft, true);
       return;
     case 'compass':
       state.compassDeg = bearingOrNull(event.headingDeg);
       return;
-    case 'beacon':
-      if (!isPaused(state)) hearBeacon(draft, event.distanceM);
-      return markCluesBehind(draft);
-    case 'beaconUnavailable':
-      return noteBeaconUnavailable(draft);
-    case 'press':
-      return event.control === 'here' ? finish(draft, 'arrived') : answerPress(draft, event.control);
-    case 'direction':
-      return pickDirection(draft, bearingOrNull(event.bearingDeg));
-    case 'clues':
-      return refreshClues(draft, event.clues);
+    case 'locationBlocked':
+      return noteLocationBlocked(draft, event.access);
+    case 'closures':
+      return takeClosures(draft, event.closures);
+    case 'buses':
+      state.buses = event.buses;
+      return;
+    case 'notice':
+      return postNotice(draft, event.notice);
+    case 'spoken':
+      return noteSpoken(draft, event.id, event.outcome);
     case 'settings':
       state.settings = event.settings;
-      return usesBeacon(state.stop, state.settings) ? updateBeacon(draft) : dropBeacon(draft);
+      return usesBeacon(state) ? updateBeacon(draft) : dropBeacon(draft);
     case 'pause':
     case 'resume':
       return setPaused(draft, event.type === 'pause');
     case 'end':
-      return finish(draft, 'ended');
+      return endGuidance(draft, 'stopped');
+    default:
+      if (isGuiding(state)) applyWhileGuiding(draft, event);
   }
 }
 
+const mayPromptSpeech = ({ track, nowMs }: GuidanceState, { type }: GuidanceEvent): boolean =>
+  type === 'tick' ||
+  type === 'spoken' ||
+  (type === 'fix' && track !== null && nowMs - track.atMs <= PROMPT_FIX_MS);
+
 /** One event in, the new state and its cues out. It reads no clock and no sensor, and mutates nothing. */
 export function stepGuidance(state: GuidanceState, event: GuidanceEvent, t: Translate): GuidanceStep {
-  if (state.phase === 'arrived' || state.phase === 'ended') return { state, cues: [] };
+  if (state.phase === 'ended') return { state, cues: [] };
   const draft: Draft = { state: { ...state }, cues: [], t };
   advanceClock(draft, event.atMs);
   applyEvent(draft, event);
+  if (mayPromptSpeech(draft.state, event)) speakIfQuiet(draft);
   return { state: draft.state, cues: draft.cues };
 }

@@ -1,8 +1,11 @@
 export { stopBriefing } from './briefing';
+export { wordsNow } from './calls';
 export { readClues } from './clues/words';
 export { startGuidance, stepGuidance } from './engine';
-export { practiceSetup, scriptedWalk } from './practice';
+export { resumePoint } from './gaps';
+export { type Leg, PAST_THE_SIGN_AND_BACK, practiceSetup, scriptedWalk, TO_THE_SIGN } from './practice';
 export { usesBeacon } from './proximity';
-export type { GuidanceStep } from './state';
+export { type GuidanceStep, isGuiding } from './state';
+export { streetHand } from './street';
 export type * from './types';
 export { guidanceView } from './view';

@@ -1,13 +1,11 @@
-import { callPosition } from './calls';
-import { type Draft, say } from './draft';
+import { sayPosition } from './calls';
+import { type Draft, retract, say } from './draft';
 import { degreesApart } from '../utils/geometry';
-import { isRiding, travelOf } from './position/motion';
-import { bearingFrom, gapM, STOP, stopAheadM } from './position/plane';
+import { isRiding, type Travel } from './position/motion';
+import { bearingFrom, gapM, MAP_ERROR_M, STOP, stopAheadM } from './position/plane';
 import type { Track } from './position/track';
 import type { Overshoot } from './state';
 
-/** A stop's mapped position is a few metres from its sign. */
-const MAP_ERROR_M = 5;
 const CONFIRM_MS = 1500;
 const PASSES_WITHIN_M = 30;
 const PASSED_GAIN_M = 4;
@@ -29,8 +27,7 @@ function startWatch({ at, accuracyM }: Track): Overshoot {
   };
 }
 
-function judgeOvershoot(watch: Overshoot, track: Track): Overshoot['warned'] {
-  const travel = travelOf(track);
+function judgeOvershoot(watch: Overshoot, track: Track, travel: Travel | null): Overshoot['warned'] {
   if (!travel) return null;
   const accuracyM = Math.max(track.accuracyM, watch.closestAccuracyM);
   if (-stopAheadM(track.at, travel.bearingDeg) < MAP_ERROR_M + track.accuracyM) return null;
@@ -41,29 +38,35 @@ function judgeOvershoot(watch: Overshoot, track: Track): Overshoot['warned'] {
   return gainM >= AWAY_GAIN_M + AWAY_GAIN_SHARE * watch.closestM + accuracyM ? 'away' : null;
 }
 
+export function warnOfOvershoot(draft: Draft, track: Track, warned: 'passed' | 'away'): void {
+  draft.state.overshoot = { ...startWatch(track), warned };
+  retract(draft, (subject) => subject === 'close');
+  // Two messages, since TalkBack may make a long one wait.
+  say(draft, 'passed', 'urgent', draft.t(`guidance.overshoot.${warned}`));
+  sayPosition(draft, 'normal', 'again');
+}
+
 function warnIfLeaving(draft: Draft, watch: Overshoot, track: Track): void {
-  const { state, t } = draft;
+  const { state } = draft;
   const { level } = state.beacon;
   // A beacon within a few steps knows better than GPS.
-  const verdict = level === 'immediate' || level === 'near' ? null : judgeOvershoot(watch, track);
+  const verdict =
+    level === 'immediate' || level === 'near' ? null : judgeOvershoot(watch, track, state.travel);
   const leavingSinceMs = verdict ? (watch.leavingSinceMs ?? track.atMs) : null;
-  const warned = leavingSinceMs !== null && track.atMs - leavingSinceMs >= CONFIRM_MS ? verdict : null;
-  state.overshoot = { ...watch, farthestM: gapM(track.at, STOP), leavingSinceMs, warned };
-  if (!warned) return;
-  say(draft, 'passed', 'urgent', t(`guidance.overshoot.${warned}`), callPosition(draft, 'again'));
+  state.overshoot = { ...watch, leavingSinceMs };
+  if (verdict && track.atMs - leavingSinceMs! >= CONFIRM_MS) warnOfOvershoot(draft, track, verdict);
 }
 
 /** Says once that the rider has probably passed the stop or is walking away, and again only after they turn back. */
-export function watchOvershoot(draft: Draft): void {
+export function watchOvershoot(draft: Draft, track: Track): void {
   const { state } = draft;
-  const { track, overshoot: watch } = state;
-  if (!track) return;
+  const watch = state.overshoot;
   const distanceM = gapM(track.at, STOP);
   const turnedBack = watch?.warned && watch.farthestM - distanceM >= Math.max(TURNED_BACK_M, track.accuracyM);
   if (!watch || turnedBack || isRiding(track)) {
     state.overshoot = startWatch(track);
     // A fresh position confirms that turning back worked.
-    if (turnedBack) state.callOwed = true;
+    if (turnedBack && state.phase === 'approach') state.callOwed = true;
   } else if (watch.warned) {
     state.overshoot = { ...watch, farthestM: Math.max(watch.farthestM, distanceM) };
   } else if (state.beacon.level === 'passed') {

@@ -1,8 +1,8 @@
-import { callPosition } from './calls';
+import { sayPosition } from './calls';
 import { listDirection, openList, readClue } from './clues/list';
 import { type Draft, hint, say } from './draft';
 import { positionSentence } from './position/words';
-import { signalWarningKey } from './signal';
+import { liveTrack, signalWarningKey } from './signal';
 import type { GuidancePress } from './types';
 import { beaconLine } from './view';
 
@@ -15,12 +15,16 @@ function answerWhere(draft: Draft): void {
       ? t('guidance.beacon.passed')
       : beacon.level !== 'none' && `${beaconLine(state, t)}.`;
   // Within a few steps of the beacon, GPS would only contradict it.
-  if (beacon.level === 'immediate' || beacon.level === 'near') return say(draft, 'notice', 'reply', byBeacon);
-  const position = callPosition(draft, byBeacon ? 'named' : 'bare');
-  if (position) {
-    const tooClose =
-      state.sighting?.compassDeg === null && !warningKey && hint(draft, 'guidance.position.tooClose');
-    return say(draft, 'approach', 'reply', byBeacon, position, tooClose, warningKey && t(warningKey));
+  if (beacon.level === 'immediate' || beacon.level === 'near')
+    return say(draft, 'notice:beacon', 'reply', byBeacon);
+  if (liveTrack(state)) {
+    return sayPosition(draft, 'reply', byBeacon ? 'named' : 'bare', (position) => [
+      byBeacon,
+      position,
+      warningKey
+        ? t(warningKey)
+        : state.sighting?.compassDeg === null && hint(draft, 'guidance.position.tooClose'),
+    ]);
   }
   state.lastRead = 'position';
   const lastKnown =
@@ -31,12 +35,16 @@ function answerWhere(draft: Draft): void {
 function stepThroughClues(draft: Draft, step: -1 | 0 | 1): void {
   const { state, t } = draft;
   const { list } = state;
-  if (!state.clues.length)
-    return say(draft, 'notice', 'reply', t('guidance.list.none'), callPosition(draft, 'named'));
+  if (!state.clues.length) {
+    const none = t('guidance.list.none');
+    if (!liveTrack(state)) return say(draft, 'notice:list', 'reply', none);
+    return sayPosition(draft, 'reply', 'named', (position) => [none, position]);
+  }
   if (!list) return openList(draft, listDirection(state), 'reply', t('guidance.list.preview'));
-  const wanted = list.index + step;
+  // Next never leaves a clue that the rider has not been given.
+  const wanted = list.index + (step > 0 && !list.mayAdvance ? 0 : step);
   state.list = { ...list, index: Math.max(0, Math.min(wanted, list.clues.length - 1)) };
-  // The last clue says so whenever it is read.
+  // The last clue says so whenever it is asked for.
   readClue(draft, 'reply', step < 0 && wanted <= 0 && list.clues.length > 1 && t('guidance.clue.first'));
 }
 

@@ -1,9 +1,9 @@
-import { type Draft, hint, say } from './draft';
-import { type BeaconState, isPaused } from './state';
+import { type Draft, retract, say } from './draft';
+import { postNotice } from './notices';
+import { type BeaconState, type GuidanceState, isGuiding } from './state';
 import type { BeaconProximity, PulseStrength } from './types';
 import { levelAt } from '../beacon/levels';
-import type { Settings } from '../models/settings';
-import { servesPilotRoute, type Stop } from '../models/stop';
+import { servesPilotRoute } from '../models/stop';
 
 const PULSES: Record<BeaconProximity, { intervalMs: number | null; strength: PulseStrength }> = {
   none: { intervalMs: null, strength: 'light' },
@@ -22,13 +22,12 @@ export const NO_BEACON: BeaconState = {
   spokenLevel: null,
   trouble: null,
   toldArrival: false,
-  toldUnavailable: false,
   pulseMs: null,
 };
 
 /** The server sets `beaconPilot` only when its pilot flag is on. */
-export const usesBeacon = (stop: Stop, settings: Settings): boolean =>
-  stop.beaconPilot && servesPilotRoute(stop) && settings.beaconAlerts;
+export const usesBeacon = (state: GuidanceState): boolean =>
+  isGuiding(state) && state.stop.beaconPilot && servesPilotRoute(state.stop) && state.settings.beaconAlerts;
 
 /** Applies a change, and cues the level and the pulses if they differ. */
 export function updateBeacon({ state, cues }: Draft, change: Partial<BeaconState> = {}): void {
@@ -42,8 +41,8 @@ export function updateBeacon({ state, cues }: Draft, change: Partial<BeaconState
 
 /** Stops the pulses and forgets this approach, but not what the rider is told only once. */
 export function dropBeacon(draft: Draft, trouble: BeaconState['trouble'] = null): void {
-  const { toldArrival, toldUnavailable } = draft.state.beacon;
-  updateBeacon(draft, { ...NO_BEACON, toldArrival, toldUnavailable, trouble });
+  const { toldArrival } = draft.state.beacon;
+  updateBeacon(draft, { ...NO_BEACON, toldArrival, trouble });
 }
 
 function announceLevel(draft: Draft, was: BeaconState): void {
@@ -55,15 +54,16 @@ function announceLevel(draft: Draft, was: BeaconState): void {
     if (was.readingsSinceImmediate !== null || was.spokenLevel === 'near' || was.spokenLevel === level)
       return;
     updateBeacon(draft, { spokenLevel: level });
-    return say(draft, 'notice', 'routine', t(`guidance.beacon.${level}`));
+    return say(draft, 'notice:beacon', 'routine', t(`guidance.beacon.${level}`));
   }
   if (was.toldArrival) {
     if (was.level === 'passed' || was.readingsSinceImmediate === null) {
-      say(draft, 'notice', 'urgent', t('guidance.beacon.again'));
+      say(draft, 'notice:beacon', 'urgent', t('guidance.beacon.again'));
     }
     return;
   }
   updateBeacon(draft, { toldArrival: true });
+  retract(draft, (subject) => ['close', 'approach', 'notice:beacon'].includes(subject));
   draft.cues.push({ kind: 'tone' });
   say(
     draft,
@@ -76,7 +76,7 @@ function announceLevel(draft: Draft, was: BeaconState): void {
 export function hearBeacon(draft: Draft, distanceM: number): void {
   const { state } = draft;
   // iOS reports an unknown distance as negative, which would pass for "under 1 m".
-  if (!usesBeacon(state.stop, state.settings) || !(distanceM >= 0)) return;
+  if (!usesBeacon(state) || !(distanceM >= 0)) return;
   const was = state.beacon;
   const level = levelAt(distanceM);
   const since = was.readingsSinceImmediate;
@@ -103,20 +103,11 @@ export function watchBeaconLoss(draft: Draft): void {
   const { inRangeAtMs } = state.beacon;
   if (inRangeAtMs === null || state.nowMs - inRangeAtMs < LOST_AFTER_MS) return;
   dropBeacon(draft, 'lost');
-  say(draft, 'signal', 'normal', t('guidance.beacon.lost'));
+  say(draft, 'signal:beacon', 'normal', t('guidance.beacon.lost'));
 }
 
 export function noteBeaconUnavailable(draft: Draft): void {
-  const { state, t } = draft;
-  if (!usesBeacon(state.stop, state.settings)) return;
+  if (!usesBeacon(draft.state)) return;
   dropBeacon(draft, 'unavailable');
-  if (state.beacon.toldUnavailable || isPaused(state)) return;
-  updateBeacon(draft, { toldUnavailable: true });
-  say(
-    draft,
-    'notice',
-    'normal',
-    t('guidance.beacon.unavailable'),
-    hint(draft, 'guidance.beacon.unavailableHint'),
-  );
+  postNotice(draft, 'beaconUnavailable');
 }

@@ -1,8 +1,10 @@
 import { DEFAULT_SETTINGS } from '@/core/models/settings';
 import { t } from '@/i18n';
+import { startNarrator } from '@/walk/narrator';
 
-import { guidanceView, startGuidance, stepGuidance } from '..';
-import { moveBy } from '../../utils/geometry';
+import { guidanceView } from '..';
+import { simulateSpeech } from '../../../../scripts/replay/simulated-speech';
+import { moveBy, offsetFrom } from '../../utils/geometry';
 
 export const STOP = {
   id: 'elm',
@@ -11,6 +13,9 @@ export const STOP = {
   lat: 42.3666,
   lon: -71.1712,
   streetSide: 'south side of Elm Street, buses head east',
+  busHeadingDeg: null,
+  street: 'Elm Street',
+  inRoadway: false,
   routeIds: ['70'],
   routes: [],
   outdoor: true,
@@ -19,6 +24,8 @@ export const STOP = {
   clueCount: 3,
   neighbor: null,
 };
+/** On the south sidewalk of a street that runs east. */
+export const STREET_STOP = { ...STOP, busHeadingDeg: 90 };
 export const PILOT_STOP = { ...STOP, beaconPilot: true };
 
 export const clue = (id, approachBearingDeg, distanceFromSignFt, status = 'approved') => ({
@@ -39,12 +46,17 @@ export const START_MS = Date.UTC(2027, 0, 6, 12);
 /** A rider and their phone, `fromM` from the stop and facing it on `headingDeg`. Each move takes a second. */
 export function rider({ fromM = 100, headingDeg = 90, phone = {}, settings = {}, ...setup } = {}) {
   const fullSetup = { stop: STOP, clues: CLUES, settings: { ...DEFAULT_SETTINGS, ...settings }, ...setup };
-  const start = startGuidance(fullSetup, START_MS, t);
+  const { speech, runUntil, now } = simulateSpeech((text) =>
+    self.heardOut.push({ text, pastM: offsetFrom(STOP, self.at).x }),
+  );
   let mark = 0;
 
   const self = {
-    state: start.state,
-    cues: [...start.cues],
+    state: null,
+    cues: [],
+    /** What the voice has finished, and how far east of the sign the rider was by then. */
+    heardOut: [],
+    speech,
     nowMs: START_MS,
     at: moveBy(STOP, headingDeg + 180, fromM),
     headingDeg,
@@ -52,14 +64,13 @@ export function rider({ fromM = 100, headingDeg = 90, phone = {}, settings = {},
     phone,
 
     send(input) {
-      const step = stepGuidance(self.state, { ...input, atMs: self.nowMs }, t);
-      self.state = step.state;
-      self.cues.push(...step.cues);
+      narrate(input);
       return self;
     },
     /** Seconds with no fix. */
     wait(seconds) {
       for (let i = 0; i < seconds; i++) {
+        runUntil(now() + 1000);
         self.nowMs += 1000;
         self.send({ type: 'tick' });
       }
@@ -95,6 +106,7 @@ export function rider({ fromM = 100, headingDeg = 90, phone = {}, settings = {},
     /** Leaves what has happened so far out of `cuesOf` and `heard`. */
     fromNow() {
       mark = self.cues.length;
+      self.heardOut = [];
       return self;
     },
     cuesOf: (kind) => self.cues.slice(mark).filter((cue) => cue.kind === kind),
@@ -102,5 +114,13 @@ export function rider({ fromM = 100, headingDeg = 90, phone = {}, settings = {},
     lists: () => self.cuesOf('clues').map((cue) => cue.ids),
     pulses: () => self.cuesOf('pulse').map((cue) => cue.intervalMs),
   };
+  const narrate = startNarrator(fullSetup, {
+    speech,
+    now: () => self.nowMs,
+    onStep({ state, cues }) {
+      self.state = state;
+      self.cues.push(...cues);
+    },
+  });
   return self;
 }

@@ -1,19 +1,23 @@
+import type { RiderClue } from '../../models/clue';
 import type { SpeechPriority } from '../../models/speech';
-import { wrapDegrees } from '../../utils/geometry';
-import { compassWord } from '../../wording/measures';
+import { wrapDegrees, degreesApart } from '../../utils/geometry';
 import { asSentence, type Sentence } from '../../wording/sentences';
-import { type Draft, hint, say } from '../draft';
-import { orderClues } from './order';
-import { travelOf } from '../position/motion';
-import { bearingFrom, gapM, STOP, stopAheadM } from '../position/plane';
+import { type Draft, hint, retract, say } from '../draft';
+import { bearingFrom, STOP, stopAheadM } from '../position/plane';
 import type { ClueList, GuidanceState } from '../state';
-import { cluePlace } from './words';
+import type { Subject } from '../types';
+import { metersFromSign, orderClues } from './order';
+import { toGoM } from './timing';
+import { cluePlace, listHeading, unaskedWords } from './words';
 
 export type ListDirection = Pick<ClueList, 'bearingDeg' | 'guessed'>;
 
 /** A clue's distance is a volunteer's estimate. */
 const BEHIND_MARGIN_M = 3;
 const BEHIND_SLACK_M = 8;
+export const REVERSED_DEG = 120;
+
+export const clueSubject = (clue: RiderClue): Subject => `clue:${clue.id}`;
 
 export const directionOf = (deg: number, guessed: boolean): ListDirection => ({
   bearingDeg: wrapDegrees(Math.round(deg)),
@@ -21,15 +25,20 @@ export const directionOf = (deg: number, guessed: boolean): ListDirection => ({
 });
 
 /** The rider's pick, or else their travel bearing, or else the bearing from them to the stop. */
-export function listDirection({ pickedBearingDeg, track, phase, clues }: GuidanceState): ListDirection {
+export function listDirection({
+  pickedBearingDeg,
+  track,
+  travel,
+  phase,
+  clues,
+}: GuidanceState): ListDirection {
   if (pickedBearingDeg !== null) return { bearingDeg: pickedBearingDeg, guessed: false };
   if (!track) return { bearingDeg: null, guessed: true };
   const toStopDeg = bearingFrom(track.at, STOP);
-  const travel = phase === 'clues' ? travelOf(track) : null;
-  if (!travel) return directionOf(toStopDeg, true);
+  if (!travel || phase !== 'clues') return directionOf(toStopDeg, true);
   if (travel.steady && orderClues(clues, travel.bearingDeg).matched)
     return directionOf(travel.bearingDeg, false);
-  // A wavering walk, or one that just misses the clues, is read as leading as nearly to the stop as its doubt allows.
+  // A bearing that wavers, or just misses the clues, is moved toward the stop by no more than its own error.
   const offDeg = wrapDegrees(toStopDeg - travel.bearingDeg + 180) - 180;
   return directionOf(
     travel.bearingDeg + Math.sign(offDeg) * Math.min(Math.abs(offDeg), travel.doubtDeg),
@@ -38,71 +47,135 @@ export function listDirection({ pickedBearingDeg, track, phase, clues }: Guidanc
 }
 
 function behindBeyondM(state: GuidanceState, bearingDeg: number | null): number | null {
-  const { track, signal, overshoot, beacon, phase } = state;
-  if (phase !== 'clues') return null;
+  const { track, signal, overshoot, beacon } = state;
   if (beacon.level === 'immediate') return BEHIND_MARGIN_M;
   if (!track || signal !== 'good' || bearingDeg === null) return null;
   // Past the stop, even the clue at the sign is behind, until the rider turns round and gets a new list.
   if (overshoot?.warned === 'passed' && stopAheadM(track.at, bearingDeg) < 0) return -1;
-  return gapM(track.at, STOP) + track.accuracyM + BEHIND_MARGIN_M;
+  return Math.max(0, toGoM(state, track, bearingDeg)) + Math.max(BEHIND_MARGIN_M, track.accuracyM / 2);
 }
 
-/** Keeps "probably behind you" up to date, without letting jitter switch it on and off. */
-export function markCluesBehind({ state }: Draft): void {
-  const { list } = state;
+/** Keeps the list's caveats up to date, without letting jitter switch them on and off. */
+export function markList({ state }: Draft): void {
+  const { list, travel } = state;
   if (!list) return;
   const [was, now] = [list.behindBeyondM, behindBeyondM(state, list.bearingDeg)];
-  const holds = was === now || (was !== null && now !== null && now > was && now - was < BEHIND_SLACK_M);
-  if (!holds) state.list = { ...list, behindBeyondM: now };
+  const holds = was !== null && now !== null && now > was && now - was < BEHIND_SLACK_M && was >= 0;
+  const seen = travel?.steady && list.bearingDeg !== null && !list.preview;
+  const reversed = seen ? degreesApart(travel.bearingDeg, list.bearingDeg!) > REVERSED_DEG : list.reversed;
+  state.list = { ...list, behindBeyondM: holds ? was : now, reversed };
 }
 
-export function setList({ state, cues }: Draft, direction: ListDirection, atClueId?: string): ClueList {
-  const order = orderClues(state.clues, direction.bearingDeg);
-  const index = Math.max(
-    0,
-    order.clues.findIndex((clue) => clue.id === atClueId),
-  );
+/** The place of the first clue within `meters` of the sign, or else of the last. */
+export function firstWithin(clues: RiderClue[], meters: number | null): number {
+  const index = clues.findIndex((clue) => metersFromSign(clue) <= (meters ?? Infinity));
+  return index < 0 ? Math.max(0, clues.length - 1) : index;
+}
+
+export function dropList(draft: Draft): void {
+  const subjects = draft.state.list?.clues.map(clueSubject) ?? [];
+  retract(draft, (subject) => subject === 'clue' || subjects.includes(subject));
+  draft.state.list = null;
+  draft.state.newWay = null;
+}
+
+/** Sets the list, on the named clue or else the first that is still ahead. */
+export function setList(draft: Draft, { bearingDeg, guessed }: ListDirection, atClueId?: string): ClueList {
+  const { state, cues } = draft;
+  dropList(draft);
+  const order = orderClues(state.clues, bearingDeg);
+  const behindM = behindBeyondM(state, bearingDeg);
+  const named = order.clues.findIndex((clue) => clue.id === atClueId);
   state.list = {
     ...order,
-    index,
-    guessed: direction.guessed,
-    behindBeyondM: behindBeyondM(state, order.bearingDeg),
+    index: named >= 0 ? named : firstWithin(order.clues, order.matched ? behindM : null),
+    preview: state.phase === 'approach',
+    guessed,
+    reversed: false,
+    behindBeyondM: behindM,
+    headingHeard: false,
+    mayAdvance: false,
+    readIds: [],
   };
-  state.newWay = null;
   cues.push({ kind: 'clues', ids: order.clues.map((clue) => clue.id) });
   return state.list;
-}
-
-/** Which direction the list is for. It is never dropped, since a clue's left and right depend on it. */
-export function listHeading(draft: Draft, { clues, matched, bearingDeg, guessed }: ClueList): Sentence[] {
-  const { t } = draft;
-  if (!clues.length) return [t('guidance.list.none')];
-  if (bearingDeg === null) return [t('guidance.list.noDirection')];
-  if (!matched) return [t('guidance.list.unmatched'), hint(draft, 'guidance.list.unmatchedHint')];
-  return [
-    t(guessed ? 'guidance.list.guessed' : 'guidance.list.matched', { point: compassWord(t, bearingDeg) }),
-  ];
 }
 
 /** Speaks the current clue, after any opening sentences. */
 export function readClue(draft: Draft, priority: SpeechPriority, ...opening: Sentence[]): void {
   const { state, t } = draft;
-  const { list } = state;
+  const { list, settings } = state;
   const clue = list?.clues[list.index];
-  if (!list || !clue) return say(draft, 'notice', priority, ...opening);
+  if (!list || !clue) return say(draft, 'notice:list', priority, ...opening, t('guidance.list.none'));
+  const asked = priority === 'reply';
+  state.list = { ...list, mayAdvance: asked };
+  // Reading unasked never goes back up the list.
+  if (!asked) markRead(draft, ...list.clues.slice(0, list.index).map(clueSubject));
   state.lastRead = 'clue';
-  const isLast = list.index === list.clues.length - 1;
-  const ending = isLast && t(list.index === 0 ? 'guidance.clue.only' : 'guidance.clue.last');
-  const place = asSentence(cluePlace(t, list, list.index, state.settings.units));
-  say(draft, 'clue', priority, ...opening, place, asSentence(clue.text), ending);
+  const isLast = asked && list.index === list.clues.length - 1;
+  const words =
+    asked || !settings.autoRead || !state.travel
+      ? [`${cluePlace(t, list, list.index, settings.units)}.`, asSentence(clue.text)]
+      : [unaskedWords(t, clue)];
+  // This message gives the heading too.
+  retract(draft, (subject) => subject === 'clue');
+  say(
+    draft,
+    clueSubject(clue),
+    priority,
+    ...opening,
+    !list.headingHeard && listHeading(t, list),
+    ...words,
+    isLast && t(list.index === 0 ? 'guidance.clue.only' : 'guidance.clue.last'),
+  );
 }
 
-/** Sets the list, then says what it is for and reads its first clue. */
+/** Says what a new list is for, and reads its clue. Clues written for other ways are read only on a press. */
+export function announceList(draft: Draft, priority: SpeechPriority, ...opening: Sentence[]): void {
+  const { list } = draft.state;
+  if (!list?.clues.length || list.matched || priority === 'reply')
+    return readClue(draft, priority, ...opening);
+  say(
+    draft,
+    'clue',
+    priority,
+    ...opening,
+    listHeading(draft.t, list),
+    hint(draft, 'guidance.list.unmatchedHint'),
+  );
+}
+
 export function openList(
   draft: Draft,
   direction: ListDirection,
   priority: SpeechPriority,
   ...opening: Sentence[]
 ): void {
-  readClue(draft, priority, ...opening, ...listHeading(draft, setList(draft, direction)));
+  setList(draft, direction);
+  announceList(draft, priority, ...opening);
+}
+
+/** Reads the current clue, or the first still ahead if the rider has walked beyond it. */
+export function readFirstAhead(draft: Draft): void {
+  markList(draft);
+  const { list } = draft.state;
+  if (!list) return;
+  draft.state.list = { ...list, index: Math.max(list.index, firstWithin(list.clues, list.behindBeyondM)) };
+  readClue(draft, 'normal');
+}
+
+/** Notes that the rider heard a message on this subject to its end. */
+export function noteListHeard({ state }: Draft, subject: Subject): void {
+  const { list } = state;
+  if (!list) return;
+  const index = list.clues.map(clueSubject).indexOf(subject);
+  if (index >= 0 || subject === 'clue')
+    state.list = { ...list, headingHeard: true, mayAdvance: list.mayAdvance || index === list.index };
+}
+
+export function markRead({ state }: Draft, ...subjects: Subject[]): void {
+  const { list } = state;
+  const isRead = (clue: RiderClue): boolean =>
+    subjects.includes(clueSubject(clue)) || Boolean(list?.readIds.includes(clue.id));
+  state.list = list && { ...list, readIds: list.clues.filter(isRead).map(({ id }) => id) };
 }

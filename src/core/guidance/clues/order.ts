@@ -1,5 +1,5 @@
 import type { RiderClue } from '../../models/clue';
-import { degreesApart } from '../../utils/geometry';
+import { degreesApart, METERS_PER_FOOT } from '../../utils/geometry';
 
 export interface ClueOrder {
   /** The walking direction; null when nothing is known of it. */
@@ -10,6 +10,8 @@ export interface ClueOrder {
 }
 
 const MATCH_DEG = 60;
+
+export const metersFromSign = (clue: RiderClue): number => clue.distanceFromSignFt * METERS_PER_FOOT;
 
 export const approvedOnly = (clues: RiderClue[]): RiderClue[] =>
   clues.filter((clue) => clue.status === 'approved');

@@ -1,25 +1,41 @@
-import { type ClueOrder, orderClues } from './order';
 import type { RiderClue } from '../../models/clue';
 import type { Settings } from '../../models/settings';
-import { METERS_PER_FOOT } from '../../utils/geometry';
 import { compassWord, distanceWords } from '../../wording/measures';
-import type { Translate } from '../../wording/sentences';
+import { asSentence, type Translate } from '../../wording/sentences';
+import type { ClueList } from '../state';
+import { type ClueOrder, metersFromSign, orderClues } from './order';
+
+/** Which direction the list is for. It is never dropped, since a clue's left and right depend on it. */
+export function listHeading(
+  t: Translate,
+  { matched, bearingDeg, guessed }: ClueOrder & { guessed?: boolean },
+): string {
+  if (bearingDeg === null) return t('guidance.list.noDirection');
+  if (!matched) return t('guidance.list.unmatched');
+  return t(guessed ? 'guidance.list.guessed' : 'guidance.list.matched', {
+    point: compassWord(t, bearingDeg),
+  });
+}
+
+/** A clue as a walking rider hears it: what is coming, and no numbers. */
+export const unaskedWords = (t: Translate, clue: RiderClue): string =>
+  t('guidance.clue.ahead', { text: asSentence(clue.text) });
 
 /** "Clue 1 of 3, 60 feet before the sign", with any caveat. */
 export function cluePlace(
   t: Translate,
-  list: ClueOrder & { behindBeyondM?: number | null },
+  list: ClueOrder & Partial<Pick<ClueList, 'behindBeyondM' | 'reversed'>>,
   index: number,
   units: Settings['units'],
 ): string {
   const clue = list.clues[index]!;
-  const meters = clue.distanceFromSignFt * METERS_PER_FOOT;
+  const meters = metersFromSign(clue);
   const count = { number: index + 1, total: list.clues.length };
   const place =
     meters > 0
       ? t('guidance.clue.before', { ...count, distance: distanceWords(t, meters, units) })
       : t('guidance.clue.atSign', count);
-  if (!list.matched) {
+  if (!list.matched || list.reversed) {
     return t('guidance.clue.writtenFor', { place, point: compassWord(t, clue.approachBearingDeg) });
   }
   return meters > (list.behindBeyondM ?? Infinity) ? t('guidance.clue.behind', { place }) : place;

@@ -1,4 +1,4 @@
-import { speedOf } from './kalman';
+import { predict, speedOf } from './kalman';
 import { bearingFrom, gapM, meanBearing } from './plane';
 import type { Sample } from './sample';
 import type { Track, TrailPoint } from './track';
@@ -16,7 +16,9 @@ export interface Travel {
 
 const WALKING_MPS = 0.3;
 const BRISK_MPS = 0.8;
-const RIDING_MPS = 5;
+const RIDING_MPS = 3;
+/** The pace assumed for planning: a slower walker may speed up, and a faster figure is GPS error. */
+const PACE_MPS = { least: 0.7, most: 2 };
 const COURSE_WINDOW_MS = 8000;
 const COURSE_DOUBT_DEG = 15;
 const MIN_LEG_M = 3;
@@ -29,8 +31,6 @@ function reportedSpeed({ recent }: Track): number | null {
   const speeds = recent.slice(-3).flatMap(({ speedMps }) => speedMps ?? []);
   return speeds.length ? median(speeds) : null;
 }
-
-export const isRiding = (track: Track): boolean => (reportedSpeed(track) ?? 0) >= RIDING_MPS;
 
 /** The latest trail point before `end` that is far enough from it to be movement and not jitter. */
 function legStart(track: Track, end: TrailPoint): TrailPoint | undefined {
@@ -65,6 +65,24 @@ export function isMoving(track: Track): boolean {
   // Android reports an unknown speed as 0, so fixes that clearly walk overrule a zero.
   return speed >= WALKING_MPS || (speed === 0 && keepsStepping(track, BRISK_MPS + track.jitterM));
 }
+
+/** Android reports an unknown speed as 0, so then, as with none, the fixes decide. */
+export function isRiding(track: Track): boolean {
+  const speed = reportedSpeed(track);
+  return speed ? speed > RIDING_MPS : track.recent.length >= 3 && keepsStepping(track, RIDING_MPS);
+}
+
+/** The rider's walking speed, for planning what can be said before a landmark. */
+export function paceOf({ recent, at }: Track): number {
+  const speeds = recent.flatMap(({ speedMps }) =>
+    speedMps !== null && speedMps >= WALKING_MPS ? speedMps : [],
+  );
+  return Math.min(PACE_MPS.most, Math.max(PACE_MPS.least, speeds.length ? median(speeds) : speedOf(at)));
+}
+
+/** Where a moving rider has got to since their last fix, which may have come late. */
+export const positionAt = (track: Track, nowMs: number): Offset =>
+  nowMs > track.atMs && isMoving(track) ? predict(track.at, (nowMs - track.atMs) / 1000) : track.at;
 
 /** Scatter can hide a walker's steps for a moment, so with no speed from the phone the filter's own counts. */
 export const mayBeMoving = (track: Track): boolean =>
@@ -107,6 +125,31 @@ function travelByTrail(track: Track): Travel | null {
     doubtDeg: Math.atan2(track.accuracyM, gapM(first, last)) / RADIANS_PER_DEGREE + bendDeg / 2,
     steady: bendDeg <= STRAIGHT_DEG && degreesApart(bearingOf(track.at.velocity), bearingDeg) <= STRAIGHT_DEG,
   };
+}
+
+/** The way that the last three steps all went. It is quick to show a turn, and too rough for anything else. */
+export function latestSteps({
+  recent,
+  at,
+  jitterM,
+}: Track): { bearingDeg: number; byCourse: boolean } | null {
+  const fixes = recent.slice(-4);
+  if (fixes.length < 4) return null;
+  const ends = fixes.slice(1);
+  const byCourse = ends.every((fix) => hasCourse(fix, at.velocity));
+  const stepped = ends.every(
+    (fix, i) =>
+      gapM(fixes[i]!, fix) >=
+      Math.max(
+        jitterM,
+        ((fix.speedMps === 0 ? BRISK_MPS : WALKING_MPS) * (fix.atMs - fixes[i]!.atMs)) / 1000,
+      ),
+  );
+  if (!byCourse && !stepped) return null;
+  const { bearingDeg, agreement } = meanBearing(
+    ends.map((fix, i) => (byCourse ? fix.courseDeg! : bearingFrom(fixes[i]!, fix))),
+  );
+  return agreement >= 0.9 ? { bearingDeg, byCourse } : null;
 }
 
 /** Null when the rider is standing, or has not gone far enough to tell. */

@@ -3,6 +3,11 @@ import { bearingOf, type Offset, RADIANS_PER_DEGREE } from '../../utils/geometry
 /** Guidance works in metres on a flat map whose origin is the stop. */
 export const STOP: Offset = { x: 0, y: 0 };
 
+/** A stop's mapped position is a few metres from its sign. */
+export const MAP_ERROR_M = 5;
+/** From one sidewalk to the other, on a street that buses use. */
+export const STREET_WIDTH_M = 20;
+
 export const gapM = (a: Offset, b: Offset): number => Math.hypot(b.x - a.x, b.y - a.y);
 
 export const bearingFrom = (a: Offset, b: Offset): number => bearingOf({ x: b.x - a.x, y: b.y - a.y });
