@@ -26,15 +26,10 @@ export type TabParams = Record<
   NavigatorScreenParams<StackParams> | undefined
 >;
 
-export type WalkParams =
-  | { kind: 'practice' }
-  | { kind: 'resume'; stopId: string }
-  | { kind: 'new'; stopId: string; heardWarnings: string[] };
-
 /** Guidance lies above the tabs, so its buttons have the foot of the screen. */
 export type RootParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  Guidance: WalkParams;
+  Guidance: { resumed: boolean } | undefined;
 };
 
 type AllParams = StackParams & RootParams;

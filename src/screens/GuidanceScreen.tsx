@@ -1,75 +1,72 @@
+import { usePreventRemove } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
 import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
 
-import { ChangeDirection } from '@/components/guidance/ChangeDirection';
+import { AtTheStop } from '@/components/guidance/AtTheStop';
 import { GuidanceControls } from '@/components/guidance/GuidanceControls';
 import { GuidancePanel } from '@/components/guidance/GuidancePanel';
-import { Transcript } from '@/components/guidance/Transcript';
-import { Warnings } from '@/components/transit/Warnings';
+import { GuidanceStatus } from '@/components/guidance/GuidanceStatus';
 import { Button } from '@/components/ui/Button';
+import { Confirm } from '@/components/ui/Dialog';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import type { GuidancePress } from '@/core/guidance';
-import { useSpoken } from '@/hooks/use-spoken';
-import { useCachedStop, useStopWarnings } from '@/hooks/use-stop';
-import { useWalk } from '@/hooks/use-walk';
+import { isGuiding } from '@/core/guidance';
+import { rowLead } from '@/core/wording/alert-words';
+import { joinSentences } from '@/core/wording/sentences';
+import { useCachedStop } from '@/hooks/use-stop';
+import { useWarnings } from '@/hooks/use-warnings';
 import { t } from '@/i18n';
-import type { ScreenProps, WalkParams } from '@/navigation/route-types';
+import type { ScreenProps } from '@/navigation/route-types';
 import { moveFocus } from '@/services/device/focus';
-import type { CachedStop } from '@/services/storage/stop-files';
-import { resumableWalk } from '@/stores/resumable-walk';
-import { type RunningGuidance, useGuidance } from '@/walk/guidance';
-import { beginPractice, beginWalk } from '@/walk/walks';
+import { useWalk } from '@/stores/walk';
+import { endWalk } from '@/walk';
 
-function starterFor(walk: WalkParams, stop: CachedStop | undefined): () => RunningGuidance {
-  if (walk.kind === 'practice') return beginPractice;
-  if (!stop) throw new Error(`Stop ${walk.stopId} is not cached`);
-  if (walk.kind === 'new') return () => beginWalk(stop, walk.heardWarnings);
-  const resumeAt = resumableWalk.get() ?? { bearingDeg: null, clueId: null };
-  return () => beginWalk(stop, [], resumeAt);
-}
-
-export function GuidanceScreen({
-  navigation,
-  route: { params: walk },
-}: ScreenProps<'Guidance'>): ReactElement {
-  const stop = useCachedStop(walk.kind === 'practice' ? '' : walk.stopId);
-  const warnings = useStopWarnings(stop);
-  const [begin] = useState(() => starterFor(walk, stop));
-  const send = useWalk(begin);
-  const press = useCallback((control: GuidancePress) => send({ type: 'press', control }), [send]);
-  const view = useGuidance((guidance) => guidance.view);
+/** Watches the walk that was started just before this screen was opened. */
+export function GuidanceScreen({ navigation, route }: ScreenProps<'Guidance'>): ReactElement | null {
+  const walk = useWalk();
+  const stop = useCachedStop(walk?.stopId ?? '');
+  const warnings = useWarnings(stop);
+  const [asking, setAsking] = useState(false);
   const heading = useRef(null);
-  const arrived = view?.phase === 'arrived';
-  const stopId = stop?.id;
-  const stopName = stop?.spokenName;
+  const guiding = walk !== null && isGuiding(walk.view);
+  const stage = guiding ? 'guiding' : walk?.view.phase;
+  const [stopId, stopName, resumed] = [stop?.id, stop?.spokenName, route.params?.resumed];
 
-  useEffect(() => {
-    if (arrived) moveFocus(heading);
-  }, [arrived]);
-  // The walk may have been long, and this is when the rider decides whether to wait.
-  useSpoken(arrived ? warnings.join(' ') : null);
+  useEffect(() => moveFocus(heading), [stage]);
+
+  // Android's Back and a screen reader's escape gesture are easy to make by accident.
+  usePreventRemove(stage !== 'ended', ({ data }) => {
+    const latest = useWalk.getState();
+    if (latest && isGuiding(latest.view)) return setAsking(true);
+    endWalk();
+    navigation.dispatch(data.action);
+  });
 
   const leave = useCallback(() => {
+    endWalk();
     // A resumed walk has no Stop Detail beneath it.
-    if (walk.kind !== 'resume' || !stopId || !stopName) return navigation.goBack();
+    if (!resumed || !stopId || !stopName) return navigation.goBack();
     navigation.popTo('Tabs', {
       screen: 'HomeTab',
       params: { screen: 'StopDetail', params: { stopId, stopName } },
     });
-  }, [navigation, walk.kind, stopId, stopName]);
+  }, [navigation, resumed, stopId, stopName]);
 
   function showArrivals(firstStopId: string): void {
+    endWalk();
     navigation.popTo('Tabs', {
       screen: 'ArrivalsTab',
       params: { screen: 'Arrivals', params: { firstStopId }, pop: true },
     });
   }
 
-  if (arrived) {
+  if (!walk) return null;
+  const { view, transcript } = walk;
+
+  if (!guiding) {
     const choices = (
       <>
-        {stopId && (
+        {stopId && !view.ending && (
           <Button
             label={t('arrivals.title')}
             icon={Clock}
@@ -81,36 +78,52 @@ export function GuidanceScreen({
         <Button label={t(stop ? 'walk.backToStop' : 'walk.leavePractice')} size="large" onPress={leave} />
       </>
     );
-    const ending = !stop ? 'walk.practiceOver' : warnings.length ? 'walk.finished' : 'walk.waitAt';
     return (
-      <Screen title={t('walk.finishedTitle')} headingRef={heading} dock={choices} noBackButton>
-        <Warnings warnings={warnings} />
-        <Text variant="title">{t(ending, { name: stopName ?? '' })}</Text>
+      <Screen
+        title={t(view.ending ? 'walk.endedTitle' : 'walk.atStopTitle')}
+        headingRef={heading}
+        dock={choices}
+        noBackButton
+      >
+        {stop && !view.ending ? (
+          <AtTheStop stop={stop} view={view} />
+        ) : (
+          <Text variant="title">{view.ending ?? t('walk.practiceOver')}</Text>
+        )}
       </Screen>
     );
   }
 
+  const dock = (
+    <>
+      <GuidanceControls hasClues={stop?.clues.length !== 0} onStop={leave} />
+      <GuidanceStatus walk={walk} clues={stop?.clues ?? []} warnings={warnings.map(({ text }) => text)} />
+    </>
+  );
+  const warning = joinSentences([
+    rowLead(warnings),
+    stop?.inRoadway && t('guidance.briefing.roadway'),
+    view.warning,
+  ]);
   return (
     <Screen
       title={stopName ?? t('walk.practice')}
       headingRef={heading}
-      revealOn={`${view?.phase} ${view?.clueIndex} ${Boolean(view?.distance)} ${view?.warning}`}
-      dock={<GuidanceControls onPress={press} onStop={leave} />}
+      revealOn={`${view.phase} ${view.clueId} ${Boolean(view.distance)}`}
+      dock={dock}
       noBackButton
+      noModeStrip
     >
-      <Warnings warnings={view?.warning ? [...warnings, view.warning] : warnings} />
-      {view && <GuidancePanel view={view} onPress={press} />}
-      {view?.beaconLine && (
-        <Text variant="title" className="text-center">
-          {view.beaconLine}
-        </Text>
-      )}
-      <Transcript />
-      {view && stop && stop.clues.length > 0 && (
-        <ChangeDirection
-          clues={stop.clues}
-          picked={view.pickedBearingDeg}
-          onPick={(bearingDeg) => send({ type: 'direction', bearingDeg })}
+      <GuidancePanel view={view} warning={warning} lastSaid={transcript[0]?.text} />
+      {asking && (
+        <Confirm
+          title={t('walk.stopTitle')}
+          message={t('walk.stopMessage')}
+          confirmLabel={t('walk.stop')}
+          closeLabel={t('walk.keepGuiding')}
+          destructive
+          onConfirm={leave}
+          onClose={() => setAsking(false)}
         />
       )}
     </Screen>

@@ -10,6 +10,7 @@ import { settingsSchema } from '@/core/models/settings';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/navigation/route-types';
 import { changeSettings, useSettings } from '@/stores/settings';
+import { startPractice } from '@/walk';
 
 export function PreferencesScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const settings = useSettings();
@@ -23,17 +24,17 @@ export function PreferencesScreen({ navigation }: ScreenProps<'Settings'>): Reac
           label: t(`settings.choices.${value}`),
         }))}
         value={settings[name]}
-        onChange={(value) => changeSettings({ [name]: value })}
+        onChange={(value) => void changeSettings({ [name]: value })}
       />
     </Section>
   );
-  const switchOf = (name: 'haptics' | 'beaconAlerts'): ReactElement => (
+  const switchOf = (name: 'autoRead' | 'haptics' | 'beaconAlerts'): ReactElement => (
     <Choice
       role="switch"
       label={t(`settings.${name}.label`)}
       detail={t(`settings.${name}.detail`)}
       value={settings[name]}
-      onChange={(value) => changeSettings({ [name]: value })}
+      onChange={(value) => void changeSettings({ [name]: value })}
     />
   );
 
@@ -44,11 +45,15 @@ export function PreferencesScreen({ navigation }: ScreenProps<'Settings'>): Reac
         hint={t('walk.practiceHint')}
         icon={Footprints}
         variant="primary"
-        onPress={() => navigation.navigate('Guidance', { kind: 'practice' })}
+        onPress={() => {
+          startPractice();
+          navigation.navigate('Guidance');
+        }}
       />
       {choiceOf('verbosity')}
       {choiceOf('units')}
       <Section title={t('settings.nearTheSign')}>
+        {switchOf('autoRead')}
         {switchOf('haptics')}
         {switchOf('beaconAlerts')}
       </Section>

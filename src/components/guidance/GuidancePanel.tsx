@@ -1,71 +1,80 @@
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
+import { Callout } from '@/components/ui/Callout';
 import { GestureRoot } from '@/components/ui/GestureRoot';
 import { Stepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
-import type { GuidancePress, GuidanceView } from '@/core/guidance';
+import type { GuidanceView } from '@/core/guidance';
+import { joinSentences } from '@/core/wording/sentences';
 import { useLargeText } from '@/hooks/use-large-text';
 import { t } from '@/i18n';
+import { pressInWalk } from '@/walk';
 
 interface Props {
   view: GuidanceView;
-  onPress(control: GuidancePress): void;
+  /** Short sentences only. It stands below the clue, so it never pushes that out of view. */
+  warning: string;
+  lastSaid: string | undefined;
 }
 
+export const positionLine = ({ distance, direction }: GuidanceView): string =>
+  distance ? [distance, direction].filter(Boolean).join(', ') : t('walk.noPosition');
+
 /** One big distance or one clue. It is one element in both phases, so focus stays on it as they change. */
-export function GuidancePanel({ view, onPress }: Props): ReactElement {
-  const { phase, distance, direction, cluePlace, clueText, clueIndex, clueCount } = view;
-  const doubleTap = useMemo(
-    () =>
-      Gesture.Tap()
-        .numberOfTaps(2)
-        .runOnJS(true)
-        .onEnd((_, finished) => finished && onPress('where')),
-    [onPress],
+export function GuidancePanel({ view, warning, lastSaid }: Props): ReactElement {
+  const { distance, direction, listHeading, cluePlace, clueText, clueIndex, clueCount } = view;
+  const [doubleTap] = useState(() =>
+    Gesture.Tap()
+      .numberOfTaps(2)
+      .runOnJS(true)
+      .onEnd((_, finished) => finished && pressInWalk('where')),
   );
-  const position = distance ? [distance, direction].filter(Boolean).join(', ') : t('walk.noPosition');
-  const clue = clueText && `${cluePlace}. ${clueText}`;
-  const clueLeads = phase === 'clues' && clue;
   const largeText = useLargeText();
   // Enlarged again, display sizes would break words in the middle.
   const [biggest, big] = largeText ? (['clue', 'strong'] as const) : (['display', 'clue'] as const);
+
+  const content = clueText ? (
+    // At large text only a few lines show, so the clue comes before its place.
+    <View className={`gap-2 ${largeText ? 'flex-col-reverse' : ''}`}>
+      <Text variant="strong" className="text-brand">
+        {cluePlace}
+      </Text>
+      <Text variant={big}>{clueText}</Text>
+    </View>
+  ) : (
+    <>
+      <Text variant={distance && direction ? biggest : big} className="text-center">
+        {distance ?? t('walk.noPosition')}
+      </Text>
+      {direction && (
+        <Text variant={big} className="text-center text-brand">
+          {direction}
+        </Text>
+      )}
+    </>
+  );
 
   return (
     <GestureRoot>
       <GestureDetector gesture={doubleTap} touchAction="pan-y">
         <View collapsable={false} testID="guidance-panel">
           <Stepper
-            name={t(clue ? 'walk.cluePanel' : 'walk.distancePanel')}
-            valueText={clue || position}
+            name={t(clueText ? 'walk.cluePanel' : 'walk.distancePanel')}
+            valueText={joinSentences([warning, clueText ? `${cluePlace}. ${clueText}` : positionLine(view)])}
             index={clueIndex}
             count={clueCount}
-            onNext={() => onPress('next')}
-            onPrevious={() => onPress('previous')}
-            className="min-h-[160px] justify-center gap-2 rounded-xl border border-line bg-card p-4"
+            onNext={() => pressInWalk('next')}
+            onPrevious={() => pressInWalk('previous')}
+            className="gap-3"
           >
-            {!clueLeads && (
-              <>
-                <Text variant={distance && direction ? biggest : big} className="text-center">
-                  {distance ?? position}
-                </Text>
-                {direction && (
-                  <Text variant={big} className="text-center text-brand">
-                    {direction}
-                  </Text>
-                )}
-              </>
-            )}
-            {/* At large text only a few lines show, so the clue comes before its place. */}
-            {clue && (
-              <View className={`gap-2 ${largeText ? 'flex-col-reverse' : ''}`}>
-                <Text variant="strong" className="text-brand">
-                  {cluePlace}
-                </Text>
-                <Text variant={clueLeads ? big : 'body'}>{clueText}</Text>
-              </View>
-            )}
+            <View className="min-h-[160px] justify-center gap-2 rounded-xl border border-line bg-card p-4">
+              {content}
+              {listHeading && <Text variant="detail">{listHeading}</Text>}
+            </View>
+            {warning !== '' && <Callout tone="warning">{warning}</Callout>}
+            {lastSaid && <Text variant="detail">{t('walk.lastSaid', { text: lastSaid })}</Text>}
           </Stepper>
         </View>
       </GestureDetector>

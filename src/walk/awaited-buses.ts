@@ -1,0 +1,36 @@
+import type { AwaitedBus } from '@/core/guidance';
+import type { Stop } from '@/core/models/stop';
+import { busWords } from '@/core/wording/arrival-words';
+import { t } from '@/i18n';
+import type { UpcomingBus } from '@/core/arrivals';
+
+import type { Send } from './narrator';
+import type { WalkNews } from './run';
+
+/** It comes within two minutes soon after the practice walker has settled at the sign. */
+const PRACTICE_BUS_MS = 5 * 60_000;
+
+type Bus = Pick<UpcomingBus, 'route' | 'destination' | 'waitMs' | 'isRealtime' | 'isDelayed'>;
+
+/** The first of these buses on each route and direction. */
+export const awaitedBuses = (buses: Bus[]): AwaitedBus[] =>
+  buses
+    .filter((bus) => bus === buses.find(({ route }) => route === bus.route))
+    .map((bus) => ({
+      service: `${bus.route.routeId} ${bus.route.directionId}`,
+      waitMs: bus.waitMs,
+      words: busWords(t, bus as UpcomingBus),
+    }));
+
+export function followPracticeBus({ routes }: Stop, send: Send): WalkNews {
+  let waitMs = PRACTICE_BUS_MS;
+  return {
+    onInput({ type }) {
+      if (type !== 'tick') return;
+      waitMs -= 1000;
+      const buses = routes.map((route) => ({ ...route, route, waitMs, isRealtime: true, isDelayed: false }));
+      send({ type: 'buses', buses: waitMs > 0 ? awaitedBuses(buses) : [] });
+    },
+    close() {},
+  };
+}
