@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { existsSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 
-import { findUserByEmail, resetPassword, updateUser } from './accounts/users';
+import { findUserByEmail, resetPassword, suspendUser, updateUser } from './accounts/users';
 import { runCommand } from './command';
 import { replaceBeacons } from './db/beacons';
 import { loadServedStops } from './db/stops';
@@ -17,6 +17,7 @@ const PROGRAM = require.main === module ? 'npm run admin --' : 'bus-stop-navigat
 const USAGE = `Usage: ${PROGRAM} COMMAND
   moderator EMAIL  make that account a moderator
   password EMAIL   give that account a new password, and print it
+  suspend EMAIL    end that account's access, and drop its flags and unreviewed clues
   beacons FILE     replace all beacons with those in a CSV file
   import SOURCE    import stops from a GTFS web address, zip or folder
     --force        even if the feed looks cut off or changes over a tenth of the stops
@@ -42,6 +43,13 @@ const COMMANDS: Record<string, (store: Store, argument: string, options: ImportO
       .replace(/(.{4})\B/g, '$1-');
     await resetPassword(store.db, user, password);
     console.log(`${user.email} is signed out everywhere. The new password is: ${password}`);
+  },
+
+  async suspend(store, email) {
+    const user = await requireUser(store, email);
+    const { flags, clues, restored } = await suspendUser(store.db, user);
+    console.log(`${user.email} is suspended.`);
+    console.log(`Flags dropped: ${flags}. Unreviewed clues dropped: ${clues}. Clues restored: ${restored}.`);
   },
 
   async beacons({ db }, path) {

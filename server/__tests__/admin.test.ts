@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
 import { readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
@@ -16,7 +17,7 @@ import {
   STOP,
   tempFolder,
 } from './support/service';
-import { startBackend } from './support/spawn';
+import { ROOT, startBackend } from './support/spawn';
 
 test("the operator's commands, beside a running server", async (t) => {
   const backend = await startBackend({ gtfsSource: await feedFolder(), env: { BEACON_PILOT: 'true' } });
@@ -70,8 +71,28 @@ test("the operator's commands, beside a running server", async (t) => {
     assert.equal((await anyone('POST /auth/login', { ...account, password })).status, 200);
   });
 
+  await t.test('suspend ends access and drops unreviewed clues', async () => {
+    const spammer = signUp();
+    const signedIn = client(backend.url, (await anyone('POST /auth/signup', spammer)).body.token);
+    await signedIn('POST /clues', draftClue());
+    assert.match(await backend.admin('suspend', spammer.email), /Unreviewed clues dropped: 1\./);
+    assert.equal((await signedIn('GET /account')).status, 401);
+  });
+
+  await t.test('import takes a doubtful feed only with --force', async () => {
+    const source = await feedFolder((tables) => delete tables['shapes.txt']);
+    await assert.rejects(backend.admin('import', source), /shapes.txt looks cut off.*--force/);
+    assert.match(await backend.admin('import', source, '--force'), /Forced, although shapes.txt/);
+    assert.equal((await anyone(`GET /stops/${STOP.id}`)).body.streetSide, '');
+  });
+
   await t.test('a mistake gets its cause', async () => {
     await assert.rejects(backend.admin('moderator', 'nobody@example.org'), /No account has the email/);
-    await assert.rejects(backend.admin('constructor', 'x'), /Usage/);
+    await assert.rejects(backend.admin('constructor', 'x'), /Usage: npm run admin/);
   });
+});
+
+test("the installed command's help names itself", () => {
+  const help = execFileSync(process.execPath, [join(ROOT, 'bin/bus-stop-navigator.mjs'), 'admin', '--help']);
+  assert.match(String(help), /^Usage: bus-stop-navigator admin COMMAND/);
 });

@@ -8,7 +8,7 @@ import { feedFolder, startService } from './support/service';
 const FULL = [11, 3, 1, 5, 12];
 const SHORT = [11, 3, 1, 5];
 
-/** Route 70 inbound gains trips that share calls, signs or neither. Each numbers its calls in steps of `step`. */
+/** Route 70 inbound gains trips that share stops, signs or neither. Each numbers its stops in steps of `step`. */
 function addTrips(tables) {
   const trips = [
     ['Lighthouse Pk', FULL, 1],
@@ -20,17 +20,17 @@ function addTrips(tables) {
   trips.forEach(([headsign, stops, step], index) => {
     const trip = { route_id: '70', trip_id: `extra-${index}`, direction_id: 1, shape_id: 'sample-70-1' };
     tables['trips.txt'].push({ ...trip, trip_headsign: headsign });
-    for (const [call, stop] of stops.entries()) {
+    for (const [order, stop] of stops.entries()) {
       tables['stop_times.txt'].push({
         trip_id: trip.trip_id,
         stop_id: `sample-${stop}`,
-        stop_sequence: (call + 1) * step,
+        stop_sequence: (order + 1) * step,
       });
     }
   });
 }
 
-test('the most common trip names the destination, in whatever order calls and shapes are listed', async (t) => {
+test('the most common trip names the destination, in whatever order stop times and shapes are listed', async (t) => {
   const { anyone, importFrom } = await startService(t, { source: await feedFolder(addTrips) });
   const allStops = async () => (await anyone('GET /stops/nearby?lat=42.4&lon=-70.7&limit=100')).body;
   const clean = await allStops();

@@ -16,7 +16,7 @@ import { localSettings, ROOT, startBackend } from './support/spawn';
 
 const renamedFeed = () =>
   feedFolder((tables) => tables['stops.txt'].forEach((stop) => (stop.stop_name = 'New name')));
-const stopName = async (call) => (await call(`GET /stops/${STOP.id}`)).body.name;
+const stopName = async (ask) => (await ask(`GET /stops/${STOP.id}`)).body.name;
 
 async function started(t, options) {
   const backend = await startBackend(options);
@@ -97,6 +97,19 @@ test('stops a day old are imported again, and serve until that is done', async (
   download.end(await zipOf(await renamedFeed()));
   await eventually(async () => (await stopName(client(backend.url))) === 'New name');
   await eventually(() => /Reading stop_times.txt.*Imported 14 stops/s.test(backend.output()));
+});
+
+test('an upgraded server imports again at once', async (t) => {
+  const dataDir = tempFolder();
+  const sqlite = new Sqlite(databasePath(dataDir));
+  sqlite.exec(readFileSync(join(__dirname, 'fixtures/version-1.sql'), 'utf8'));
+  sqlite.prepare("REPLACE INTO meta VALUES ('importedAt', ?)").run(new Date().toISOString());
+  sqlite.exec("REPLACE INTO meta VALUES ('kind', 'real')").close();
+
+  const anyone = client(
+    (await started(t, { gtfsSource: await feedFolder(), env: { DATA_DIR: dataDir } })).url,
+  );
+  await eventually(async () => (await anyone(`GET /stops/${STOP.id}`)).body.busHeadingDeg === 90);
 });
 
 test('the stops are in memory before the first request', async (t) => {

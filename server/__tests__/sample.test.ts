@@ -31,6 +31,18 @@ test('the sample is as described, also after a restart, and takes no real feed',
   const clues = nearest.clues.map((clue) => `${clue.approachBearingDeg}:${clue.distanceFromSignFt}`);
   assert.deepEqual(clues, ['90:60', '90:20', '90:0', '270:45', '270:0']);
   assert.equal(stops.find(({ id }) => id === SAMPLE_STOP_IDS.withoutClues).clueCount, 0);
+  assert.deepEqual(
+    [nearest, twin].map(({ street, town, busHeadingDeg }) => [street, town, busHeadingDeg]),
+    [
+      ['Harbor Street', 'Saltmarsh', 90],
+      ['Harbor Street', 'Saltmarsh', 270],
+    ],
+  );
+  assert.deepEqual(
+    stops.filter((stop) => stop.inRoadway).map(({ id }) => id),
+    [SAMPLE_STOP_IDS.inRoadway],
+  );
+  assert.match(stops.find(({ id }) => id === SAMPLE_STOP_IDS.berth).spokenName, /, Busway Berth A1$/);
 
   const buses = (await anyone(`GET /stops/${nearest.id}/predictions`)).body;
   for (const id of nearest.routeIds) assert.ok(buses.filter(({ routeId }) => routeId === id).length >= 3);

@@ -1,6 +1,7 @@
 import { inBatches } from './batches';
 import { recordImport } from './last-import';
 import { readJsonMeta, writeMeta } from './meta';
+import { checkSites } from './sites';
 import { bit, type Db, type Tables } from './tables';
 import type { Stop, StopRoute } from '../../src/core/models/stop';
 import {
@@ -11,8 +12,11 @@ import {
   toStop,
 } from '../stops/network';
 
-/** Makes this the network, in one transaction. Stops that are gone are hidden, and keep their clues. */
-export function replaceNetwork(db: Db, network: BusNetwork): Promise<void> {
+/**
+ * Makes this the network, in one transaction. Stops that are gone are hidden, and keep their clues.
+ * Gives what is withheld from riders because its stop has moved.
+ */
+export function replaceNetwork(db: Db, network: BusNetwork): ReturnType<typeof checkSites> {
   const rows = network.stops.map((stop) => ({
     ...stop,
     outdoor: bit(stop.outdoor),
@@ -27,6 +31,7 @@ export function replaceNetwork(db: Db, network: BusNetwork): Promise<void> {
     await writeMeta(trx, 'trips', JSON.stringify(network.tripGroups));
     await writeMeta(trx, 'importedAt', new Date().toISOString());
     await recordImport(trx, 'imported');
+    return checkSites(trx);
   });
 }
 

@@ -1,9 +1,15 @@
 import * as z from 'zod';
 
 import { NO_CONTENT } from './shapes';
+import { lastImportSchema } from '../db/last-import';
 import type { Api, Context } from '../http/context';
 
-const healthSchema = z.object({ status: z.literal('ok'), stops: z.int(), sample: z.boolean() });
+const healthSchema = z.object({
+  status: z.literal('ok'),
+  stops: z.int(),
+  sample: z.boolean(),
+  lastImport: lastImportSchema.nullable(),
+});
 
 export function healthRoutes(api: Api, { directory, settings }: Context): void {
   api.get(
@@ -13,6 +19,7 @@ export function healthRoutes(api: Api, { directory, settings }: Context): void {
       status: 'ok' as const,
       stops: (await directory.catalog()).size,
       sample: settings.kind === 'sample',
+      lastImport: await directory.lastImport(),
     }),
   );
 

@@ -50,5 +50,8 @@ export const sampleTables = (): Record<string, Record<string, string | number>[]
 
 export async function writeFeed(folder: string, tables: ReturnType<typeof sampleTables>): Promise<void> {
   await mkdir(folder, { recursive: true });
-  for (const [name, rows] of Object.entries(tables)) await writeFile(join(folder, name), Papa.unparse(rows));
+  for (const [name, rows] of Object.entries(tables)) {
+    const columns = [...new Set(rows.flatMap((row) => Object.keys(row)))];
+    await writeFile(join(folder, name), Papa.unparse(rows, { columns }));
+  }
 }

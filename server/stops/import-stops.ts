@@ -51,7 +51,13 @@ export async function importStops(
     );
     const { summary, doubts } = compareStops(await loadServedStops(db), network.stops);
     if (doubts.length > 0) doubt(doubts.join(', and '));
-    await replaceNetwork(db, network);
+    const { clues, beaconStopIds } = await replaceNetwork(db, network);
+    if (clues > 0) report(`Clues withheld for a moderator to check, because their stops moved: ${clues}`);
+    if (beaconStopIds.length > 0) {
+      report(
+        `Beacons withheld at stops that moved, until their file is loaded again: ${beaconStopIds.join(', ')}`,
+      );
+    }
     report(`Imported ${network.stops.length} stops: ${summary}.`);
   } catch (cause) {
     await recordImport(db, cause instanceof SuspectFeed ? 'refused' : 'failed');

@@ -1,19 +1,10 @@
 import type { Stop } from '../../src/core/models/stop';
-import { degreesApart, metersBetween } from '../../src/core/utils/geometry';
 import { spokenName } from '../../src/core/wording/spoken-names';
 
-/** Clues written for a sign that has moved farther than this may mislead. */
-const MOVED_M = 10;
+type FeedField = 'id' | 'name' | 'lat' | 'lon' | 'town' | 'stationId' | 'outdoor' | 'routes';
+type StreetField = 'street' | 'streetSide' | 'busHeadingDeg' | 'inRoadway';
 
-type StopPosition = Pick<Stop, 'lat' | 'lon' | 'busHeadingDeg'>;
-
-export interface NetworkStop
-  extends
-    StopPosition,
-    Pick<
-      Stop,
-      'id' | 'name' | 'streetSide' | 'street' | 'town' | 'inRoadway' | 'stationId' | 'outdoor' | 'routes'
-    > {
+export interface NetworkStop extends Pick<Stop, FeedField | StreetField> {
   /** Its busway or berth; empty for most stops. */
   platform: string;
 }
@@ -47,23 +38,10 @@ export interface StoredNetwork extends Omit<BusNetwork, 'tripGroups'> {
   removedIds: Set<string>;
 }
 
-/** Whether a stop now stands elsewhere, or on the other side of the street. */
-export function hasMoved(from: StopPosition, to: StopPosition): boolean {
-  const [before, after] = [from.busHeadingDeg, to.busHeadingDeg];
-  return (
-    metersBetween(from, to) > MOVED_M ||
-    (before !== null && after !== null && degreesApart(before, after) > 90)
-  );
-}
-
-/** "Sullivan Square, Lower Busway Berth C4". */
-export const spokenStopName = ({ name, platform }: Pick<NetworkStop, 'name' | 'platform'>): string =>
-  spokenName(platform ? `${name}, ${platform}` : name);
-
 /** The stop as the feed has it, before clues, beacons and its neighbour are added. */
 export const toStop = ({ platform, ...stop }: NetworkStop): Stop => ({
   ...stop,
-  spokenName: spokenStopName({ name: stop.name, platform }),
+  spokenName: spokenName(platform ? `${stop.name}, ${platform}` : stop.name),
   routeIds: [...new Set(stop.routes.map((route) => route.routeId))],
   beaconPilot: false,
   beacons: [],

@@ -1,4 +1,5 @@
-import { hasMoved, type NetworkStop } from './network';
+import type { NetworkStop } from './network';
+import { stopMove } from './stop-move';
 
 /** A new season changes under a hundredth of the stops. A feed that changes this many is more likely broken. */
 const SUSPECT_SHARE = 0.1;
@@ -13,7 +14,7 @@ export function compareStops(before: NetworkStop[], after: NetworkStop[]): StopC
   const afterById = new Map(after.map((stop) => [stop.id, stop]));
   const kept = before.flatMap((old) => (afterById.has(old.id) ? { old, next: afterById.get(old.id)! } : []));
   const removed = before.length - kept.length;
-  const moved = kept.filter(({ old, next }) => hasMoved(old, next)).length;
+  const moved = kept.filter(({ old, next }) => stopMove(old, next)).length;
   const sidesLost = kept.filter(({ old, next }) => old.streetSide !== '' && next.streetSide === '').length;
   const unplaced = after.filter(({ lat, lon }) => lat === 0 && lon === 0).length;
 

@@ -5,12 +5,12 @@ import { getOrCreate } from '../../../src/core/utils/collections';
 
 const REST_OF_WEEK = 6;
 
-/** Today, if any service is running. Otherwise a day in the last week that has ended, or else in the first to come. */
+/** Today, unless the feed has expired or is yet to start. Then it is a day that shows its last or first whole week. */
 function dayToShow(services: Service[], today: Day): Day {
-  const begun = services.filter(({ first }) => first <= today);
+  const endOf = (some: Service[]): Day => Math.max(...some.map(({ last }) => last));
   const start = Math.min(...services.map(({ first }) => first));
-  const end = Math.max(...(begun.length > 0 ? begun : services).map(({ last }) => last));
-  if (today < start) return Math.min(end, start + REST_OF_WEEK);
+  if (today < start) return Math.min(endOf(services), start + REST_OF_WEEK);
+  const end = endOf(services.filter(({ first }) => first <= today + REST_OF_WEEK));
   return today > end ? Math.max(start, end - REST_OF_WEEK) : today;
 }
 
