@@ -13,9 +13,11 @@ export const network = {
   /** Answers to requests that match wait for `release`. */
   slow: null as RegExp | null,
   held: [] as (() => void)[],
+  /** By request line, changes to an answer's `status`, `headers` or `data`, for what the sample's feed never says. */
+  edits: {} as Record<string, (body: any) => object>,
 };
 
-export const resetNetwork = () => Object.assign(network, { requests: [], slow: null, held: [] });
+export const resetNetwork = () => Object.assign(network, { requests: [], slow: null, held: [], edits: {} });
 export const requestsLike = (pattern) => network.requests.filter(({ line }) => pattern.test(line));
 
 const CONNECTIONS = {
@@ -35,6 +37,7 @@ axios.defaults.adapter = async (config) => {
   const line = `${config.method?.toUpperCase()} ${config.url}`;
   network.requests.push({ line, params: config.params, token: config.headers.Authorization as string });
   const hold = network.slow?.test(line) && new Promise<void>((release) => network.held.push(release));
+  const edit = network.edits[line];
   const send = () => {
     // Real time must not time a request out: the test's clock is the only one.
     const sending = overHttp({ ...config, timeout: 0, proxy: false }).finally(() => inFlight.delete(sending));
@@ -43,7 +46,7 @@ axios.defaults.adapter = async (config) => {
   };
   const response = await CONNECTIONS[phone.connection](config, send);
   await hold;
-  return response;
+  return { ...response, ...edit?.(JSON.parse(response.data)) };
 };
 
 /** Waits for the answers that are on their way. False if there were none. */
