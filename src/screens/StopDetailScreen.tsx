@@ -6,7 +6,6 @@ import { OpenAlternatives } from '@/components/transit/OpenAlternatives';
 import { ReportButton } from '@/components/transit/ReportButton';
 import { StartGuidanceButton } from '@/components/transit/StartGuidanceButton';
 import { StopArrivals } from '@/components/transit/StopArrivals';
-import { UncheckedClosures } from '@/components/transit/UncheckedClosures';
 import { Warnings } from '@/components/transit/Warnings';
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
@@ -20,7 +19,7 @@ import { distanceToStop } from '@/core/wording/stop-words';
 import { useRiderPosition } from '@/hooks/use-rider-position';
 import { useSpoken } from '@/hooks/use-spoken';
 import { useStop } from '@/hooks/use-stop';
-import { useWarnings } from '@/hooks/use-warnings';
+import { useClosuresUnchecked, useWarnings } from '@/hooks/use-warnings';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/navigation/route-types';
 import { useUser } from '@/stores/account';
@@ -32,11 +31,12 @@ export function StopDetailScreen({ navigation, route }: ScreenProps<'StopDetail'
   const alerts = useWarnings(stop);
   const warnings = alerts.filter(isAboutStop).map(({ text }) => text);
   const notices = alerts.filter((alert) => !isAboutStop(alert));
+  const unchecked = useClosuresUnchecked() && t('alert.unchecked');
   const { fix } = useRiderPosition();
   const units = useSettings((settings) => settings.units);
   const role = useUser()?.role ?? 'rider';
   // A warning can arrive after the rider has swiped past its place.
-  useSpoken(stop ? joinSentences([...warnings, ...notices.map(({ lead }) => lead)]) : problem);
+  useSpoken(stop ? joinSentences([...warnings, ...notices.map(({ lead }) => lead), unchecked]) : problem);
 
   if (!stop) {
     return (
@@ -76,7 +76,7 @@ export function StopDetailScreen({ navigation, route }: ScreenProps<'StopDetail'
           {notices.map(({ text }) => (
             <Callout key={text}>{text}</Callout>
           ))}
-          <UncheckedClosures />
+          {unchecked && <Callout tone="warning">{unchecked}</Callout>}
           <StartGuidanceButton
             label={t('stop.start')}
             warnings={warnings}
