@@ -63,9 +63,10 @@ export function withSaved(
   route: RouteToSave,
   id: string,
   now: string,
+  userId: string | null = null,
 ): RouteRecord[] {
   const existing = findSaved(records, route);
-  const before = existing ?? { userId: null, sortOrder: Infinity, useCount: 0, deleted: false };
+  const before = existing ?? { userId, sortOrder: Infinity, useCount: 0, deleted: false };
   const entry = { ...before, ...route, id, lastUsedAt: now };
   return withEntries(
     existing ? withDeleted(records, existing.id) : records,
@@ -89,13 +90,12 @@ export const withUse = (
     isListed(record) && used(record) ? { ...record, useCount: record.useCount + 1, lastUsedAt: now } : record,
   );
 
-/** Routes saved with no account join this one. Other accounts' are set aside until they sign in here again. */
+/** Routes saved with no account join this one, in their order. Other accounts' are set aside until they sign in again. */
 export const withOwner = (records: RouteRecord[], userId: string): RouteRecord[] =>
-  records.map(({ setAside, ...record }) =>
-    record.userId === null || record.userId === userId
-      ? { ...record, userId }
-      : { ...record, setAside: true },
-  );
+  records.map(({ setAside, ...record }) => {
+    if (record.userId === null) return { ...record, userId, reordered: true };
+    return record.userId === userId ? record : { ...record, setAside: true };
+  });
 
 /** The entry's route at a stop: by its id, or failing that by the name on the bus. */
 export function routeAt(stop: Stop, entry: SavedRoute): StopRoute | undefined {

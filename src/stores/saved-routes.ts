@@ -52,8 +52,7 @@ const mergeWithBackup = oneAtATime(async () => {
 
 /** Resolves to whether the change reached storage. */
 function change(next: RouteRecord[]): Promise<boolean> {
-  const userId = currentUserId();
-  const stored = savedRoutes.set(userId ? withOwner(next, userId) : next);
+  const stored = savedRoutes.set(next);
   void mergeWithBackup();
   return stored;
 }
@@ -74,10 +73,8 @@ export function retryFailedBackup(): void {
 }
 
 export function saveRoute(route: RouteToSave, replacing?: SavedRoute): Promise<boolean> {
-  const records = savedRoutes.get();
-  return change(
-    withSaved(replacing ? withDeleted(records, replacing.id) : records, route, randomUUID(), now()),
-  );
+  const records = replacing ? withDeleted(savedRoutes.get(), replacing.id) : savedRoutes.get();
+  return change(withSaved(records, route, randomUUID(), now(), currentUserId()));
 }
 
 export const deleteSavedRoute = (id: string): Promise<boolean> => change(withDeleted(savedRoutes.get(), id));

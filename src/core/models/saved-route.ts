@@ -26,7 +26,7 @@ export type SavedRoute = z.infer<typeof savedRouteSchema>;
 export const routeRecordSchema = savedRouteSchema.extend({
   /** It belongs to an account other than the last one to sign in on this phone. */
   setAside: z.boolean().optional(),
-  /** The rider has changed the order since the last backup. */
+  /** Its place in the list is newer than the backup's order. */
   reordered: z.boolean().optional(),
 });
 export type RouteRecord = z.infer<typeof routeRecordSchema>;
