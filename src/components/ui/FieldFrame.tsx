@@ -1,11 +1,14 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, RefObject } from 'react';
 import { View } from 'react-native';
 
+import { Phrase } from './Phrase';
 import { Text } from './Text';
 
 interface Props {
   label?: string;
   error?: string;
+  /** For a field that cannot be given focus: while it has an error, its label takes focus in its place. */
+  labelRef?: RefObject<unknown>;
   children: ReactNode;
 }
 
@@ -13,13 +16,20 @@ interface Props {
 export const fieldName = (label: string, error?: string): string => (error ? `${label}. ${error}` : label);
 
 /** Shows a field's label and error. They are hidden from screen readers, which hear them in its name. */
-export function FieldFrame({ label, error, children }: Props): ReactElement {
+export function FieldFrame({ label, error, labelRef, children }: Props): ReactElement {
+  const shownLabel = label && (
+    <Text aria-hidden variant="strong">
+      {label}
+    </Text>
+  );
   return (
     <View className="gap-1">
-      {label && (
-        <Text aria-hidden variant="strong">
-          {label}
-        </Text>
+      {label && error && labelRef ? (
+        <Phrase spoken={fieldName(label, error)} focusRef={labelRef}>
+          {shownLabel}
+        </Phrase>
+      ) : (
+        shownLabel
       )}
       {children}
       {error && (

@@ -22,13 +22,11 @@ export function HeaderBar({ title, headingRef, onBack }: Props): ReactElement {
     <View
       className={`min-h-16 bg-header p-2 ${stacked ? 'flex-col-reverse' : 'flex-row-reverse items-center'}`}
     >
-      <Heading
-        level={1}
-        focusRef={headingRef}
-        className={`px-2 text-on-header ${stacked ? '' : 'flex-1 text-xl'}`}
-      >
-        {title}
-      </Heading>
+      <View className={stacked ? 'px-2' : 'flex-1 px-2'}>
+        <Heading level={1} focusRef={headingRef} className={`text-on-header ${stacked ? '' : 'text-xl'}`}>
+          {title}
+        </Heading>
+      </View>
       {onBack && (
         <Control
           name={t('common.back')}

@@ -26,13 +26,10 @@ export function Select({ label, options, value, error, onChange, focusRef }: Pro
     fontSize: TEXT_SIZE * Math.min(useTextScale(), MOST_SCALE),
   };
   // Only the browser's picker is itself a view that can take focus.
-  const [pickerRef, frameRef] = Platform.OS === 'web' ? [focusRef, undefined] : [undefined, focusRef];
+  const [pickerRef, labelRef] = Platform.OS === 'web' ? [focusRef, undefined] : [undefined, focusRef];
   return (
-    <FieldFrame label={label} error={error}>
-      <View
-        ref={frameRef as RefObject<View>}
-        className={`rounded-xl border-2 px-2 ${error ? 'border-danger' : 'border-edge'}`}
-      >
+    <FieldFrame label={label} error={error} labelRef={labelRef}>
+      <View className={`rounded-xl border-2 px-2 ${error ? 'border-danger' : 'border-edge'}`}>
         <Picker
           ref={pickerRef as RefObject<Picker<string>>}
           accessibilityLabel={fieldName(label, error)}

@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 
+import { t } from '@/i18n';
+
 interface Props {
   name: string;
   valueText: string;
@@ -12,7 +14,6 @@ interface Props {
   children: ReactNode;
 }
 
-const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const KEY_ACTIONS: Record<string, string> = {
   ArrowUp: 'increment',
   ArrowRight: 'increment',
@@ -20,7 +21,7 @@ const KEY_ACTIONS: Record<string, string> = {
   ArrowLeft: 'decrement',
 };
 
-/** An adjustable element: a screen reader's swipe up or down, or an arrow key, steps through a list. */
+/** An adjustable element: a screen reader's swipe up or down, or an arrow key, steps through the clues. */
 export function Stepper({
   name,
   valueText,
@@ -54,7 +55,11 @@ export function Stepper({
       accessibilityRole="adjustable"
       accessibilityLabel={name}
       aria-valuetext={valueText}
-      accessibilityActions={ACTIONS}
+      // iOS also lists these in its actions menu.
+      accessibilityActions={[
+        { name: 'increment', label: t('walk.next') },
+        { name: 'decrement', label: t('walk.previous') },
+      ]}
       onAccessibilityAction={({ nativeEvent }) => act(nativeEvent.actionName)}
       {...(web as object)}
     >
