@@ -1,19 +1,29 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { AppState, Platform, Vibration } from 'react-native';
 
-const STYLES = {
-  light: ImpactFeedbackStyle.Light,
-  medium: ImpactFeedbackStyle.Medium,
-  heavy: ImpactFeedbackStyle.Heavy,
+/** The longest buzz still leaves a gap at the fastest rate, 200 ms. iOS ignores a buzz's length. */
+const STRENGTHS = {
+  light: { impact: ImpactFeedbackStyle.Light, buzzMs: 60 },
+  medium: { impact: ImpactFeedbackStyle.Medium, buzzMs: 100 },
+  heavy: { impact: ImpactFeedbackStyle.Heavy, buzzMs: 150 },
 };
+
+type Strength = keyof typeof STRENGTHS;
 
 let timer: ReturnType<typeof setInterval> | undefined;
 
+/** Android's impacts are too faint to feel through a coat, and iOS plays them only for the active app. */
+function pulse(strength: Strength): void {
+  const { impact, buzzMs } = STRENGTHS[strength];
+  if (Platform.OS === 'android' || AppState.currentState !== 'active') return Vibration.vibrate(buzzMs);
+  // Proximity is also shown and spoken, so a phone with no motor needs no message.
+  impactAsync(impact).catch(() => {});
+}
+
 /** Vibrates at a steady rate until told otherwise. Null stops it. */
-export function setPulses(intervalMs: number | null, strength: keyof typeof STYLES = 'light'): void {
+export function setPulses(intervalMs: number | null, strength: Strength = 'light'): void {
   clearInterval(timer);
   if (intervalMs === null) return;
-  // Proximity is also shown and spoken, so a phone with no motor needs no message.
-  const pulse = (): void => void impactAsync(STYLES[strength]).catch(() => {});
-  pulse();
-  timer = setInterval(pulse, intervalMs);
+  pulse(strength);
+  timer = setInterval(() => pulse(strength), intervalMs);
 }

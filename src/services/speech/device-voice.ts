@@ -9,6 +9,9 @@ interface Speaking {
   byScreenReader: boolean;
 }
 
+/** On Android, expo-speech takes the whole tag for a language, and would fall back to the phone's own. */
+const language = Platform.OS === 'android' ? 'en' : 'en-US';
+
 let screenReaderOn = false;
 let speaking: Speaking | undefined;
 let estimatedEnd: ReturnType<typeof setTimeout> | undefined;
@@ -43,7 +46,7 @@ function speak(utterance: Utterance, onEnd: Speaking['onEnd']): void {
       ...(priority === 'urgent' && { priority: 'high' }),
     });
     if (Platform.OS === 'android') estimatedEnd = setTimeout(onDone, speakingMs(text));
-  } else if (aloud) Speech.speak(text, { language: 'en-US', onDone, onStopped: onCutOff, onError: onCutOff });
+  } else if (aloud) Speech.speak(text, { language, onDone, onStopped: onCutOff, onError: onCutOff });
   else onDone();
 }
 
