@@ -1,10 +1,25 @@
 import Constants from 'expo-constants';
-import { Platform } from 'react-native';
+import { Image, Platform } from 'react-native';
 
 import type { LatLon } from '@/core/utils/geometry';
 
-/** The web build calls the server that served it. A phone build is told where its backend is. */
-export const apiUrl = (): string => (process.env.EXPO_PUBLIC_API_URL ?? '').replace(/\/+$/, '');
+import anyAsset from '../../../assets/arrival.wav';
+
+const DEVELOPMENT_PORT = 8080;
+
+/** `npm start` on the machine that serves a development build its assets. */
+function developmentUrl(): string {
+  const host = /^http:\/\/([^/]+):\d+\//.exec(Image.resolveAssetSource(anyAsset).uri)?.[1] ?? 'localhost';
+  return `http://${host}:${DEVELOPMENT_PORT}`;
+}
+
+/** The web build asks the server that served it. Metro refuses a release build for a phone with no address. */
+export function apiUrl(): string {
+  const given = String(process.env.EXPO_PUBLIC_API_URL ?? '')
+    .trim()
+    .replace(/\/+$/, '');
+  return given || (__DEV__ && Platform.OS !== 'web' ? developmentUrl() : '');
+}
 
 /** Where the simulated walker starts. The server marks the page this way only when it serves the sample. */
 export function sampleStart(): LatLon | null {
