@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withInfoPlist } from 'expo/config-plugins';
 
 import palette from './src/components/ui/palette.json';
 import en from './src/locales/parts/device.json';
@@ -19,7 +20,11 @@ const config: ExpoConfig = {
     // A backup would copy the session token off the phone.
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/icon.png', backgroundColor: palette.light.header },
-    permissions: ['android.permission.VIBRATE'],
+    permissions: [
+      'android.permission.VIBRATE',
+      // expo-task-manager delivers each fix as a persisted job, and crashes without this.
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+    ],
     // Expo's template asks for these, and the app uses none.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
@@ -37,7 +42,10 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: en.app.locationPermission,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // The library links CoreMotion, and Apple refuses an upload that gives no purpose for it.
+        motionUsagePermission: en.app.motionPermission,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
       },
     ],
     [
@@ -50,4 +58,8 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+// expo-task-manager adds an unused `fetch` mode, and expo-audio's switch would also add an Android media service.
+export default withInfoPlist(config, (mod) => {
+  mod.modResults.UIBackgroundModes = ['audio', 'location'];
+  return mod;
+});

@@ -1,3 +1,5 @@
+import '@/services/position/background-task';
+
 import { registerRootComponent } from 'expo';
 
 import { App } from './App';

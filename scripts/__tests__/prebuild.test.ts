@@ -37,18 +37,24 @@ before(() => {
 });
 after(() => rmSync(project, { recursive: true, force: true }));
 
-test('iOS asks for location while in use and Bluetooth, in our words, and for nothing else', () => {
+test('iOS asks for location while in use, motion and Bluetooth, in our words, and for nothing else', () => {
   const asked = [...plist().matchAll(/<key>(\w+UsageDescription)<\/key>\s*<string>(.*?)<\/string>/g)];
   assert.deepEqual(Object.fromEntries(asked.map(([, key, text]) => [key, text])), {
     NSBluetoothAlwaysUsageDescription:
       'Bluetooth finds the beacon on a bus stop sign, so your phone can vibrate as you near it.',
     NSLocationWhenInUseUsageDescription:
-      'Your location finds nearby bus stops and guides you to the sign. It is used only while the app is open.',
+      'Your location finds nearby bus stops and guides you to the sign. It is used only while the app is open or guiding you.',
+    NSMotionUsageDescription:
+      'Motion sensors tell which way your phone points, so directions can be given as a clock hour.',
   });
-  assert.doesNotMatch(plist(), /UIBackgroundModes/);
 });
 
-test('Android asks for location, Bluetooth and vibration, with no microphone or background location', () => {
+test('iOS may locate and speak behind the lock, and do nothing else there', () => {
+  const [, modes] = /<key>UIBackgroundModes<\/key>\s*<array>(.*?)<\/array>/s.exec(plist());
+  assert.deepEqual(modes.match(/(?<=<string>)\w+/g), ['audio', 'location']);
+});
+
+test('Android asks for a location service that shows itself, and no microphone or background location', () => {
   const kept = manifest()
     .match(/<uses-permission[^>]*>/g)
     .filter((tag) => !tag.includes('tools:node="remove"'))
@@ -60,8 +66,11 @@ test('Android asks for location, Bluetooth and vibration, with no microphone or 
     'BLUETOOTH_ADMIN',
     'BLUETOOTH_CONNECT',
     'BLUETOOTH_SCAN',
+    'FOREGROUND_SERVICE',
+    'FOREGROUND_SERVICE_LOCATION',
     'INTERNET',
     'MODIFY_AUDIO_SETTINGS',
+    'RECEIVE_BOOT_COMPLETED',
     'VIBRATE',
   ]);
 });

@@ -2,8 +2,8 @@ import { create } from 'zustand';
 
 import type { Fix } from '@/core/models/position';
 import { metersBetween } from '@/core/utils/geometry';
-import { watchForeground } from '@/services/device/app-state';
-import type { LocationAccess } from '@/services/position/position-source';
+import { isInFront, watchForeground } from '@/services/device/app-state';
+import { type LocationAccess, watchAccess } from '@/services/position/position-source';
 import { riderPosition } from '@/services/position/sensors';
 
 /** Lists show rounded distances, so smaller changes would only re-render them and re-trigger screen readers. */
@@ -34,22 +34,28 @@ export function noteFix(fix: Fix): void {
   usePosition.setState({ fix: noticeable ? fix : last, watchedUntilMs: Date.now() });
 }
 
-function watchPosition(checkAccess: () => Promise<LocationAccess>): () => void {
+function watchPosition(
+  checkAccess: () => Promise<LocationAccess>,
+  onAccessChange = (): void => {},
+): () => void {
+  const source = riderPosition();
+  const cleanups: (() => void)[] = [];
   let active = true;
-  let stopFixes = (): void => {};
   if (Date.now() - usePosition.getState().watchedUntilMs > FORGET_AFTER_MS)
     usePosition.setState({ fix: null });
 
-  checkAccess().then(async (access) => {
-    if (!active || access !== 'granted') return;
-    stopFixes = riderPosition().watchFixes(noteFix, checkLocationAccess);
-    const recent = await riderPosition().recentFix();
+  void checkAccess().then(async (access) => {
+    if (!active) return;
+    cleanups.push(watchAccess(source, access, onAccessChange));
+    if (access !== 'granted') return;
+    cleanups.push(source.watchFixes(noteFix));
+    const recent = await source.recentFix();
     if (active && recent && !usePosition.getState().fix) noteFix(recent);
   });
 
   return () => {
     active = false;
-    stopFixes();
+    cleanups.forEach((cleanup) => cleanup());
     if (usePosition.getState().fix) usePosition.setState({ watchedUntilMs: Date.now() });
   };
 }
@@ -57,16 +63,19 @@ function watchPosition(checkAccess: () => Promise<LocationAccess>): () => void {
 /** Gets a fix ready for Home. It asks for nothing and records no refusal, since the rider may not have been asked yet. */
 export const warmUpPosition = (): (() => void) => watchPosition(() => riderPosition().access(false));
 
-/** Follows the rider while the app is in front. Coming back from Settings checks access again. */
+/** Follows the rider while the app is in front, starting afresh when it returns or when access changes. */
 export function followRider(): () => void {
-  const ask = (): Promise<LocationAccess> => checkLocationAccess({ ask: true });
-  let stop = watchPosition(ask);
-  const stopListening = watchForeground((inFront) => {
-    stop();
-    stop = inFront ? watchPosition(ask) : () => {};
-  });
+  let stop: (() => void) | undefined;
+
+  function restart(): void {
+    stop?.();
+    stop = isInFront() ? watchPosition(() => checkLocationAccess({ ask: true }), restart) : undefined;
+  }
+
+  restart();
+  const stopListening = watchForeground(restart);
   return () => {
-    stop();
+    stop?.();
     stopListening();
   };
 }

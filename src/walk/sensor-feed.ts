@@ -1,5 +1,8 @@
 import type { GuidanceInput } from '@/core/guidance';
-import { watchForeground } from '@/services/device/app-state';
+import type { Fix } from '@/core/models/position';
+import { beaconMayNeedScreen } from '@/services/beacon';
+import { isInFront, watchForeground } from '@/services/device/app-state';
+import { type LocationAccess, watchAccess } from '@/services/position/position-source';
 import type { WalkSensors } from '@/services/position/sensors';
 
 export interface SensorFeed {
@@ -7,64 +10,114 @@ export interface SensorFeed {
   close(): void;
 }
 
-/** Turns the sensors and the clock into engine input. Nothing runs while the app is not in front. */
+/** A switch for something whose `start` returns the way to stop it. Setting it as it already is does nothing. */
+function switchFor(start: () => () => void): (on: boolean) => void {
+  let stop: (() => void) | undefined;
+  return (on) => {
+    if (on === Boolean(stop)) return;
+    stop?.();
+    stop = on ? start() : undefined;
+  };
+}
+
+/**
+ * Turns the sensors and the clock into engine input, also with the phone locked. Where the phone does not allow
+ * that, guidance pauses until the app is back in front.
+ */
 export function openSensorFeed(
   { position, scanner, release }: WalkSensors,
   stopId: string,
   send: (input: GuidanceInput) => void,
 ): SensorFeed {
-  let stopWatches: (() => void)[] = [];
+  let open = true;
+  let background: 'starting' | 'running' | 'refused' = 'starting';
+  let locationAllowed = true;
   let scanWanted = false;
-  let scanning = false;
+  let beaconNoticeDue = beaconMayNeedScreen;
 
-  function syncScan(): void {
-    const shouldScan = scanWanted && stopWatches.length > 0;
-    if (shouldScan === scanning) return;
-    scanning = shouldScan;
-    if (shouldScan) scanner.start(stopId).catch(() => send({ type: 'beaconUnavailable' }));
-    else scanner.stop();
+  const sendTick = (): void => send({ type: 'tick' });
+  const sendFix = (fix: Fix): void => send({ type: 'fix', fix });
+
+  function sendBeaconUnavailable(): void {
+    beaconNoticeDue = false;
+    send({ type: 'beaconUnavailable' });
   }
 
-  function start(): void {
-    const ticking = setInterval(() => send({ type: 'tick' }), 1000);
-    stopWatches = [
-      () => clearInterval(ticking),
-      // The engine notices a failed watch as silence, and says that GPS is lost.
-      position.watchFixes(
-        (fix) => send({ type: 'fix', fix }),
-        () => {},
-      ),
-      position.watchCompass((headingDeg) => send({ type: 'compass', headingDeg })),
-    ];
-    syncScan();
+  const setTicks = switchFor(() => {
+    const timer = setInterval(sendTick, 1000);
+    return () => clearInterval(timer);
+  });
+  const setFixes = switchFor(() => position.watchFixes(sendFix));
+  const setCompass = switchFor(() =>
+    position.watchCompass((headingDeg) => send({ type: 'compass', headingDeg })),
+  );
+  const setScan = switchFor(() => {
+    scanner.start(stopId).catch(sendBeaconUnavailable);
+    return scanner.stop;
+  });
+  const setPaused = switchFor(() => {
+    send({ type: 'pause' });
+    return () => send({ type: 'resume' });
+  });
+
+  function sync(): void {
+    const running = open && (isInFront() || background !== 'refused');
+    const watching = open && isInFront() && locationAllowed;
+    setTicks(running);
+    setFixes(watching);
+    setCompass(watching);
+    // Android will not start the background task from behind Bluetooth's permission dialog.
+    setScan(running && scanWanted && background !== 'starting');
+    if (open) setPaused(!running);
   }
 
-  function stop(): void {
-    stopWatches.forEach((stopWatch) => stopWatch());
-    stopWatches = [];
-    syncScan();
+  function followForeground(inFront: boolean): void {
+    sync();
+    if (inFront || background === 'refused') return;
+    // A phone in a pocket may point any way.
+    send({ type: 'compass', headingDeg: null });
+    if (scanWanted && beaconNoticeDue) {
+      beaconNoticeDue = false;
+      send({ type: 'notice', notice: 'beaconNeedsScreen' });
+    }
   }
 
-  const stopListeners = [
+  function followAccess(access: LocationAccess): void {
+    locationAllowed = access === 'granted';
+    sync();
+    if (access !== 'granted') send({ type: 'locationBlocked', access });
+  }
+
+  // In front, the ordinary watch gives the same fixes sooner.
+  const backgroundWatch = position.watchInBackground?.({
+    onFix: (fix) => !isInFront() && sendFix(fix),
+    onSilence: sendTick,
+  });
+  void Promise.resolve(backgroundWatch?.started).then((started) => {
+    background = started ? 'running' : 'refused';
+    if (open && !started) send({ type: 'notice', notice: 'screenMustStayOn' });
+    sync();
+  });
+
+  const cleanups = [
+    () => backgroundWatch?.stop(),
     scanner.onReading(({ distanceM }) => send({ type: 'beacon', distanceM })),
-    scanner.onUnavailable(() => send({ type: 'beaconUnavailable' })),
-    watchForeground((inFront) => {
-      if (inFront) start();
-      else stop();
-      send({ type: inFront ? 'resume' : 'pause' });
-    }),
+    scanner.onUnavailable(sendBeaconUnavailable),
+    watchForeground(followForeground),
+    watchAccess(position, 'granted', followAccess),
+    release,
   ];
-  start();
+  sync();
 
   return {
     setScanning(wanted) {
       scanWanted = wanted;
-      syncScan();
+      sync();
     },
     close() {
-      stop();
-      stopListeners.forEach((stopListener) => stopListener());
-      release();
+      open = false;
+      sync();
+      cleanups.forEach((cleanup) => cleanup());
     },
   };
 }

@@ -7,7 +7,8 @@ import { act, cleanup, render } from '@testing-library/react-native';
 import { createElement, Profiler } from 'react';
 
 import { awaitAnswers, network, resetNetwork } from './network';
-import { phone, resetPhone } from './phone';
+import { newProcess, phone, reading, resetPhone } from './phone';
+import { freshTimers, runOverdueTimers } from './timers';
 import { cutOffScreenReader } from './voices';
 
 // A launch runs the app's modules afresh. The libraries hold nothing of the app's, so they are loaded once.
@@ -21,7 +22,6 @@ const LIBRARIES = [
   '@react-navigation/native-stack',
   '@react-navigation/bottom-tabs',
   'axios',
-  'expo',
   'expo-constants',
   'i18next',
   'tailwind-merge',
@@ -36,11 +36,16 @@ for (const name of LIBRARIES) {
   jest.doMock(name, () => loaded);
 }
 
-export const renders = { count: 0 };
+let root;
+const expo = Object.create(jest.requireActual('expo'), {
+  registerRootComponent: { value: (component) => (root = component) },
+});
+jest.doMock('expo', () => expo);
 
-/** Drops every timer, and keeps the time of day. */
-const freshTimers = () =>
-  jest.useFakeTimers({ now: Date.now(), doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
+const UPRIGHT = reactNative.Dimensions.get('screen');
+const setScreen = (size) => reactNative.Dimensions.set({ window: size, screen: size });
+
+export const renders = { count: 0 };
 
 beforeEach(() => {
   freshTimers();
@@ -50,6 +55,7 @@ beforeEach(() => {
 
 afterEach(async () => {
   await kill();
+  setScreen(UPRIGHT);
   jest.useRealTimers();
 });
 
@@ -79,16 +85,15 @@ export async function kill() {
   await cleanup();
   freshTimers();
   phone.events.removeAllListeners();
-  phone.saying = { screenReader: [], ownVoice: [] };
-  phone.appState = 'active';
-  phone.storage = storage;
+  Object.assign(phone, newProcess(), { storage });
 }
 
 /** Starts the app, killing it first if it is running. Only what it stored survives. */
 export async function launch() {
   await kill();
   jest.resetModules();
-  const app = createElement(jest.requireActual('../../../App').App);
+  jest.requireActual('../../../index');
+  const app = createElement(root);
   await render(createElement(Profiler, { id: 'app', onRender: () => renders.count++ }, app));
   await happen();
 }
@@ -111,10 +116,34 @@ const becomes = (state) =>
     if (state !== 'active') phone.saying.screenReader = [];
     phone.appState = state;
     phone.events.emit('app change', state);
+    runOverdueTimers();
   });
 
-export const leaveApp = () => becomes('background');
+/** Notification Center or a ringing call. Android's app state does not change for those. */
+export const coverApp = async () => reactNative.Platform.OS === 'ios' && becomes('inactive');
+
+/** Locks the phone, or opens another app. */
+export async function leaveApp() {
+  await coverApp();
+  await becomes('background');
+}
+
 export const returnToApp = () => becomes('active');
+
+export const holdPhone = (way: 'upright' | 'sideways') =>
+  happen(() =>
+    setScreen(way === 'upright' ? UPRIGHT : { ...UPRIGHT, width: UPRIGHT.height, height: UPRIGHT.width }),
+  );
+
+export const pointPhone = (trueHeading) =>
+  happen(() => phone.events.emit('heading', { trueHeading, accuracy: 3 }));
+
+/** A few steps on the spot, with the compass agreeing with GPS, after which Android trusts it. */
+export async function proveCompass() {
+  await pointPhone(90);
+  await pass(5, () => void phone.events.emit('fix', reading({ heading: 90, speed: 1.25 })));
+  await pointPhone(-1);
+}
 
 /** A touch silences the screen reader, except at iOS's high priority, which older versions ignore. */
 export const touchScreen = ({ evenHighPriority = false } = {}) =>

@@ -4,6 +4,7 @@ export * from './backend';
 export * from './network';
 export * from './phone';
 export * from './screen-reader';
+export { timersAreFrozen } from './timers';
 export * from './user';
 export { SAMPLE_SIGN_INS } from '../../../server/sample/facts';
 export * from './stored';

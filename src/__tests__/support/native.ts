@@ -4,34 +4,15 @@ import { randomUUID } from 'node:crypto';
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
 
-import { phone, reading, watch } from './phone';
+import { location, taskManager } from './location';
+import { phone, watch } from './phone';
 import { announce, speech } from './voices';
 
 const fake = (name, exports) => jest.doMock(name, () => ({ __esModule: true, ...exports }));
 const nothing = async () => {};
 
-async function permission() {
-  const rough = phone.location === 'approximate';
-  return {
-    status: ['denied', 'undetermined'].includes(phone.location) ? phone.location : 'granted',
-    [Platform.OS]: {
-      accuracy: { ios: rough ? 'reduced' : 'full', android: rough ? 'coarse' : 'fine' }[Platform.OS],
-    },
-  };
-}
-fake('expo-location', {
-  Accuracy: { BestForNavigation: 6 },
-  hasServicesEnabledAsync: async () => phone.location !== 'off',
-  getForegroundPermissionsAsync: permission,
-  requestForegroundPermissionsAsync: async () => (
-    await phone.prompt,
-    (phone.location = 'granted'),
-    permission()
-  ),
-  getLastKnownPositionAsync: async () => phone.position && reading(),
-  watchPositionAsync: async (_options, listener) => watch('fix', listener),
-  watchHeadingAsync: async (listener) => watch('heading', listener),
-});
+fake('expo-location', location);
+fake('expo-task-manager', taskManager);
 
 fake('react-native/Libraries/Components/AccessibilityInfo/AccessibilityInfo', {
   default: {
@@ -40,17 +21,46 @@ fake('react-native/Libraries/Components/AccessibilityInfo/AccessibilityInfo', {
     isReduceMotionEnabled: async () => false,
     announceForAccessibility: announce,
     announceForAccessibilityWithOptions: announce,
-    sendAccessibilityEvent: ({ props }) => (phone.focus = props.accessibilityLabel ?? props.children),
+    // Only an accessible view or a text field is sure to take focus.
+    sendAccessibilityEvent({ props }) {
+      if (props.accessible || props.onChangeText) phone.focus = props.accessibilityLabel;
+    },
   },
 });
 fake('expo-speech', speech);
 fake('expo-haptics', {
   ImpactFeedbackStyle: { Light: 'light', Medium: 'medium', Heavy: 'heavy' },
-  impactAsync: async (style) => phone.pulses.push({ atMs: Date.now(), style }),
+  async impactAsync(style) {
+    if (Platform.OS === 'ios' && phone.appState !== 'active') return;
+    phone.pulses.push({ atMs: Date.now(), style, faint: Platform.OS === 'android' });
+  },
+});
+fake('react-native/Libraries/Vibration/Vibration', {
+  default: {
+    vibrate(wantedMs) {
+      const ms = Platform.OS === 'ios' ? 400 : wantedMs;
+      const style = ms < 80 ? 'light' : ms < 130 ? 'medium' : 'heavy';
+      phone.pulses.push({ atMs: Date.now(), style, faint: ms < 50 });
+    },
+  },
 });
 fake('expo-audio', {
-  setAudioModeAsync: nothing,
-  createAudioPlayer: () => (phone.players++, { play: () => phone.tones++, remove: () => phone.players-- }),
+  async setAudioModeAsync(mode) {
+    Object.assign(phone.audio, mode, { speakerphone: Platform.OS === 'android' });
+  },
+  setIsAudioActiveAsync: async (active) => void (phone.audio.active = active),
+  createAudioPlayer() {
+    if (phone.audioFault === 'load') throw new Error('Could not load the sound');
+    phone.players++;
+    return {
+      play() {
+        if (phone.audioFault === 'play') throw new Error('Session activation failed');
+        phone.tones++;
+      },
+      remove() {},
+      release: () => phone.players--,
+    };
+  },
 });
 fake('expo-keep-awake', {
   activateKeepAwakeAsync: async (tag) => void (phone.keptAwake = phone.awakeTags.add(tag).size),
@@ -103,9 +113,13 @@ fake('@react-native-community/netinfo', {
   default: {
     configure: (options) => (phone.netInfo = options),
     addEventListener(listener) {
-      const report = () => {
-        const connected = phone.connection !== 'offline';
-        listener({ isConnected: connected, isInternetReachable: connected });
+      const report = async () => {
+        const isConnected = phone.connection !== 'offline' || phone.onlyBackendIsDown;
+        // Android's own verdict comes first, and then that of the probe.
+        listener({ isConnected, isInternetReachable: Platform.OS === 'android' ? isConnected : null });
+        const answered =
+          phone.connection !== 'offline' && (await phone.netInfo.reachabilityTest({ status: 204 }));
+        listener({ isConnected, isInternetReachable: answered });
       };
       report();
       return watch('connection', report).remove;

@@ -2,11 +2,12 @@
 import { Platform } from 'react-native';
 
 import { phone } from './phone';
+import { nativeTimeout } from './timers';
 
 function startNext(voice) {
   const [line] = phone.saying[voice];
   if (!line) return;
-  setTimeout(
+  nativeTimeout(
     () => {
       if (phone.saying[voice][0] !== line) return;
       phone.heardOut.push(phone.saying[voice].shift().text);
@@ -44,6 +45,8 @@ export function announce(text, { queue = false, priority = 'default' } = {}) {
 export const speech = {
   speak(text, { onDone, onStopped }) {
     phone.ownVoice.push(text);
+    const { active, playsInSilentMode } = phone.audio;
+    if (Platform.OS === 'ios' && phone.appState === 'background' && !(active && playsInSilentMode)) return;
     enqueue('ownVoice', { text, onEnd: (finished) => (finished ? onDone : onStopped)?.() });
   },
   stop: async () => cutOff('ownVoice'),

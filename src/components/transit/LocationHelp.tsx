@@ -23,7 +23,7 @@ export function LocationHelp({ access }: { access: Exclude<LocationAccess, 'gran
       <Button
         label={t('location.openSettings')}
         icon={Settings}
-        onPress={() => openLocationSettings(access).catch(explain)}
+        onPress={() => void openLocationSettings(access).catch(explain)}
       />
       {byHand && <Callout>{t('location.byHand')}</Callout>}
     </>

@@ -5,12 +5,11 @@ import { Callout } from '@/components/ui/Callout';
 import { distanceWords } from '@/core/wording/measures';
 import type { NearbyStops } from '@/hooks/use-nearby-stops';
 import { t } from '@/i18n';
-import { fillStopCache, isBeyondCache, useCacheFill } from '@/queries/cache-fill';
 import { type FocusTarget, moveFocus } from '@/services/device/focus';
 import { speak } from '@/stores/notice';
 import { useSettings } from '@/stores/settings';
-import { cachedArea } from '@/stores/stop-cache';
 
+import { Locating } from './Locating';
 import { LocationHelp } from './LocationHelp';
 
 interface Props {
@@ -22,18 +21,14 @@ interface Props {
 
 /** Shows a list of nearby stops, or says why there is none and what to do. */
 export function NearbyGate({ nearby, heading, children }: Props): ReactElement {
-  const { access, fix, stops, radiusM, reorder } = nearby;
-  const failure = useCacheFill((fill) => fill.failure);
-  const area = cachedArea.use();
+  const { access, fix, stops, radiusM, reorder, failure, uncovered } = nearby;
   const units = useSettings((settings) => settings.units);
 
   if (access && access !== 'granted') return <LocationHelp access={access} />;
-  if (!fix) return <Callout>{t('nearby.locating')}</Callout>;
-  const uncovered = isBeyondCache(fix, area);
+  if (!fix) return <Locating searching={access === 'granted'} />;
 
   async function retry(): Promise<void> {
-    await fillStopCache(fix!, { retryNow: true });
-    const again = useCacheFill.getState().failure;
+    const again = await nearby.retry();
     if (again) speak(again);
     else moveFocus(heading);
   }

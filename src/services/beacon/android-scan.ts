@@ -59,6 +59,7 @@ export const scanOnAndroid: PacketSource = (_uuids, { onPacket, onUnavailable })
   return () => {
     clearTimeout(timer);
     watches.forEach((watch) => watch.remove());
-    bluetooth.stopScan();
+    // It fails only when Bluetooth has gone, which has ended the scan.
+    bluetooth.stopScan().catch(() => {});
   };
 };

@@ -14,7 +14,7 @@ let starting: Promise<void> | undefined;
 export async function mayScan(): Promise<boolean> {
   if (Platform.OS !== 'android' || Platform.Version < ANDROID_12) return true;
   const permission = PermissionsAndroid.PERMISSIONS.BLUETOOTH_SCAN;
-  // The dialog pauses guidance, and resuming starts the scanner again: ask once a launch, or it would loop.
+  // The dialog can pause guidance, and resuming starts the scanner again. Asking each time would loop.
   await (asking ??= PermissionsAndroid.request(permission));
   return PermissionsAndroid.check(permission);
 }

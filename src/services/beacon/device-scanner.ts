@@ -1,9 +1,14 @@
+import { Platform } from 'react-native';
+
 import { createStopRanger } from '@/core/beacon/ranger';
 import type { Beacon } from '@/core/models/stop';
 
 import { createListeners } from './listeners';
 import { listenToRadio } from './radio';
 import type { BeaconReading, BeaconScanner } from './types';
+
+/** Android's filtered scan carries on behind the lock. iOS's ranging may not, without "Always" permission. */
+export const beaconMayNeedScreen = Platform.OS === 'ios';
 
 /** The phone's own scanner. It touches nothing native until `start`, so it asks for nothing until then. */
 export function createBeaconScanner(beaconsOf: (stopId: string) => Beacon[]): BeaconScanner {

@@ -1,3 +1,3 @@
-export { createBeaconScanner } from './device-scanner';
+export { beaconMayNeedScreen, createBeaconScanner } from './device-scanner';
 export { createScriptedScanner } from './scripted-scanner';
 export type { BeaconScanner } from './types';

@@ -10,6 +10,7 @@ export const rangeOnIos: PacketSource = (uuids, { onPacket, onUnavailable }) => 
   ranging.start(uuids).catch(onUnavailable);
   return () => {
     watches.forEach((watch) => watch.remove());
-    ranging.stop();
+    // Nobody is listening any more, so there is nobody to tell.
+    ranging.stop().catch(() => {});
   };
 };

@@ -1,47 +1,31 @@
 import * as Location from 'expo-location';
 import { Platform } from 'react-native';
 
+import { watchInBackground } from './background-task';
+import { checkCompass, watchCompass } from './compass';
+import { FIX_OPTIONS, startWatch } from './native-watch';
 import type { PositionSource } from './position-source';
-import { toFix, toHeading } from './readings';
+import { toFix } from './readings';
 
-const WATCH_OPTIONS = {
-  // Lower settings wait for 25 m or more of movement on Android.
-  accuracy: Location.Accuracy.BestForNavigation,
-  distanceInterval: 0,
-  timeInterval: 1000,
-  // Android's dialog would send the app to the background each time a watch starts.
-  mayShowUserSettingsDialog: false,
-  // The web build hands these options to the browser as they are.
-  enableHighAccuracy: true,
-};
+let promptAnswer: Location.LocationPermissionResponse | undefined;
 
-/** Lets a watch be stopped at once, even while it is still starting. */
-function stoppable<T>(
-  start: (listener: (value: T) => void) => Promise<Location.LocationSubscription>,
-  onValue: (value: T) => void,
-  onFailure: () => void,
-): () => void {
-  let stopped = false;
-  const starting = start((value) => {
-    if (!stopped) onValue(value);
-  }).catch(() => {
-    if (!stopped) onFailure();
-  });
-  return () => {
-    stopped = true;
-    starting.then((subscription) => subscription?.remove());
-  };
+async function currentPermission(ask: boolean): Promise<Location.LocationPermissionResponse> {
+  const permission = await Location.getForegroundPermissionsAsync();
+  if (permission.status !== Location.PermissionStatus.UNDETERMINED) return permission;
+  if (ask) return (promptAnswer = await Location.requestForegroundPermissionsAsync());
+  // A browser that allows location for one visit may go on saying that it has not asked.
+  return Platform.OS === 'web' ? (promptAnswer ?? permission) : permission;
 }
 
 export const devicePosition: PositionSource = {
+  watchCompass,
+  watchInBackground,
+
   async access(ask) {
     try {
       if (!(await Location.hasServicesEnabledAsync())) return 'off';
-      let permission = await Location.getForegroundPermissionsAsync();
-      if (ask && permission.status === 'undetermined') {
-        permission = await Location.requestForegroundPermissionsAsync();
-      }
-      if (permission.status !== 'granted') return 'denied';
+      const permission = await currentPermission(ask);
+      if (permission.status !== Location.PermissionStatus.GRANTED) return 'denied';
       const rough = permission.ios?.accuracy === 'reduced' || permission.android?.accuracy === 'coarse';
       return rough ? 'approximate' : 'granted';
     } catch {
@@ -55,28 +39,21 @@ export const devicePosition: PositionSource = {
     return last && toFix(last);
   },
 
-  watchFixes: (onFix, onTrouble) =>
-    stoppable<Location.LocationObject>(
-      (listener) => Location.watchPositionAsync(WATCH_OPTIONS, listener, onTrouble),
+  watchFixes(onFix) {
+    // Android's compass proves itself on the way, since a volunteer stands still to write a clue.
+    const stopCompass = Platform.OS === 'android' ? watchCompass(() => {}) : undefined;
+    const stopFixes = startWatch<Location.LocationObject>(
+      (listener) => Location.watchPositionAsync(FIX_OPTIONS, listener),
       (location) => {
         const fix = toFix(location);
-        if (fix) onFix(fix);
+        if (!fix) return;
+        checkCompass(fix);
+        onFix(fix);
       },
-      onTrouble,
-    ),
-
-  watchCompass(onHeading) {
-    // A browser has no compass here, and asking for one breaks every later position watch.
-    if (Platform.OS === 'web') return () => {};
-    let last: number | null = null;
-    return stoppable<Location.LocationHeadingObject>(
-      (listener) => Location.watchHeadingAsync(listener),
-      (reading) => {
-        const heading = toHeading(reading);
-        if (heading !== last) onHeading(heading);
-        last = heading;
-      },
-      () => onHeading(null),
     );
+    return () => {
+      stopFixes();
+      stopCompass?.();
+    };
   },
 };
