@@ -7,7 +7,7 @@ import { after, before, test } from 'node:test';
 
 import { ROOT } from '../../server/__tests__/support/spawn';
 
-// Prebuild rewrites package.json and adds ios/ and android/, so it runs on a copy.
+// Prebuild adds ios/ and android/, so it runs on a copy.
 const project = mkdtempSync(join(tmpdir(), 'navigator-prebuild-'));
 const read = (path) => readFileSync(join(project, path), 'utf8');
 const manifest = () => read('android/app/src/main/AndroidManifest.xml');
@@ -19,23 +19,23 @@ before(() => {
   }
   symlinkSync(join(ROOT, 'node_modules'), join(project, 'node_modules'));
   const template = join(ROOT, 'node_modules/expo/template.tgz');
-  execFileSync(
-    process.execPath,
-    [join(ROOT, 'node_modules/expo/bin/cli'), 'prebuild', '--no-install', '--template', template],
-    {
-      cwd: project,
-      stdio: 'pipe',
-      env: {
-        ...process.env,
-        CI: '1',
-        EXPO_OFFLINE: '1',
-        EXPO_NO_TELEMETRY: '1',
-        GOOGLE_MAPS_ANDROID_KEY: '',
-      },
+  execFileSync(process.execPath, [join(ROOT, 'scripts/prebuild.mjs'), '--template', template], {
+    cwd: project,
+    stdio: 'pipe',
+    env: {
+      ...process.env,
+      CI: '1',
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      GOOGLE_MAPS_ANDROID_KEY: '',
     },
-  );
+  });
 });
 after(() => rmSync(project, { recursive: true, force: true }));
+
+test('package.json is left as it was', () => {
+  assert.equal(read('package.json'), readFileSync(join(ROOT, 'package.json'), 'utf8'));
+});
 
 test('iOS asks for location while in use, motion and Bluetooth, in our words, and for nothing else', () => {
   const asked = [...plist().matchAll(/<key>(\w+UsageDescription)<\/key>\s*<string>(.*?)<\/string>/g)];

@@ -12,9 +12,12 @@ export interface SensorFeed {
 
 /** A switch for something whose `start` returns the way to stop it. Setting it as it already is does nothing. */
 function switchFor(start: () => () => void): (on: boolean) => void {
+  let isOn = false;
   let stop: (() => void) | undefined;
   return (on) => {
-    if (on === Boolean(stop)) return;
+    if (on === isOn) return;
+    // Set first, since starting may send an input whose handling sets this switch again.
+    isOn = on;
     stop?.();
     stop = on ? start() : undefined;
   };
@@ -33,13 +36,13 @@ export function openSensorFeed(
   let background: 'starting' | 'running' | 'refused' = 'starting';
   let locationAllowed = true;
   let scanWanted = false;
-  let beaconNoticeDue = beaconMayNeedScreen;
+  let bluetoothFailed = false;
 
   const sendTick = (): void => send({ type: 'tick' });
   const sendFix = (fix: Fix): void => send({ type: 'fix', fix });
 
   function sendBeaconUnavailable(): void {
-    beaconNoticeDue = false;
+    bluetoothFailed = true;
     send({ type: 'beaconUnavailable' });
   }
 
@@ -76,8 +79,7 @@ export function openSensorFeed(
     if (inFront || background === 'refused') return;
     // A phone in a pocket may point any way.
     send({ type: 'compass', headingDeg: null });
-    if (scanWanted && beaconNoticeDue) {
-      beaconNoticeDue = false;
+    if (scanWanted && beaconMayNeedScreen && !bluetoothFailed) {
       send({ type: 'notice', notice: 'beaconNeedsScreen' });
     }
   }
@@ -90,7 +92,7 @@ export function openSensorFeed(
 
   // In front, the ordinary watch gives the same fixes sooner.
   const backgroundWatch = position.watchInBackground?.({
-    onFix: (fix) => !isInFront() && sendFix(fix),
+    onFix: (fix) => open && !isInFront() && sendFix(fix),
     onSilence: sendTick,
   });
   void Promise.resolve(backgroundWatch?.started).then((started) => {

@@ -42,8 +42,8 @@ const expo = Object.create(jest.requireActual('expo'), {
 });
 jest.doMock('expo', () => expo);
 
-const UPRIGHT = reactNative.Dimensions.get('screen');
-const setScreen = (size) => reactNative.Dimensions.set({ window: size, screen: size });
+const UPRIGHT = keptParts.Dimensions.get('screen');
+const setScreen = (size) => keptParts.Dimensions.set({ window: size, screen: size });
 
 export const renders = { count: 0 };
 
@@ -80,12 +80,12 @@ export async function pass(seconds, eachSecond = () => {}) {
 
 /** Ends the app as the system does: it has no chance to store anything more. */
 export async function kill() {
-  const storage = new Map(phone.storage);
+  const survivors = { storage: new Map(phone.storage), locationTask: phone.locationTask };
   await happen();
   await cleanup();
   freshTimers();
   phone.events.removeAllListeners();
-  Object.assign(phone, newProcess(), { storage });
+  Object.assign(phone, newProcess(), survivors);
 }
 
 /** Starts the app, killing it first if it is running. Only what it stored survives. */
@@ -120,7 +120,7 @@ const becomes = (state) =>
   });
 
 /** Notification Center or a ringing call. Android's app state does not change for those. */
-export const coverApp = async () => reactNative.Platform.OS === 'ios' && becomes('inactive');
+export const coverApp = async () => keptParts.Platform.OS === 'ios' && becomes('inactive');
 
 /** Locks the phone, or opens another app. */
 export async function leaveApp() {

@@ -32,11 +32,21 @@ interface Props {
   revealOn?: string;
   /** For a screen whose own controls are the way back. */
   noBackButton?: boolean;
+  /** For a screen whose main control must be a swipe or two from its heading. */
+  noModeStrip?: boolean;
   children: ReactNode;
 }
 
 /** Every screen: a heading that takes focus on arrival, a page that scrolls, and a way back. */
-export function Screen({ title, headingRef, dock, revealOn, noBackButton, children }: Props): ReactElement {
+export function Screen({
+  title,
+  headingRef,
+  dock,
+  revealOn,
+  noBackButton,
+  noModeStrip,
+  children,
+}: Props): ReactElement {
   const navigation = useNavigation();
   const { key } = useRoute();
   const focused = useIsFocused();
@@ -83,7 +93,7 @@ export function Screen({ title, headingRef, dock, revealOn, noBackButton, childr
             {/* The header scrolls too: at the largest text a long name is a screen tall. */}
             <ScrollView ref={page} className="flex-1" keyboardShouldPersistTaps="handled">
               <HeaderBar title={title} headingRef={heading} onBack={noBackButton ? undefined : goBack} />
-              <ModeStrip />
+              {!noModeStrip && <ModeStrip />}
               <View
                 className={`gap-3 p-4 ${COLUMN}`}
                 onLayout={revealOn ? ({ nativeEvent }) => setContentTop(nativeEvent.layout.y) : undefined}

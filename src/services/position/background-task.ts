@@ -8,10 +8,13 @@ import { t } from '@/i18n';
 import { FIX_OPTIONS } from './native-watch';
 import type { BackgroundListener, PositionSource } from './position-source';
 import { toFix } from './readings';
+import { isInFront } from '../device/app-state';
 
 const TASK = 'guidance';
 /** expo-task-manager keeps Android's timers running for ten minutes at most, until all its runs have ended. */
 const RENEW_AFTER_MS = 8 * 60_000;
+/** iOS suspends a locked app whose task has stopped, which could silence the words that end the walk. */
+const LAST_WORDS_MS = 15_000;
 
 let listener: BackgroundListener | undefined;
 let held: { sinceMs: number; release(): void } | undefined;
@@ -62,7 +65,18 @@ export const watchInBackground: PositionSource['watchInBackground'] = (newListen
     () => true,
     () => false,
   );
-  return { started, stop: () => listener === newListener && stop() };
+
+  function stopUnlessReplaced(): void {
+    if (listener === newListener) stop();
+  }
+
+  return {
+    started,
+    stop() {
+      if (Platform.OS === 'ios' && !isInFront()) setTimeout(stopUnlessReplaced, LAST_WORDS_MS);
+      else stopUnlessReplaced();
+    },
+  };
 };
 
 // iOS reports a failure as a run with no locations.

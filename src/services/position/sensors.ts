@@ -1,3 +1,4 @@
+import { PAST_THE_SIGN_AND_BACK } from '@/core/guidance';
 import type { Stop } from '@/core/models/stop';
 import type { LatLon } from '@/core/utils/geometry';
 
@@ -40,4 +41,4 @@ export function sensorsFor(stop: Stop): WalkSensors {
 }
 
 export const practiceSensors = (start: LatLon, stop: Stop): WalkSensors =>
-  simulated(createWalker(start), stop);
+  simulated(createWalker(start, PAST_THE_SIGN_AND_BACK), stop);

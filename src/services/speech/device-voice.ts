@@ -1,7 +1,9 @@
 import * as Speech from 'expo-speech';
 import { AccessibilityInfo, AppState, Platform } from 'react-native';
 
-import { interrupts, speakingMs, type Utterance, type Voice } from './voice';
+import { speakingTimeMs } from '@/core/models/speech';
+
+import { interrupts, type Utterance, type Voice } from './voice';
 
 interface Speaking {
   utterance: Utterance;
@@ -45,7 +47,7 @@ function speak(utterance: Utterance, onEnd: Speaking['onEnd']): void {
       queue: !interrupts(priority),
       ...(priority === 'urgent' && { priority: 'high' }),
     });
-    if (Platform.OS === 'android') estimatedEnd = setTimeout(onDone, speakingMs(text));
+    if (Platform.OS === 'android') estimatedEnd = setTimeout(onDone, speakingTimeMs(text));
   } else if (aloud) Speech.speak(text, { language, onDone, onStopped: onCutOff, onError: onCutOff });
   else onDone();
 }

@@ -1,4 +1,6 @@
-import { interrupts, speakingMs, type Voice } from './voice';
+import { speakingTimeMs } from '@/core/models/speech';
+
+import { interrupts, type Voice } from './voice';
 
 /** Long enough to be picked up, and then out of the way of a rider swiping through the page. */
 const LINGER_MS = 3000;
@@ -22,7 +24,7 @@ export const deviceVoice: Voice = {
     regions?.[interrupts(priority) ? 'assertive' : 'polite'].appendChild(line);
     setTimeout(() => line.remove(), LINGER_MS);
     clearTimeout(estimatedEnd);
-    estimatedEnd = setTimeout(() => onEnd(true), speakingMs(text));
+    estimatedEnd = setTimeout(() => onEnd(true), speakingTimeMs(text));
   },
 
   stop() {

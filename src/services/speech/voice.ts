@@ -27,6 +27,3 @@ export interface Voice {
 
 export const interrupts = (priority: SpeechPriority): boolean =>
   priority === 'urgent' || priority === 'reply';
-
-/** How long a text takes at a screen reader's default pace, about 170 words a minute. */
-export const speakingMs = (text: string): number => 400 + text.length * 65;
