@@ -81,8 +81,8 @@ test("the operator's commands, beside a running server", async (t) => {
 
   await t.test('import takes a doubtful feed only with --force', async () => {
     const source = await feedFolder((tables) => delete tables['shapes.txt']);
-    await assert.rejects(backend.admin('import', source), /shapes.txt looks cut off.*--force/);
-    assert.match(await backend.admin('import', source, '--force'), /Forced, although shapes.txt/);
+    await assert.rejects(backend.admin('import', source), /loses the street side.*--force/);
+    assert.match(await backend.admin('import', source, '--force'), /Forced, although it loses/);
     assert.equal((await anyone(`GET /stops/${STOP.id}`)).body.streetSide, '');
   });
 

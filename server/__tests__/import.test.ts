@@ -28,6 +28,12 @@ test('a feed gives the same stops however it was saved or sent', async (t) => {
     'semicolons and decimal commas': await rewritten((text) =>
       text.replaceAll(',', ';').replaceAll('.', ','),
     ),
+    'ids written as 70.0 in some tables': await feedFolder((tables) => {
+      const numbered = (id) => id.replace(/\D/g, '');
+      for (const row of tables['trips.txt']) row.shape_id = numbered(row.shape_id);
+      for (const row of tables['shapes.txt']) row.shape_id = `${numbered(row.shape_id)}.0`;
+      for (const row of tables['directions.txt']) row.route_id += '.0';
+    }),
     'a title': await rewritten((text) => `Export of March, 2025\r\n\r\n${text}`),
     'a folder inside a zip': tempFile('feed.zip', zip),
     'a web address': (await feedServer(t, (response) => response.end(zip))).url,

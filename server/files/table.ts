@@ -21,6 +21,12 @@ export type RowHandler<Name extends string> = (
 
 const isBlank = (cells: string[]): boolean => cells.every((cell) => cell.trim() === '');
 
+/** Some tools write the id 1 as 1.0, which would no longer match it in other tables. */
+function tidy(cell = ''): string {
+  const text = cell.trim();
+  return text.endsWith('.0') ? text.replace(/^(\d+)\.0$/, '$1') : text;
+}
+
 async function* decode(bytes: AsyncIterable<Uint8Array>): AsyncGenerator<string, undefined> {
   const decoder = new StringDecoder('utf8');
   for await (const chunk of bytes) yield decoder.write(chunk);
@@ -36,7 +42,7 @@ function parseRows<Name extends string>(
   let cells: string[] = [];
   text.on('data', (chunk: string) => (charsRead += chunk.length));
 
-  const cellAt = (place: number): string => (place < 0 ? '' : (cells[place]?.trim() ?? ''));
+  const cellAt = (place: number): string => (place < 0 ? '' : tidy(cells[place]));
 
   function validate(): void {
     const blank = columns.find(({ required, place }) => required && cellAt(place) === '');

@@ -10,6 +10,7 @@ const PROGRESS_STEP_BYTES = 16 * 1024 * 1024;
 const LOOSE_SHARE = 0.05;
 
 export interface FeedTables {
+  has: (table: string) => boolean;
   /** Reads one table. One that the feed may leave out counts as having no rows. */
   read: <Name extends string>(
     table: string,
@@ -38,6 +39,7 @@ export function openTables(files: FeedFiles, report: Progress, doubt: (cause: st
   const missing = ESSENTIAL_TABLES.filter((name) => !files.has(name));
   if (missing.length > 0) throw new Error(`it has no ${missing.join(', ')}`);
   return {
+    has: (table) => files.has(table),
     async read(table, columns, onRow) {
       const file = files.get(table);
       if (!file || (file.size === 0 && !ESSENTIAL_TABLES.includes(table))) return;
@@ -46,11 +48,9 @@ export function openTables(files: FeedFiles, report: Progress, doubt: (cause: st
     expect(table, named, found) {
       const ids = [...named].filter((id) => id !== '');
       const lacking = ids.filter((id) => !found.has(id));
-      if (lacking.length <= ids.length * LOOSE_SHARE) return;
-      const share = `${lacking.length} of the ${ids.length} ids that other tables name`;
-      doubt(
-        `${table} looks cut off, or spells its ids another way: it lacks ${share}, such as "${lacking[0]}"`,
-      );
+      const cause = `it lacks ${lacking.length} of the ${ids.length} ids that other tables name, such as "${lacking[0]}"`;
+      if (lacking.length > ids.length * LOOSE_SHARE) doubt(`${table} looks cut off or mismatched: ${cause}`);
+      else if (lacking.length > 0) report(`${table} is used, although ${cause}`);
     },
   };
 }

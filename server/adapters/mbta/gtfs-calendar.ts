@@ -76,6 +76,6 @@ export async function readServices(tables: FeedTables, wanted: Set<string>): Pro
       service.weekdays.add(weekdayOf(day));
     }
   }
-  if (services.size > 0) tables.expect('calendar.txt', wanted, services);
+  if (services.size > 0 || tables.has('calendar.txt')) tables.expect('calendar.txt', wanted, services);
   return services;
 }

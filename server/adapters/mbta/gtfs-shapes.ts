@@ -5,7 +5,7 @@ import { numberIn } from '../../files/table';
 
 /** The paths that buses drive, for the wanted shape ids. */
 export async function readPaths(
-  { read, expect }: FeedTables,
+  { has, read, expect }: FeedTables,
   wanted: Set<string>,
 ): Promise<Map<string, LatLon[]>> {
   const paths = new Map<string, (LatLon & { sequence: number })[]>();
@@ -22,7 +22,7 @@ export async function readPaths(
       });
     },
   );
-  expect('shapes.txt', wanted, paths);
+  if (has('shapes.txt')) expect('shapes.txt', wanted, paths);
   for (const path of paths.values()) path.sort((a, b) => a.sequence - b.sequence);
   return paths;
 }
