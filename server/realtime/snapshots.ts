@@ -28,6 +28,3 @@ export interface DeparturesSnapshot extends Snapshot {
 export interface AlertsSnapshot extends Snapshot {
   alerts: BusAlert[];
 }
-
-export type BusCall = DeparturesSnapshot;
-export type StopNotice = AlertsSnapshot;

@@ -1,8 +1,6 @@
 import { t } from '@/i18n';
-import { stopWarnings } from '@/queries/stop-warnings';
 import { stopQuery } from '@/queries/stops';
 import type { CachedStop } from '@/services/storage/stop-files';
-import { alerts } from '@/stores/alerts';
 import { cachedStop, useStopCache } from '@/stores/stop-cache';
 
 import { useLastFailure, useScreenQuery } from './use-screen-query';
@@ -11,8 +9,6 @@ const REFRESH_MS = 60_000;
 
 export const useCachedStop = (id: string): CachedStop | undefined =>
   useStopCache((cache) => cachedStop(cache, id));
-
-export const useStopWarnings = (stop: CachedStop | undefined): string[] => stopWarnings(stop, alerts.use());
 
 interface OpenStop {
   stop: CachedStop | undefined;

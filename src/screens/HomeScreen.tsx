@@ -46,10 +46,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
 
   return (
     <Screen title={t('home.title')} headingRef={heading}>
-      <ResumeOffer
-        heading={heading}
-        onResume={(stopId) => navigation.navigate('Guidance', { kind: 'resume', stopId })}
-      />
+      <ResumeOffer heading={heading} onResumed={() => navigation.navigate('Guidance', { resumed: true })} />
       {hasLocation && saved.length > 0 && (
         <MostUsedRoutes
           entries={saved}

@@ -24,6 +24,7 @@ import { t } from '@/i18n';
 import type { ScreenProps } from '@/navigation/route-types';
 import { useUser } from '@/stores/account';
 import { useSettings } from '@/stores/settings';
+import { startWalk } from '@/walk';
 
 export function StopDetailScreen({ navigation, route }: ScreenProps<'StopDetail'>): ReactElement {
   const { stopId, stopName } = route.params;
@@ -81,7 +82,10 @@ export function StopDetailScreen({ navigation, route }: ScreenProps<'StopDetail'
             label={t('stop.start')}
             warnings={warnings}
             alternatives={alerts.some(({ kind }) => kind === 'closed') ? alternatives : undefined}
-            onStart={() => navigation.navigate('Guidance', { kind: 'new', stopId, heardWarnings: warnings })}
+            onStart={() => {
+              startWalk(stop);
+              navigation.navigate('Guidance');
+            }}
           />
           <StopArrivals stop={stop} />
           {stop.clues.length > 0 && <CluePreview clues={stop.clues} />}

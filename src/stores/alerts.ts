@@ -1,7 +1,6 @@
 import * as z from 'zod';
 
 import { busAlertSchema, type StopAlert, stopAlertSchema } from '@/core/models/realtime';
-import { realtimeApi } from '@/services/backend/realtime-api';
 
 import { type Persisted, persisted } from './persisted';
 
@@ -28,7 +27,3 @@ export const alerts: Persisted<KnownAlerts> = persisted({
   schema: knownAlertsSchema.or(stopAlertSchema.array().transform(fromVersion1)),
   initial: { list: [], checkedAtMs: 0 },
 });
-
-export async function refreshAlerts(_stopId: string): Promise<void> {
-  await alerts.set({ list: await realtimeApi.alerts(), checkedAtMs: Date.now() });
-}

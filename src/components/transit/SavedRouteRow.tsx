@@ -4,6 +4,7 @@ import { CardLink } from '@/components/ui/Card';
 import type { ControlAction } from '@/components/ui/Control';
 import { Text } from '@/components/ui/Text';
 import type { SavedRoute } from '@/core/models/saved-route';
+import { routeAt } from '@/core/saved-routes';
 import { rowLead, warningsFor } from '@/core/wording/alert-words';
 import type { RouteTimes } from '@/core/wording/arrival-words';
 import { joinSentences } from '@/core/wording/sentences';
@@ -11,6 +12,7 @@ import { joinPhrases, savedRouteWords } from '@/core/wording/stop-words';
 import { useCachedStop } from '@/hooks/use-stop';
 import { useWarnings } from '@/hooks/use-warnings';
 import { t } from '@/i18n';
+import type { CachedStop } from '@/services/storage/stop-files';
 import { countUse } from '@/stores/saved-routes';
 
 import { Wait } from './ArrivalLines';
@@ -34,6 +36,11 @@ interface Props {
   onOpen(stop: { stopId: string; stopName: string }): void;
 }
 
+function whatIsGone(entry: SavedRoute, stop: CachedStop): string | null {
+  if (stop.removed) return t('saved.stopRemoved');
+  return routeAt(stop, entry) ? null : t('saved.routeGone');
+}
+
 /** The entry names the route's usual destination, which the next bus may not share. */
 function destinationNote(entry: SavedRoute, { hasBuses, destination }: RouteTimes): string {
   if (!hasBuses || destination === entry.destination) return '';
@@ -43,7 +50,7 @@ function destinationNote(entry: SavedRoute, { hasBuses, destination }: RouteTime
 export function SavedRouteRow({ entry, times, distance, actions, onOpen }: Props): ReactElement {
   const stop = useCachedStop(entry.stopId);
   const warnings = useWarnings(stop);
-  const lead = stop?.removed ? t('saved.stopRemoved') : rowLead(warningsFor(entry, warnings));
+  const lead = (stop && whatIsGone(entry, stop)) ?? rowLead(warningsFor(entry, warnings));
   const notes = times ? joinSentences([destinationNote(entry, times), times.note]) : '';
   const wait = times && (times.hasBuses ? t('arrivals.next', { wait: times.first }) : times.first);
   const words = [joinPhrases([savedRouteWords(t, entry), distance]), wait, notes].filter(Boolean).join('. ');

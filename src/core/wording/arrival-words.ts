@@ -9,8 +9,10 @@ import type { Stop, StopRoute } from '../models/stop';
 /** How the latest attempt to refresh went. */
 export type RefreshOutcome = 'waiting' | 'fresh' | 'offline' | 'feedDown';
 
+type NamedBus = Pick<UpcomingBus, 'route' | 'destination' | 'waitMs' | 'isRealtime' | 'isDelayed'>;
+
 /** Rounds down, so that a rider never thinks they have more time than they do. */
-export function waitWords(t: Translate, bus: UpcomingBus): string {
+export function waitWords(t: Translate, bus: NamedBus): string {
   const count = millisecondsToMinutes(bus.waitMs);
   const wait = count < 1 ? t('arrivals.arriving') : t('arrivals.minutes', { count });
   if (bus.isDelayed) return count < 1 ? t('arrivals.stalled') : t('arrivals.delayed', { wait });
@@ -18,7 +20,7 @@ export function waitWords(t: Translate, bus: UpcomingBus): string {
 }
 
 /** "71 to Harvard, 4 minutes", or "71 inbound, arriving" */
-export function busWords(t: Translate, bus: UpcomingBus): string {
+export function busWords(t: Translate, bus: NamedBus): string {
   const { route, destination } = bus;
   const name = destination ? routeWords(t, { ...route, destination }) : routeWay(route);
   return joinPhrases([name, waitWords(t, bus).toLowerCase()]);

@@ -22,7 +22,7 @@ async function predictionsFrom(
 }
 
 export const realtimeApi = {
-  alerts: (signal?: AbortSignal): Promise<BusAlert[]> =>
+  alerts: (signal: AbortSignal): Promise<BusAlert[]> =>
     request({ path: '/alerts', schema: busAlertSchema.array(), signal }),
   predictionsAt: (stopIds: string[], signal: AbortSignal): Promise<StopPredictions> =>
     stopIds.length === 1
