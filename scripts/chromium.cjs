@@ -9,3 +9,13 @@ const folders = (process.env.PATH ?? '').split(delimiter);
 exports.chromiumPath =
   process.env.CHROMIUM_PATH ??
   NAMES.flatMap((name) => folders.map((folder) => join(folder, name))).find(existsSync);
+
+/** Playwright's options for that browser, kept to loopback. */
+exports.launchOptions = {
+  executablePath: exports.chromiumPath,
+  args: [
+    '--disable-background-networking',
+    '--disable-component-update',
+    '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+  ],
+};
