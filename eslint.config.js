@@ -94,6 +94,19 @@ module.exports = defineConfig([
     rules: { 'no-restricted-imports': ['error', { paths: [...restrictedImports, kitOnly] }] },
   },
   {
+    files: ['**/__tests__/**', 'e2e/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: String.raw`:matches(Literal[value=/\.\..shared(?!-)/], TemplateElement[value.raw=/\.\..shared(?!-)/])`,
+          message:
+            "Use withSharedData, or Playwright's `shared` fixture, so that the test skips in a plain clone.",
+        },
+      ],
+    },
+  },
+  {
     files: ['*.js', '**/*.{cjs,mjs}', 'scripts/**', 'bin/**'],
     languageOptions: { globals: { __dirname: 'readonly', Buffer: 'readonly' } },
   },

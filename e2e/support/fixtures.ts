@@ -3,9 +3,7 @@ import { test as base, expect } from '@playwright/test';
 
 import { App } from './app';
 import { NO_SHARED_FOLDER, sharedPath } from '../../scripts/shared-folder.cjs';
-import { type Backend, sharedData, startBackend } from '../../server/__tests__/support/spawn';
-
-export const MBTA_FEED = sharedData('mbta/gtfs');
+import { type Backend, startBackend } from '../../server/__tests__/support/spawn';
 
 /** Chromium logs each request that a test fails on purpose. */
 const FAILED_REQUEST = /^Failed to load resource: (net::|.* status of (401|503))/;

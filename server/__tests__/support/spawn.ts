@@ -1,6 +1,6 @@
 // Node built-ins only, and no import.meta: jest and Playwright load this file too.
 import { execFile, spawn } from 'node:child_process';
-import { existsSync, mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, rmSync } from 'node:fs';
 import { get } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
@@ -9,14 +9,6 @@ import { promisify } from 'node:util';
 
 export const ROOT = resolve(__dirname, '../../..');
 const START_TRIES = 1200;
-
-/** The development data beside the checkout. `skip` is the reason to skip, or false; under CI its absence fails. */
-export function sharedData(...inside: string[]): { path: string; skip: string | false } {
-  const path = join(ROOT, '../shared', ...inside);
-  if (existsSync(path)) return { path, skip: false };
-  if (process.env.CI) throw new Error(`${path} is missing, and tests may not skip under CI.`);
-  return { path, skip: `${path} is missing` };
-}
 
 export interface BackendOptions {
   /** The default, unless there is a `gtfsSource`. */
