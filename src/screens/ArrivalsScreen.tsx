@@ -2,15 +2,17 @@ import { type ReactElement, useRef } from 'react';
 
 import { ArrivalGroups } from '@/components/transit/ArrivalGroups';
 import { NearbyGate } from '@/components/transit/NearbyGate';
-import { UncheckedClosures } from '@/components/transit/UncheckedClosures';
+import { Callout } from '@/components/ui/Callout';
 import { Choice } from '@/components/ui/Choice';
 import { Screen } from '@/components/ui/Screen';
 import { ARRIVALS_RADIUS_M } from '@/core/arrivals';
 import { LIMITS } from '@/core/models/limits';
 import { metersBetween } from '@/core/utils/geometry';
+import { joinSentences } from '@/core/wording/sentences';
 import { useNearbyStops } from '@/hooks/use-nearby-stops';
 import { useSpoken } from '@/hooks/use-spoken';
 import { useCachedStop } from '@/hooks/use-stop';
+import { useClosuresUnchecked } from '@/hooks/use-warnings';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/navigation/route-types';
 import { changeSettings, useSettings } from '@/stores/settings';
@@ -28,7 +30,8 @@ export function ArrivalsScreen({ route }: ScreenProps<'Arrivals'>): ReactElement
   const isStillNear = lastReached && center && metersBetween(center, lastReached) <= ARRIVALS_RADIUS_M;
   const reached = isStillNear ? lastReached : undefined;
   const stops = reached ? [reached, ...nearby.stops.filter((stop) => stop !== reached)] : nearby.stops;
-  useSpoken(filtered ? t('arrivals.filtered') : null);
+  const unchecked = useClosuresUnchecked() && t('alert.unchecked');
+  useSpoken(joinSentences([filtered && t('arrivals.filtered'), unchecked]));
 
   const groups = center && (
     <>
@@ -38,7 +41,7 @@ export function ArrivalsScreen({ route }: ScreenProps<'Arrivals'>): ReactElement
         value={filtered}
         onChange={(savedRoutesOnly) => void changeSettings({ savedRoutesOnly })}
       />
-      <UncheckedClosures />
+      {unchecked && <Callout tone="warning">{unchecked}</Callout>}
       <ArrivalGroups stops={stops} center={center} reached={reached} from={nearby.fix} onOpen={openStop} />
     </>
   );
