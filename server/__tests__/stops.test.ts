@@ -22,7 +22,8 @@ test('health is 503 until stops are loaded, and ping answers regardless', async 
   assert.ok(Date.parse(ping.headers.get('date')) > 0);
 
   await importFrom(await feedFolder());
-  assert.deepEqual((await anyone('GET /health')).body, { status: 'ok', stops: 14, sample: false });
+  const { lastImport, ...health } = (await anyone('GET /health')).body;
+  assert.deepEqual([health, lastImport.outcome], [{ status: 'ok', stops: 14, sample: false }, 'imported']);
 });
 
 test('nearby lists the nearest first, within the radius and limit', async (t) => {
@@ -88,6 +89,16 @@ test('the cache fill is compressed, and is a 304 until a clue changes', async (t
   assert.equal((await again(fill)).status, 304);
   await addApproved();
   assert.equal((await again(fill)).body[0].clues.length, 26);
+});
+
+test('many areas at once are each compressed whole, so none holds a compressor while it is sent', async (t) => {
+  const { anyone, addApproved } = await startService(t);
+  for (let count = 0; count < 25; count++) await addApproved({ text: 'A long fence. '.repeat(14) });
+  const asking = Array.from({ length: 30 }, () => anyone(`${NEARBY}&radiusM=5000&include=clues`));
+  for (const { headers, body } of await Promise.all(asking)) {
+    assert.ok(headers.has('content-encoding') && headers.has('content-length'));
+    assert.equal(body[0].clues.length, 25);
+  }
 });
 
 test('the columns layout holds just what the plain list does', async (t) => {

@@ -34,10 +34,6 @@ export class Catalog {
     }
   }
 
-  toJson(stop: Stop): string {
-    return JSON.stringify(stop);
-  }
-
   get size(): number {
     return this.stops.size;
   }

@@ -8,7 +8,7 @@ import type { CachedStop } from '@/services/storage/stop-files';
 import { cachedArea, listedStops, useStopCache } from '@/stores/stop-cache';
 
 import { type RiderPosition, useRiderPosition } from './use-rider-position';
-import { useScreenQuery } from './use-screen-query';
+import { useLastFailure, useScreenQuery } from './use-screen-query';
 
 /** Past this, the old list is of no use and is replaced unasked. */
 const FAR_MOVE_M = 150;
@@ -49,10 +49,8 @@ export function useNearbyStops(radiusM: number, limit: number): NearbyStops {
   );
 
   const area = cachedArea.use();
-  const { error, isFetching, refetch } = useScreenQuery(areaQuery);
-  // A query forgets its error while it tries again, which would take "Try again" from under the rider's finger.
-  const [failure, setFailure] = useState(error);
-  if (!isFetching && error !== failure) setFailure(error);
+  const fill = useScreenQuery(areaQuery);
+  const failure = useLastFailure(fill);
 
   return {
     access,
@@ -63,6 +61,6 @@ export function useNearbyStops(radiusM: number, limit: number): NearbyStops {
     reorder: movedM > SHORT_MOVE_M ? () => setAnchor(fix) : null,
     uncovered: !fix || !area || metersBetween(fix, area) > CACHE_RADIUS_M,
     failure: failure?.message ?? null,
-    retry: async () => (await refetch()).error?.message ?? null,
+    retry: async () => (await fill.refetch()).error?.message ?? null,
   };
 }

@@ -1,15 +1,15 @@
+import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 
 import { LIMITS } from '@/core/models/limits';
 import type { Stop } from '@/core/models/stop';
 import { createStopFinder } from '@/core/search/stop-finder';
 import type { LatLon } from '@/core/utils/geometry';
+import { queryClient } from '@/queries/client';
 import { searchQuery } from '@/queries/search';
 import { asRequestError, type RequestError } from '@/services/backend/request';
 import { usePosition } from '@/stores/position';
 import { listedStops, useStopCache } from '@/stores/stop-cache';
-
-import { useScreenQuery } from './use-screen-query';
 
 const TYPING_PAUSE_MS = 250;
 /** On a connection that hangs, the cache answers long before the request gives up. */
@@ -44,14 +44,15 @@ export function useSearch(typed: string): SearchResult | null {
     return () => timers.forEach(clearTimeout);
   }, [text]);
 
-  const { data, error } = useScreenQuery({ ...searchQuery(query, here), enabled: query !== '' });
-  const cached = useStopCache((cache) => cache.stops);
-  const needsCache = query !== '' && !data && (slow || error !== null);
-  const stops = useMemo(
-    () => (needsCache ? createStopFinder(listedStops(cached))(query, here) : data),
-    [needsCache, cached, query, here, data],
-  );
+  // Unlike `useScreenQuery`, this keeps the answer while a stop is open, so Back returns to the same rows.
+  const { data, error } = useQuery({ ...searchQuery(query, here), enabled: query !== '' }, queryClient);
+  const fallback = useStopCache((cache) => (!data && (slow || error) ? cache.stops : null));
 
-  if (!text || !stops) return null;
-  return { query, stops, waiting: !data && !error, failure: error && asRequestError(error) };
+  const result = useMemo(() => {
+    if (data) return { query, stops: data, waiting: false, failure: null };
+    if (!query || !fallback) return null;
+    const stops = createStopFinder(listedStops(fallback))(query, here);
+    return { query, stops, waiting: !error, failure: error && asRequestError(error) };
+  }, [query, here, data, fallback, error]);
+  return text ? result : null;
 }

@@ -31,6 +31,8 @@ export const stopQuery = (id: string) =>
         throw error;
       }
     },
+    // It must outlast any area request that began before it: see `areaQuery`.
+    gcTime: 30_000,
   });
 
 const hasOwnQuery = ({ id }: CachedStop): boolean =>

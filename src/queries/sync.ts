@@ -6,6 +6,7 @@ import { flushOutbox } from '@/stores/outbox';
 import { followFeedChanges, retryFailedBackup, syncSavedRoutes } from '@/stores/saved-routes';
 import { useStopCache } from '@/stores/stop-cache';
 
+import { watchAlerts } from './alerts';
 import { connectQueries } from './client';
 import { keepAreaFilled } from './stops';
 
@@ -28,6 +29,7 @@ export function keepInSync(): () => void {
   const retrying = setInterval(retryWrites, RETRY_MS);
   const cleanups = [
     connectQueries(),
+    watchAlerts(),
     keepAreaFilled(),
     useStopCache.subscribe(({ stops }) => followFeedChanges(stops)),
     () => clearInterval(retrying),

@@ -36,8 +36,8 @@ export function SavedRoutesScreen({ navigation }: ScreenProps<'SavedRoutes'>): R
   }
 
   const movesOf = (entry: SavedRoute, index: number): ControlAction[] => [
-    { label: t('saved.moveUp'), run: () => move(entry, index - 1) },
-    { label: t('saved.moveDown'), run: () => move(entry, index + 1) },
+    { label: t('saved.moveUp'), run: () => void move(entry, index - 1) },
+    { label: t('saved.moveDown'), run: () => void move(entry, index + 1) },
   ];
   const deletionOf = (entry: SavedRoute): ControlAction => ({
     label: t('common.delete'),
@@ -61,7 +61,7 @@ export function SavedRoutesScreen({ navigation }: ScreenProps<'SavedRoutes'>): R
         />
       )}
       {editing ? (
-        <Reorderable items={entries} onMove={move}>
+        <Reorderable items={entries} onMove={(entry, to) => void move(entry, to)}>
           {(entry, index, handle) => (
             <SavedRouteEditor
               entry={entry}
@@ -87,7 +87,7 @@ export function SavedRoutesScreen({ navigation }: ScreenProps<'SavedRoutes'>): R
           message={savedRouteWords(t, deleting)}
           confirmLabel={t('saved.deleteConfirm')}
           destructive
-          onConfirm={() => remove(deleting)}
+          onConfirm={() => void remove(deleting)}
           onClose={() => setDeleting(undefined)}
         />
       )}

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 
 import { StopList } from '@/components/transit/StopList';
 import { Callout } from '@/components/ui/Callout';
@@ -7,7 +7,7 @@ import { Section } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { LIMITS } from '@/core/models/limits';
-import type { Stop } from '@/core/models/stop';
+import type { Stop, StopRoute } from '@/core/models/stop';
 import { indexByRoute } from '@/core/search/route-lists';
 import { joinSentences } from '@/core/wording/sentences';
 import { routeAndDirection } from '@/core/wording/stop-words';
@@ -19,10 +19,20 @@ import type { ScreenProps } from '@/navigation/route-types';
 
 import { useOpenStop } from './use-open-stop';
 
+/** A hub's row names only its first routes. */
+function withRouteFirst(stop: Stop, { routeId, directionId }: StopRoute): Stop {
+  const first = stop.routes.filter((route) => route.routeId === routeId && route.directionId === directionId);
+  return { ...stop, routes: [...new Set([...first, ...stop.routes])] };
+}
+
 /** A route's stops under a heading for each direction; anything else under one. */
 function sectionsOf({ query, stops }: SearchResult): [title: string, stops: Stop[]][] {
   const lists = indexByRoute(stops)(query);
-  if (lists.length > 0) return lists.map((list) => [routeAndDirection(t, list.route), list.stops]);
+  if (lists.length > 0)
+    return lists.map(({ route, stops: along }) => [
+      routeAndDirection(t, route),
+      along.map((stop) => withRouteFirst(stop, route)),
+    ]);
   return stops.length > 0 ? [[t('search.results'), stops]] : [];
 }
 
@@ -37,6 +47,7 @@ function summaryOf({ stops, waiting, failure }: SearchResult): string {
 export function StopSearchScreen({ route }: ScreenProps<'Search'>): ReactElement {
   const [query, setQuery] = useState(route.params.query);
   const result = useSearch(query);
+  const sections = useMemo(() => (result ? sectionsOf(result) : []), [result]);
   const { fix } = useRiderPosition();
   const openStop = useOpenStop('StopDetail');
   const error =
@@ -51,12 +62,11 @@ export function StopSearchScreen({ route }: ScreenProps<'Search'>): ReactElement
       <Field label={t('search.field')} kind="search" value={query} onChange={setQuery} error={error} />
       {summary && <Text>{summary}</Text>}
       {!summary && !error && <Callout>{t(query.trim() ? 'search.searching' : 'search.help')}</Callout>}
-      {result &&
-        sectionsOf(result).map(([title, stops]) => (
-          <Section key={title} title={title}>
-            <StopList stops={stops} from={fix} onOpen={openStop} />
-          </Section>
-        ))}
+      {sections.map(([title, stops]) => (
+        <Section key={title} title={title}>
+          <StopList stops={stops} from={fix} withTown onOpen={openStop} />
+        </Section>
+      ))}
     </Screen>
   );
 }

@@ -7,7 +7,6 @@ import { inRiderOrder } from '@/core/saved-routes';
 import { type LatLon, metersBetween } from '@/core/utils/geometry';
 import { oneAtATime } from '@/core/utils/one-at-a-time';
 import { t } from '@/i18n';
-import { api } from '@/services/backend/api';
 import { type CachedStop, readStopFiles, writeStopFiles } from '@/services/storage/stop-files';
 
 import { notify } from './notice';
@@ -81,5 +80,3 @@ export function keepOpenedStop(stop: CachedStop): void {
   useStopCache.setState({ recentIds: [...new Set([stop.id, ...recentIds])].slice(0, RECENT_STOPS) });
   replaceStops([...stops.values(), stop]);
 }
-
-export const refreshStop = async (id: string): Promise<void> => keepOpenedStop(await api.stop(id));

@@ -8,7 +8,7 @@ export const encodeStored = (data: unknown): string => JSON.stringify({ version:
 /** What `encodeStored` was given, or undefined if the text is damaged. */
 export function decodeStored(text: string): unknown {
   try {
-    const { version, data } = JSON.parse(text);
+    const { version, data } = JSON.parse(text) as { version?: unknown; data?: unknown };
     return version === FORMAT_VERSION ? data : undefined;
   } catch {
     return undefined;
