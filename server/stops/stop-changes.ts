@@ -1,7 +1,7 @@
 import type { NetworkStop } from './network';
 import { stopMove } from './stop-move';
 
-/** A new season changes under a hundredth of the stops. A feed that changes this many is more likely broken. */
+/** A new season changes about a hundredth of the stops. A feed that changes this many is more likely broken. */
 const SUSPECT_SHARE = 0.1;
 
 export interface StopChanges {

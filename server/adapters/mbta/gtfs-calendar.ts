@@ -1,10 +1,9 @@
 import type { FeedTables } from './feed-tables';
 import { getOrCreate } from '../../../src/core/utils/collections';
 import { numberIn } from '../../files/table';
+import { DAY_MS } from '../../limits';
 
-const HOUR_MS = 3600_000;
-const DAY_MS = 24 * HOUR_MS;
-const SERVICE_DAY_STARTS_MS = 3 * HOUR_MS;
+const SERVICE_DAY_STARTS_MS = 3 * 3600_000;
 const WEEKDAYS = ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday'] as const;
 
 /** Days since 1970. */

@@ -15,14 +15,14 @@ export interface Pattern extends Trip {
 /** The most typical comes first: it sets the riding order and the usual destination. */
 export function groupTrips(
   trips: Trip[],
-  stopTimesByTrip: Map<string, StopTime[]>,
+  stopTimesOf: (trip: Trip) => StopTime[],
   stops: StopTable,
 ): Pattern[] {
   const placesOf = (stopTimes: StopTime[]): Place[] =>
     stopTimes.flatMap(({ stopId }) => stops.get(stopId) ?? []);
   const patterns = new Map<string, Pattern>();
   for (const trip of trips) {
-    const stopTimes = stopTimesByTrip.get(trip.id) ?? [];
+    const stopTimes = stopTimesOf(trip);
     // Nobody boards at a trip's last stop, whatever its flag says.
     const pickups = stopTimes.slice(0, -1).filter(({ picksUp }) => picksUp);
     const { route, publicRoutes, directionId, headsign, shapeId, notes } = trip;

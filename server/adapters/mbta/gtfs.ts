@@ -42,8 +42,8 @@ export async function readBusNetwork(tables: FeedTables, nowMs: number): Promise
   const busTrips = [...allTrips.values()].flatMap((trip) => (trip?.publicRoutes.length ? trip : []));
   const services = await readServices(tables, idsIn(busTrips, 'serviceId'));
   const trips = tripsInSeason(busTrips, services, serviceDay(nowMs));
-  const { byTrip, stopIds } = await readStopTimes(tables, allTrips, trips);
-  const patterns = groupTrips(trips, byTrip, await readStopTable(tables, stopIds));
+  const { stopTimesOf, stopIds } = await readStopTimes(tables, allTrips, trips);
+  const patterns = groupTrips(trips, stopTimesOf, await readStopTable(tables, stopIds));
   const headings = busHeadings(patterns, await readPaths(tables, idsIn(patterns, 'shapeId')));
 
   const stops = [...routesByStop(patterns)].map(([place, routes]): NetworkStop => {
