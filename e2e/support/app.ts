@@ -112,9 +112,17 @@ export class App {
     await this.expectScreen('Search');
   }
 
+  async pick(name: string, words: string) {
+    const picker = this.page.getByRole('combobox', { name });
+    await picker.selectOption({
+      label: await picker.getByRole('option', { name: words }).first().textContent(),
+    });
+  }
+
   async writeClue(text: string, walking: string, distance: string) {
     await this.field('Clue text').fill(text);
-    await this.page.getByRole('combobox', { name: 'Way the rider walks' }).selectOption({ label: walking });
+    await this.pick('Kind of landmark', 'Curb');
+    await this.pick('Way the rider walks', walking);
     await this.field('Distance from the sign').fill(distance);
     await this.page.getByRole('checkbox').click();
   }

@@ -5,7 +5,7 @@ import { SAMPLE_SIGN_INS } from '../../server/sample/facts';
 
 export const NEAREST = /^Harbor Street at Anchor Lane.*5 clues$/;
 const WITHOUT_CLUES = /^Harbor Street at Mount Gull/;
-const CLOSED = /^Lantern Avenue at Harbor Street/;
+const CLOSED = /^This stop is closed\. Lantern Avenue at Harbor Street/;
 
 type Check = (state: string) => Promise<void>;
 export type Tour = (app: App, check: Check, sample: Backend) => Promise<void>;
@@ -66,7 +66,7 @@ export const TOURS: Record<string, Tour> = {
     await offline(app, check);
     await app.press(NEAREST);
     await app.press('Start guidance');
-    await app.hear('Guidance to');
+    await app.hear('feet');
     await app.open(sample.url);
     await app.expectText('was interrupted');
     await check('resume');
@@ -96,14 +96,18 @@ export const TOURS: Record<string, Tour> = {
   async StopDetail(app, check, sample) {
     await app.open(sample.url);
     const fail = await hold(app, /predictions/);
-    await app.press(CLOSED);
+    await app.press(WITHOUT_CLUES);
     await app.expectText('Checking times');
     await check('loading');
     fail();
     await app.expectText('Arrival times unavailable');
     await check('error');
-    await dialog(app, check, 'Start guidance', 'closure dialog');
     await app.page.unrouteAll();
+    await app.press('Back');
+    await app.press(CLOSED);
+    await app.expectScreen('Lantern Avenue at Harbor Street');
+    await check('closed');
+    await dialog(app, check, 'Start guidance', 'closure dialog');
     await app.press('Back');
     await app.press(NEAREST);
     await app.expectText(/^Then /);
@@ -126,7 +130,11 @@ export const TOURS: Record<string, Tour> = {
     await offline(app, check);
     await app.hear('You have arrived');
     await check('clues');
-    await dialog(app, check, 'Change clue direction', 'dialog');
+    await dialog(app, check, 'More about this walk', 'more dialog', 'Close');
+    await app.page.keyboard.press('Escape');
+    await expect(app.heading('Stop guidance?')).toBeVisible();
+    await check('stop dialog');
+    await app.press('Keep guiding');
     await app.press("I'm at the stop");
     await app.expectScreen('At the stop');
     await check('finished');

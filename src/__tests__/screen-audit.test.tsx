@@ -88,6 +88,7 @@ const TOURS = {
     await auditDialog('Start guidance', "Guidance can't start");
     await auditDialog('Report problem', 'Report a problem');
     await connect('offline');
+    jest.setSystemTime(Date.now() + 300_000);
     await pass(60);
     audit(/Closures could not be checked[^]*No connection/);
 
@@ -95,9 +96,9 @@ const TOURS = {
     phone.location = 'granted';
     await press('Back');
     await app.search('lantern and harbor');
-    await press(/^Lantern Avenue at Harbor/);
-    audit(/This stop is closed[^]*No buses due/);
-    await auditDialog('Start guidance', 'Buses may not stop here');
+    await press(/^This stop is closed\. Lantern Avenue at Harbor/);
+    audit(/This stop is closed[^]*Route 71 inbound\. To/);
+    await auditDialog('Start guidance', /Buses may not stop here[^]*Nearest open stops/);
   },
 
   async GuidanceScreen() {
@@ -109,7 +110,7 @@ const TOURS = {
     await app.walk(90, 25);
     await app.hearBeacon(2, 3);
     audit(/Clue 1 of 3[^]*Beacon: near/);
-    await auditDialog('Change clue direction', 'Which way are you walking?');
+    await auditDialog('More about this walk', 'Which way are you walking?');
     await connect('offline');
     await pass(12);
     audit(/Offline\.[^]*GPS signal lost/);
