@@ -113,7 +113,8 @@ const TOURS = {
     await auditDialog('More about this walk', 'Which way are you walking?');
     await connect('offline');
     await pass(12);
-    audit(/Offline\.[^]*GPS signal lost/);
+    audit('GPS signal lost');
+    await auditDialog('More about this walk', 'Offline.');
     await press("I'm at the stop");
     audit('Wait beside the sign');
     expect(phone.announced.flatMap(app.speechFaults)).toEqual([]);
@@ -185,11 +186,11 @@ const TOURS = {
     audit('Edit clue 5');
     await auditDialog('Delete clue 1', 'Delete this clue?');
     await press('Back');
-    await press(/Mount Gull Terrace, 70 to Lighthouse/);
+    await press(/Mount Gull Terrace, .* 70 to Lighthouse/);
     audit('No clues here yet.');
     await press('Back');
     await connect('offline');
-    await press(/Anchor Lane, 70 to Tidewater/);
+    await press(/Anchor Lane, .* 70 to Tidewater/);
     audit('This list may be out of date.');
     await auditDialog('Flag clue 1', 'Flag this clue');
   },
@@ -254,7 +255,7 @@ test('the audit finds each kind of fault', async () => {
         <Pressable {...button} accessibilityLabel="Save" />
       </Pressable>
       <Text>Due in 4 min</Text>
-      <Text>stop.missing</Text>
+      <Text>guidance.missing</Text>
     </View>,
   );
   expect(app.screenFaults()).toEqual([
@@ -264,6 +265,6 @@ test('the audit finds each kind of fault', async () => {
     'a shared name: "Go"',
     'nested: "Row"',
     'a bare unit in "Due in 4 min"',
-    'no words in "stop.missing"',
+    'no words in "guidance.missing"',
   ]);
 });
