@@ -41,6 +41,7 @@ withSharedData(test, "what an import makes of the MBTA's stops", (shared) => {
         .map((stop) => stop.spokenName);
       assert.ok(names.length >= 10);
       assert.equal(new Set(names).size, names.length);
+      assert.equal(byId[5879].spokenName, 'Orient Heights, Bennington Street Busway Berth B');
       assert.equal(byId[49003].spokenName, 'Washington Street at Herald Street');
     });
 

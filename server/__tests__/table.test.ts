@@ -49,6 +49,15 @@ test('a table reads back as written, wherever its chunks are cut', async () => {
   );
 });
 
+test('a bad row in a file that then proves damaged is one error', async () => {
+  async function* damaged() {
+    yield Buffer.from('id,text\n,no id\n');
+    throw new Error('it is damaged');
+  }
+  const read = readTable('table', damaged(), { required: ['id'] }, (_, validate) => validate());
+  assert.match(await read.then(() => 'read', describeError), /row 2: id is missing/);
+});
+
 test('a row with no end and a feed past its size limit are refused', async (t) => {
   assert.match(await rowsOf(`id\n"${'x'.repeat(2e6)}`, 65_536).catch(describeError), /row 2 never ends/);
   const { url } = await feedServer(t, (response) =>

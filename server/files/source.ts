@@ -18,7 +18,8 @@ export async function* upTo(maxBytes: number, chunks: AsyncIterable<Uint8Array>)
 
 /** The bytes at a web address or in a file. */
 export async function* readSource(source: string, signal: AbortSignal): AsyncGenerator<Uint8Array> {
-  if (!isWebAddress(source)) return yield* createReadStream(localPath(source), { signal });
+  if (!isWebAddress(source))
+    return yield* createReadStream(localPath(source), { signal }) as AsyncIterable<Uint8Array, void>;
   const response = await fetch(source, { signal });
   if (!response.ok || !response.body) {
     await response.body?.cancel();

@@ -69,6 +69,8 @@ function parseRows<Name extends string>(
   }
 
   return new Promise((complete, error) => {
+    // Papa stops listening at a bad row, and a damaged file may fail after that.
+    text.on('error', error);
     Papa.parse<string[], Readable>(text, { delimiter, newline, chunk, complete, error });
   });
 }

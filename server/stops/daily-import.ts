@@ -30,7 +30,7 @@ async function runImport({ store, source, log, signal }: ImportJob): Promise<voi
   });
   createInterface(child.stdout!).on('line', (line) => log.info(line));
   createInterface(child.stderr!).on('line', (line) => log.error(line));
-  const [code, killedBy] = await once(child, 'close');
+  const [code, killedBy] = (await once(child, 'close')) as [number | null, string | null];
   if (code !== 0) throw new Error(killedBy ? `The import was ended by ${killedBy}` : 'The import failed');
 }
 

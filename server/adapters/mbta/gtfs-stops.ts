@@ -1,12 +1,9 @@
 import type { FeedTables } from './feed-tables';
-import { locateStop } from './stop-location';
+import { locateStop, type StopLocation } from './stop-location';
 import { numberIn } from '../../files/table';
 import type { NetworkStop } from '../../stops/network';
 
-export interface Place extends Omit<NetworkStop, 'routes' | 'streetSide' | 'busHeadingDeg'> {
-  /** False in a busway or parking lot, and where the feed does not say. */
-  onStreet: boolean;
-}
+export type Place = Omit<NetworkStop, 'routes' | 'streetSide' | 'busHeadingDeg'> & StopLocation;
 
 /** Stops by id; null for a row where no bus could stop, such as a stairway or an entrance. */
 export type StopTable = Map<string, Place | null>;
@@ -36,7 +33,15 @@ export async function readStopTable(tables: FeedTables, wanted: Set<string>): Pr
     'stops.txt',
     {
       required: ['stop_id', 'stop_name', 'stop_lat', 'stop_lon'],
-      optional: ['location_type', 'level_id', 'on_street', 'platform_name', 'municipality', 'parent_station'],
+      optional: [
+        'location_type',
+        'level_id',
+        'on_street',
+        'platform_name',
+        'platform_code',
+        'municipality',
+        'parent_station',
+      ],
     },
     (row, validate) => {
       if (!wanted.has(row.stop_id)) return;

@@ -29,7 +29,13 @@ function streetOf(stopName: string, onStreet: string): string {
   return !namesStreet || key.includes(namedKey) || namedKey.includes(key) ? street : '';
 }
 
-interface StopLocation {
+function platformOf(name: string, code: string): string {
+  // On the Silver Line the name holds a destination instead.
+  const busway = PLATFORM.test(name) ? name : '';
+  return code === '' || busway.split(' ').includes(code) ? busway : `${busway} Berth ${code}`.trim();
+}
+
+export interface StopLocation {
   /** False in a busway or parking lot, and where the feed does not say. */
   onStreet: boolean;
   street: string;
@@ -38,15 +44,14 @@ interface StopLocation {
 }
 
 export function locateStop(
-  row: Record<'stop_id' | 'stop_name' | 'on_street' | 'platform_name', string>,
+  row: Record<'stop_id' | 'stop_name' | 'on_street' | 'platform_name' | 'platform_code', string>,
 ): StopLocation {
   const [place = ''] = row.stop_name.split(/@| opp | - /i);
   const onStreet = row.on_street !== '' && !OFF_STREET.test(`${place} ${row.on_street} ${row.platform_name}`);
   return {
     onStreet,
     street: onStreet ? streetOf(row.stop_name, row.on_street) : '',
-    // On the Silver Line this field holds a destination instead.
-    platform: PLATFORM.test(row.platform_name) ? row.platform_name : '',
+    platform: platformOf(row.platform_name, row.platform_code),
     inRoadway: ROADWAY_STOP_IDS.includes(row.stop_id) || /\bmedian\b/i.test(row.platform_name),
   };
 }
