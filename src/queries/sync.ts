@@ -1,7 +1,6 @@
-import { watchConnectivity } from '@/services/backend/connectivity';
 import { watchForeground } from '@/services/device/app-state';
 import { session } from '@/stores/account';
-import { useOnline } from '@/stores/connection';
+import { trackConnection, useOnline } from '@/stores/connection';
 import { flushOutbox } from '@/stores/outbox';
 import { followFeedChanges, retryFailedBackup, syncSavedRoutes } from '@/stores/saved-routes';
 import { useStopCache } from '@/stores/stop-cache';
@@ -34,7 +33,7 @@ export function keepInSync(): () => void {
     useStopCache.subscribe(({ stops }) => followFeedChanges(stops)),
     () => clearInterval(retrying),
     useOnline.subscribe((online) => online && catchUp()),
-    watchConnectivity((online) => useOnline.setState(online, true)),
+    trackConnection(),
     watchForeground((inFront) => inFront && catchUp()),
     session.use.subscribe((now, before) => now && now.token !== before?.token && catchUp()),
   ];
