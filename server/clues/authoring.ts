@@ -1,7 +1,13 @@
 import { sql } from 'kysely';
 
 import type { User } from '../../src/core/models/account';
-import { type Clue, type ClueContent, isWithinCaptureRange, type NewClue } from '../../src/core/models/clue';
+import {
+  changesNothing,
+  type Clue,
+  type ClueContent,
+  isWithinCaptureRange,
+  type NewClue,
+} from '../../src/core/models/clue';
 import type { Stop } from '../../src/core/models/stop';
 import { findClue, reviseClue } from '../db/clues';
 import { findSite, tiedTo } from '../db/sites';
@@ -86,7 +92,7 @@ export function editClue(db: Db, author: User, id: string, { permanent: _always,
   return db.transaction().execute(async (trx): Promise<Clue> => {
     const clue = await requireClue(trx, id);
     requireAuthor(clue, author);
-    if (Object.entries(content).every(([field, value]) => clue[field as keyof Clue] === value)) return clue;
+    if (changesNothing(content, clue)) return clue;
     requireNotRetired(clue);
     const approval = sql<'outdated' | null>`iif(approval IS NULL, NULL, 'outdated')`;
     await reviseClue(trx, clue, { ...content, status: 'pending', rejectReason: null, approval });

@@ -1,23 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
 import * as app from './support';
+import { newText, numberOf, openQueue, queued, volunteerAtStop } from './support/volunteers';
 
 const { connect, heading, heard, launch, lines, openTab, page, phone, press, requestsLike, writeClue } = app;
 
 app.withBackend();
 
-const newText = () => `A stone post marked ${randomUUID()}.`;
-const queued = async (text) => (await app.queuedClues()).filter((clue) => clue.text === text);
 const endSession = () => app.call('POST', '/auth/logout', app.stored('session'));
-const numberOf = (text) => /^Clue (\d+)/.exec(lines().find((line) => line.includes(text))!)![1];
-
-async function volunteerAtStop() {
-  const who = await app.newAccount();
-  await app.launchNear(5);
-  await app.signIn(who);
-  await app.openVolunteerStop();
-  return who;
-}
 
 test('known fault: a new volunteer signs up and adds a clue without touching the map', async () => {
   const text = newText();
@@ -38,9 +28,11 @@ test('known fault: a new volunteer signs up and adds a clue without touching the
 
 test('the direction is prefilled from the first trusted heading, and an error is spoken and focused', async () => {
   await volunteerAtStop();
+  await app.proveCompass();
   await press('Add clue');
   for (const trueHeading of [-1, 265, 10])
     await app.happen(() => phone.events.emit('heading', { trueHeading, accuracy: 3 }));
+  await app.pick('Kind of landmark', 'Pole');
   await app.type('Distance from the sign, in feet', '12');
   await app.type('Clue text', 'x'.repeat(201));
   await press('Save clue');
@@ -50,7 +42,7 @@ test('the direction is prefilled from the first trusted heading, and an error is
   const text = newText();
   await app.type(/^Clue text/, text);
   await press(/^This is a permanent landmark/);
-  await press('Save clue');
+  await app.saveClue();
   expect(await queued(text)).toMatchObject([{ approachBearingDeg: 270 }]);
 });
 
@@ -126,6 +118,8 @@ test("a waiting clue goes out only under its author's account", async () => {
   await launch();
   await openTab('Account');
   await press('Sign out');
+  expect(page()).toContain('1 change has not been sent.');
+  await press('Sign out anyway');
   await connect('online');
   await app.signIn(await app.newAccount());
   expect([await queued(text), page().includes(text)]).toEqual([[], false]);
@@ -178,7 +172,7 @@ test('with no signal and no storage, the editor says so and keeps what was typed
   await writeClue(text);
   expect(await heard()).toBe('It could not be sent or stored. Phone storage may be full.');
   await connect('online');
-  await press('Save clue');
+  await app.saveClue();
   expect(await queued(text)).toHaveLength(1);
 });
 
@@ -202,7 +196,7 @@ test('a 403 on saving leads to the account, and the clue is still in the editor'
   expect(page()).toMatch(/^Your account[^]*Role: rider/);
   await press('Volunteer mode');
   await press('Back');
-  await press('Save clue');
+  await app.saveClue();
   expect(await queued(text)).toHaveLength(1);
 });
 
@@ -225,9 +219,7 @@ test('a clue edited after the moderator read it is not approved', async () => {
   const [text, changed] = [newText(), newText()];
   const author = await app.newAccount();
   const clue = await app.addClue(author, 'sample-8', text);
-  await launch();
-  await app.signIn(app.SAMPLE_SIGN_INS.moderator);
-  await press('Moderation queue');
+  await openQueue();
   await app.call('PUT', `/clues/${clue.id}`, author, { ...clue, text: changed });
   await press(`Approve clue ${numberOf(text)}`);
   expect(await queued(changed)).toHaveLength(1);
@@ -247,7 +239,7 @@ test('a flag reaches the moderators with its reason', async () => {
   const reason = newText();
   await volunteerAtStop();
   await press('Back');
-  await press(/Anchor Lane, 70 to Lighthouse/);
+  await press(/Anchor Lane.*70 to Lighthouse/);
   await press('Flag clue 1');
   await app.type('What is wrong with it?', reason);
   await press('Send flag');

@@ -5,7 +5,7 @@ import { notify } from '@/stores/notice';
 interface Action {
   busy: boolean;
   /** Runs one task at a time. If it fails, its message is spoken and shown. */
-  run(task: () => Promise<unknown>): Promise<void>;
+  run: (task: () => Promise<unknown>) => void;
 }
 
 export function useAction(onFailure = (message: string): void => notify(message, 'problem')): Action {
@@ -26,5 +26,5 @@ export function useAction(onFailure = (message: string): void => notify(message,
     setBusy(false);
   }
 
-  return { busy, run };
+  return { busy, run: (task) => void run(task) };
 }

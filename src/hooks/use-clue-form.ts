@@ -16,6 +16,8 @@ type Typed = Record<Exclude<keyof ClueContent, 'permanent'>, string> & { permane
 
 export interface ClueForm {
   form: Form<Typed, ClueContent>;
+  /** The chosen direction, if there is one yet. */
+  bearingDeg: number | null;
   /** The clue so far, once there is enough of it to preview. */
   content: ClueContent | undefined;
 }
@@ -24,7 +26,7 @@ export interface ClueForm {
 export function useClueForm(clue: ListedClue | undefined): ClueForm {
   const units = useSettings((settings) => settings.units);
   const initial: Typed = {
-    kind: clue?.kind ?? 'curb',
+    kind: clue?.kind ?? '',
     text: clue?.text ?? '',
     approachBearingDeg: clue ? String(snapToCompass(clue.approachBearingDeg)) : '',
     distanceFromSignFt: clue ? distanceAsTyped(clue.distanceFromSignFt, units) : '',
@@ -49,5 +51,10 @@ export function useClueForm(clue: ListedClue | undefined): ClueForm {
   const isNew = !clue;
   useEffect(() => (isNew ? riderPosition().watchCompass((heading) => prefill(heading)) : undefined), [isNew]);
 
-  return { form, content: clueContentSchema.safeParse(prepare({ ...form.values, permanent: true })).data };
+  const picked = form.values.approachBearingDeg;
+  return {
+    form,
+    bearingDeg: picked ? bearingOf(picked) : null,
+    content: clueContentSchema.safeParse(prepare({ ...form.values, permanent: true })).data,
+  };
 }

@@ -1,16 +1,16 @@
-import { createRef, type RefObject, useState } from 'react';
+import { createRef, type RefObject, useEffect, useRef, useState } from 'react';
 import type * as z from 'zod';
 
 import type { TextKey } from '@/core/wording/sentences';
 import { t } from '@/i18n';
 import { moveFocus } from '@/services/device/focus';
-import { speak } from '@/stores/notice';
+import { notify, speak } from '@/stores/notice';
 
 import { useAction } from './use-action';
 
 export interface Bound<T> {
   value: T;
-  onChange(value: T): void;
+  onChange: (value: T) => void;
   error?: string;
   focusRef?: RefObject<unknown>;
 }
@@ -25,7 +25,10 @@ export interface Form<Values, Valid> {
   bind<K extends keyof Values & string>(name: K): Bound<Values[K]>;
   /** Fills a field in for the user, unless they have set it themselves. */
   suggest<K extends keyof Values>(name: K, value: Values[K]): void;
-  submit(task: (valid: Valid) => Promise<unknown>): void;
+  /** Empties the form but for these fields, and puts focus on its first. */
+  restart(kept: Partial<Values>): void;
+  /** `closed` aborts if the form goes away before the task ends. */
+  submit(task: (valid: Valid, closed: AbortSignal) => Promise<unknown>): void;
 }
 
 interface Options<Values, Valid> {
@@ -34,7 +37,7 @@ interface Options<Values, Valid> {
   /** The same schema that the backend checks. */
   schema: z.ZodType<Valid>;
   /** Turns what was typed into the schema's input. */
-  prepare?(values: Values): unknown;
+  prepare?: (values: Values) => unknown;
   /** Values for the sentences under `fieldErrors` in en.json. */
   words?: Record<string, string | number>;
 }
@@ -49,7 +52,7 @@ function errorWords(
   return t(`fieldErrors.${String(path[0])}` as TextKey, { context, minimum, maximum, length, ...words });
 }
 
-/** A form whose errors are spoken, shown beside their fields and given focus. It never clears what was typed. */
+/** A form whose errors are spoken, shown beside their fields and given focus. A failure never clears what was typed. */
 export function useForm<Values extends object, Valid>(options: Options<Values, Valid>): Form<Values, Valid> {
   const { initial, schema, prepare, words } = options;
   const [typed, setTyped] = useState<Partial<Values>>({});
@@ -57,7 +60,13 @@ export function useForm<Values extends object, Valid>(options: Options<Values, V
   const [errors, setErrors] = useState<Record<string, string | undefined>>({});
   const [failure, setFailure] = useState<string | null>(null);
   const [refs] = useState(() => Object.fromEntries(Object.keys(initial).map((name) => [name, createRef()])));
+  const closing = useRef(new AbortController());
+  useEffect(() => {
+    const controller = (closing.current = new AbortController());
+    return () => controller.abort();
+  }, []);
   const { busy, run } = useAction((message) => {
+    if (closing.current.signal.aborted) return notify(message, 'problem');
     setFailure(message);
     speak(message);
   });
@@ -81,6 +90,12 @@ export function useForm<Values extends object, Valid>(options: Options<Values, V
 
     suggest: (name, value) => setSuggested((before) => ({ ...before, [name]: value })),
 
+    restart(kept) {
+      setTyped({});
+      setSuggested(kept);
+      moveFocus(Object.values(refs)[0]);
+    },
+
     submit(task) {
       const result = schema.safeParse(prepare ? prepare(values) : values, { reportInput: true });
       const issues = [...(result.error?.issues ?? [])].reverse();
@@ -89,7 +104,7 @@ export function useForm<Values extends object, Valid>(options: Options<Values, V
       );
       setErrors(found);
       setFailure(null);
-      if (result.success) return void run(() => task(result.data));
+      if (result.success) return run(() => task(result.data, closing.current.signal));
       const first = Object.keys(initial).find((name) => found[name]) ?? '';
       moveFocus(refs[first]);
       speak(found[first] ?? t('network.unexpected'));

@@ -5,16 +5,16 @@ import { useUser } from '@/stores/account';
 import { outbox } from '@/stores/outbox';
 import { volunteerClues } from '@/stores/volunteer-clues';
 
-import { useScreenQuery } from './use-screen-query';
+import { useLastFailure, useScreenQuery } from './use-screen-query';
 import { useCachedStop } from './use-stop';
 
 /** A stop's clues as this volunteer sees them, their unsent changes included. Null while nothing is known. */
 export function useVolunteerClues(stopId: string): { clues: ListedClue[] | null; failure: string | null } {
   const userId = useUser()?.id;
   const stop = useCachedStop(stopId);
-  const stopRead = useScreenQuery(stopQuery(stopId));
+  const stopFailure = useLastFailure(useScreenQuery(stopQuery(stopId)));
   const cluesRead = useScreenQuery(volunteerCluesQuery(userId, stopId));
-  const failure = stopRead.error ?? cluesRead.error;
+  const failure = useLastFailure(cluesRead) ?? stopFailure;
   const stored = volunteerClues.use((lists) =>
     lists.find((list) => list.userId === userId && list.stopId === stopId),
   );

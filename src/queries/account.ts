@@ -14,3 +14,9 @@ export const accountQuery = (userId: string | undefined) =>
       return account;
     },
   });
+
+export const rejectionsQuery = (userId: string) =>
+  queryOptions({
+    queryKey: ['rejections', userId],
+    queryFn: () => withAccount(api.rejections, { background: true }),
+  });

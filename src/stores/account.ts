@@ -16,6 +16,9 @@ export const session: Persisted<Session | null> = persisted({
 });
 
 export const useUser = (): User | undefined => session.use((current) => current?.user);
+/** The user, if they may write and flag clues. */
+export const useVolunteer = (): User | undefined =>
+  session.use((current) => (current?.user.role === 'rider' ? undefined : current?.user));
 export const currentUserId = (): string | undefined => session.get()?.user.id;
 
 /** Counts the refusals that should lead to the Account screen. Navigation listens. */

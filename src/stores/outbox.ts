@@ -9,7 +9,7 @@ import { api } from '@/services/backend/api';
 import { asRequestError } from '@/services/backend/request';
 
 import { currentUserId, withAccount } from './account';
-import { useOnline } from './connection';
+import { useConnection } from './connection';
 import { notify } from './notice';
 import { type Persisted, persisted } from './persisted';
 
@@ -22,6 +22,9 @@ export const outbox: Persisted<QueuedWrite[]> = persisted({
 
 /** Counts the writes that have gone through, so that open lists know to reload. */
 export const useSentCount = create<number>(() => 0);
+
+/** Why writes are waiting. */
+export const useWaitingFor = create<'connection' | 'server'>(() => 'connection');
 
 /** Writes whose author is watching for the result, and so is told by their screen. */
 const awaited = new Set<string>();
@@ -50,6 +53,9 @@ export const discardWrite = (id: string, { quiet = false } = {}): Promise<boolea
     { quiet },
   );
 
+export const discardWritesBy = (userId: string): Promise<boolean> =>
+  outbox.set(outbox.get().filter((entry) => entry.authorId !== userId));
+
 const setRefusal = (id: string, refusal: string | null): Promise<boolean> =>
   outbox.set(outbox.get().map((entry) => (entry.id === id ? { ...entry, refusal } : entry)));
 
@@ -61,18 +67,21 @@ export const flushOutbox = oneAtATime(async () => {
   let sent = 0;
   for (let entry = nextToSend(); entry; entry = nextToSend()) {
     const sending = entry;
-    const background = !awaited.has(entry.id);
+    const isUnwatched = (): boolean => !awaited.has(sending.id);
     try {
-      await (entry.authorId ? withAccount(() => deliver(sending), { background }) : deliver(entry));
+      await (entry.authorId
+        ? withAccount(() => deliver(sending), { background: isUnwatched() })
+        : deliver(entry));
       await discardWrite(entry.id, { quiet: true });
       useSentCount.setState((count) => count + 1);
-      if (background) sent++;
+      if (isUnwatched()) sent++;
     } catch (error) {
       const failure = asRequestError(error);
+      useWaitingFor.setState(failure.isOffline ? 'connection' : 'server', true);
       // After a 401 it waits for its author to sign in again.
       if (failure.isRetryable || failure.status === 401) break;
       await setRefusal(entry.id, failure.message);
-      if (background) notify(t('outbox.refusedNotice', { reason: failure.message }), 'problem');
+      if (isUnwatched()) notify(t('outbox.refusedNotice', { reason: failure.message }), 'problem');
     }
   }
   if (sent) notify(t('outbox.sentNotice', { count: sent }));
@@ -83,21 +92,30 @@ export async function retryWrite(id: string): Promise<void> {
   await flushOutbox();
 }
 
-/** Sends a write, or queues it, and says which. It rejects when neither worked, so that the form keeps what was typed. */
-export async function submitWrite(stop: Stop, write: Write): Promise<void> {
+/**
+ * Sends a write, or queues it, and says which. It rejects when neither worked, so that the form keeps what was typed.
+ * Once `formClosed` aborts, the write goes on like any waiting one, and the outbox keeps it if it is refused.
+ */
+export async function submitWrite(stop: Stop, write: Write, formClosed?: AbortSignal): Promise<void> {
   const authorId = write.type === 'report' ? null : currentUserId();
   if (authorId === undefined) throw new Error(t('account.expired'));
   const id = randomUUID();
   awaited.add(id);
+  formClosed?.addEventListener('abort', () => awaited.delete(id) && notify(t('outbox.stillSending')));
   const entry = { id, authorId, stopId: stop.id, stopName: stop.spokenName, write, refusal: null };
   const stored = await outbox.set([...outbox.get(), entry], { quiet: true });
-  if (useOnline.getState()) await flushOutbox();
-  awaited.delete(id);
+  const connection = useConnection.getState();
+  if (connection === 'online') await flushOutbox();
+  else useWaitingFor.setState(connection === 'offline' ? 'connection' : 'server', true);
+  const watched = awaited.delete(id);
 
   const left = outbox.get().find((queued) => queued.id === id);
+  if (left && stored && !left.refusal) {
+    const waitingFor = isSendableBy(left, currentUserId()) ? useWaitingFor.getState() : 'signIn';
+    return notify(`${t('outbox.kept')} ${t(`outbox.waitingFor.${waitingFor}`)}`);
+  }
+  if (!watched) return;
   if (!left) return notify(t(`outbox.sent.${write.type}`));
-  if (stored && !left.refusal)
-    return notify(t(isSendableBy(left, currentUserId()) ? 'outbox.queued' : 'outbox.queuedSignedOut'));
   await discardWrite(id, { quiet: true });
   throw new Error(left.refusal ?? t('outbox.notKept'));
 }

@@ -1,7 +1,11 @@
 // The real backend, and what other people do to it while the app is running.
+import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
+import { join } from 'node:path';
 
 import { create } from 'axios';
+
+import { getOrCreate } from '@/core/utils/collections';
 
 import { type Backend, type BackendOptions, startBackend } from '../../../server/__tests__/support/spawn';
 import { SAMPLE_SIGN_INS } from '../../../server/sample/facts';
@@ -26,6 +30,12 @@ export async function call(method, path, who?, data?) {
   return (await http.request({ method, url: backend.url + path, headers, data })).data;
 }
 
+/** Changes the backend's database from another process. */
+export function runSql(sql) {
+  const script = "new (require('better-sqlite3'))(process.argv[1]).exec(process.argv[2]).close()";
+  execFileSync(process.execPath, ['-e', script, join(backend.dataDir, 'navigator.sqlite'), sql]);
+}
+
 export async function newAccount(role = 'volunteer') {
   const details = { email: `${randomUUID()}@example.org`, password: 'a long password' };
   return {
@@ -34,7 +44,9 @@ export async function newAccount(role = 'volunteer') {
   };
 }
 
-export const moderator = () => call('POST', '/auth/login', null, SAMPLE_SIGN_INS.moderator);
+const moderators = new Map();
+export const moderator = () =>
+  getOrCreate(moderators, backend.url, () => call('POST', '/auth/login', null, SAMPLE_SIGN_INS.moderator));
 
 export async function addClue(author, stopId, text, content = {}) {
   const { lat, lon } = await call('GET', `/stops/${stopId}`);
@@ -42,8 +54,8 @@ export async function addClue(author, stopId, text, content = {}) {
   return call('POST', '/clues', author, { id: randomUUID(), stopId, lat, lon, text, ...usual, ...content });
 }
 
-export const judge = async ({ id, updatedAt }, action) =>
-  call('POST', '/moderation/clues', await moderator(), { clueId: id, action, updatedAt });
+export const judge = async ({ id, updatedAt }, action, reason?) =>
+  call('POST', '/moderation/clues', await moderator(), { clueId: id, action, reason, updatedAt });
 
 export const queuedClues = async () => call('GET', '/moderation/clues', await moderator());
 export const reports = async () => call('GET', '/moderation/reports', await moderator());

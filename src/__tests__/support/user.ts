@@ -20,7 +20,7 @@ export const perform = (name, actionName) =>
 
 export function pick(name, label) {
   const picker = control(name);
-  const position = picker.props.items.findIndex((item) => item.label === label);
+  const position = picker.props.items.findIndex((item) => item.label.split(',')[0] === label);
   const nativeEvent = { position, newIndex: position, newValue: picker.props.items[position].value };
   return fire(picker, picker.props.onSelect ? 'select' : 'change', { nativeEvent });
 }
@@ -63,13 +63,24 @@ export async function openVolunteerStop() {
   await openNearestStop();
 }
 
-export async function writeClue(text) {
-  await press('Add clue');
+export async function fillClue(text) {
+  await pick('Kind of landmark', 'Curb');
   await type('Clue text', text);
   await pick('Way the rider walks toward the sign', 'Walking east');
   await type('Distance from the sign, in feet', '30 ft');
   await press('This is a permanent landmark');
+}
+
+/** Saving may wait for the next fix. */
+export async function saveClue() {
   await press('Save clue');
+  await happen(() => phone.events.emit('fix', reading()));
+}
+
+export async function writeClue(text) {
+  await press('Add clue');
+  await fillClue(text);
+  await saveClue();
 }
 
 export async function reportProblem(reason) {

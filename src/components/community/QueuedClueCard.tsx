@@ -2,76 +2,69 @@ import { type ReactElement, useState } from 'react';
 
 import { ClueLine } from '@/components/transit/ClueLine';
 import { Button } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
-import { Confirm } from '@/components/ui/Dialog';
 import { ButtonRow } from '@/components/ui/Layout';
 import { ReasonDialog } from '@/components/ui/ReasonDialog';
+import { queueNotes, stopMoveWords, textWarnings } from '@/core/clues/review-words';
 import type { QueuedClue, Verdict } from '@/core/models/moderation';
-import { cluePlacement, namedStop, walkingWords } from '@/core/wording/stop-words';
+import { joinSentences } from '@/core/wording/sentences';
+import { cluePlacement } from '@/core/wording/stop-words';
 import { useAction } from '@/hooks/use-action';
 import { t } from '@/i18n';
 import { useSettings } from '@/stores/settings';
 
 import { clueAction } from './clue-action';
+import { RetireButton } from './RetireButton';
 
 interface Props {
   clue: QueuedClue;
   number: number;
-  onJudge(verdict: Verdict): Promise<void>;
+  onJudge: (verdict: Verdict) => Promise<void>;
+  onOpenStop: () => void;
 }
 
-export function QueuedClueCard({ clue, number, onJudge }: Props): ReactElement {
-  const [dialog, setDialog] = useState<'reject' | 'retire' | null>(null);
+export function QueuedClueCard({ clue, number, onJudge, onOpenStop }: Props): ReactElement {
+  const [rejecting, setRejecting] = useState(false);
   const { run } = useAction();
   const units = useSettings((settings) => settings.units);
-  const close = (): void => setDialog(null);
   const judge = (action: Verdict['action'], reason?: string): Promise<void> =>
     onJudge({ clueId: clue.id, action, reason, updatedAt: clue.updatedAt });
-  const notes = [
-    t('moderation.where', {
-      walking: walkingWords(t, clue.approachBearingDeg),
-      stop: namedStop(t, clue.stop),
-    }),
-    t(`clues.status.${clue.status}`),
-    t('moderation.authorCount', { count: clue.authorCount }),
-    ...(clue.flags.length ? [t('moderation.flagCount', { count: clue.flags.length })] : []),
-    ...clue.flags.map(({ reason }) => t('clues.reason', { reason })),
-  ];
+  const warnings = joinSentences([
+    clue.stopMove && stopMoveWords(t, clue.stopMove, units),
+    ...textWarnings(t, clue.stop, clue.text, clue.approachBearingDeg),
+  ]);
 
   return (
     <Card>
-      <ClueLine place={cluePlacement(t, clue, number, units)} text={clue.text} notes={notes} />
+      <ClueLine
+        place={cluePlacement(t, clue, number, units)}
+        text={clue.text}
+        notes={queueNotes(t, clue, units)}
+      />
+      {warnings !== '' && <Callout tone="warning">{warnings}</Callout>}
       <ButtonRow>
         <Button
           {...clueAction('moderation.approve', number)}
           variant="primary"
           onPress={() => run(() => judge('approve'))}
         />
-        <Button {...clueAction('moderation.reject', number)} onPress={() => setDialog('reject')} />
+        <Button {...clueAction('moderation.reject', number)} onPress={() => setRejecting(true)} />
+        <RetireButton text={clue.text} number={number} onRetire={() => run(() => judge('retire'))} />
         <Button
-          {...clueAction('moderation.retire', number)}
-          variant="danger"
-          onPress={() => setDialog('retire')}
+          label={t('clues.openStop')}
+          name={t('clues.openStopOfClue', { number })}
+          onPress={onOpenStop}
         />
       </ButtonRow>
-      {dialog === 'reject' && (
+      {rejecting && (
         <ReasonDialog
           title={t('moderation.rejectTitle')}
           about={clue.text}
           label={t('moderation.rejectField')}
           submitLabel={t('moderation.rejectConfirm')}
           onSubmit={(reason) => judge('reject', reason)}
-          onClose={close}
-        />
-      )}
-      {dialog === 'retire' && (
-        <Confirm
-          title={t('moderation.retireTitle')}
-          message={t('moderation.retireMessage', { text: clue.text })}
-          confirmLabel={t('moderation.retireConfirm')}
-          destructive
-          onConfirm={() => run(() => judge('retire'))}
-          onClose={close}
+          onClose={() => setRejecting(false)}
         />
       )}
     </Card>

@@ -9,7 +9,7 @@ import { t } from '@/i18n';
 import { type FocusTarget, moveFocus } from '@/services/device/focus';
 import { useUser } from '@/stores/account';
 import { notify } from '@/stores/notice';
-import { discardWrite, isSendableBy, outbox, retryWrite } from '@/stores/outbox';
+import { discardWrite, isSendableBy, outbox, retryWrite, useWaitingFor } from '@/stores/outbox';
 
 function wordsIn(write: Write): string {
   if (write.type === 'add') return write.clue.text;
@@ -19,12 +19,13 @@ function wordsIn(write: Write): string {
 
 interface Props {
   heading: FocusTarget;
-  only?(entry: QueuedWrite): boolean;
+  only?: (entry: QueuedWrite) => boolean;
 }
 
 /** This account's writes that are waiting for a signal, or that the backend refused. */
 export function UnsentWrites({ heading, only = () => true }: Props): ReactElement | null {
   const userId = useUser()?.id;
+  const waitingFor = useWaitingFor();
   const entries = outbox.use().filter((entry) => isSendableBy(entry, userId) && only(entry));
   if (!entries.length) return null;
 
@@ -36,7 +37,7 @@ export function UnsentWrites({ heading, only = () => true }: Props): ReactElemen
   function retry(id: string): void {
     moveFocus(heading);
     notify(t('outbox.retrying'));
-    retryWrite(id);
+    void retryWrite(id);
   }
 
   return (
@@ -48,7 +49,9 @@ export function UnsentWrites({ heading, only = () => true }: Props): ReactElemen
             <ClueLine
               place={`${item}: ${t(`outbox.kinds.${write.type}`, { stop: stopName })}`}
               text={wordsIn(write)}
-              notes={[refusal ? t('outbox.refused', { reason: refusal }) : t('outbox.waiting')]}
+              notes={[
+                refusal ? t('outbox.refused', { reason: refusal }) : t(`outbox.waitingFor.${waitingFor}`),
+              ]}
             />
             {refusal && (
               <ButtonRow>
@@ -61,7 +64,7 @@ export function UnsentWrites({ heading, only = () => true }: Props): ReactElemen
                   label={t('common.discard')}
                   name={`${t('common.discard')}: ${item}`}
                   variant="danger"
-                  onPress={() => discard(id)}
+                  onPress={() => void discard(id)}
                 />
               </ButtonRow>
             )}

@@ -7,16 +7,21 @@ import { Confirm } from '@/components/ui/Dialog';
 import { ButtonRow } from '@/components/ui/Layout';
 import { ReasonDialog } from '@/components/ui/ReasonDialog';
 import type { ListedClue } from '@/core/clues/clue-lists';
+import { stopMoveWords } from '@/core/clues/review-words';
 import type { Stop } from '@/core/models/stop';
 import { cluePlacement } from '@/core/wording/stop-words';
 import { useAction } from '@/hooks/use-action';
 import { t } from '@/i18n';
+import { reloadVolunteerClues } from '@/queries/volunteer-clues';
+import { api } from '@/services/backend/api';
 import { type FocusTarget, moveFocus } from '@/services/device/focus';
-import { useUser } from '@/stores/account';
+import { useVolunteer, withAccount } from '@/stores/account';
+import { notify } from '@/stores/notice';
 import { submitWrite } from '@/stores/outbox';
 import { useSettings } from '@/stores/settings';
 
 import { clueAction } from './clue-action';
+import { RetireButton } from './RetireButton';
 
 interface Props {
   stop: Stop;
@@ -24,25 +29,36 @@ interface Props {
   /** Counts through the whole screen, which keeps the buttons' names apart. */
   number: number;
   heading: FocusTarget;
-  onEdit(): void;
+  onEdit: () => void;
 }
 
 export function VolunteerClueCard({ stop, clue, number, heading, onEdit }: Props): ReactElement {
   const [dialog, setDialog] = useState<'delete' | 'flag' | null>(null);
   const { run } = useAction();
   const units = useSettings((settings) => settings.units);
-  const userId = useUser()?.id;
-  const own = userId !== undefined && clue.authorId === userId;
+  const volunteer = useVolunteer();
+  // A clue from the rider's cache could be anyone's, the volunteer's own included.
+  const actor = clue.authorId === undefined ? undefined : volunteer;
+  const own = actor !== undefined && clue.authorId === actor.id;
+  const isLive = clue.status === 'approved' || clue.status === 'pending';
   const close = (): void => setDialog(null);
   const notes = [
     t(`clues.status.${clue.unsent ? 'unsent' : clue.status}`),
     clue.rejectReason && t('clues.reason', { reason: clue.rejectReason }),
+    isLive && clue.stopMove && stopMoveWords(t, clue.stopMove, units),
     own && t('clues.yours'),
   ];
 
   function remove(): void {
     moveFocus(heading);
     run(() => submitWrite(stop, { type: 'delete', clueId: clue.id }));
+  }
+
+  async function retire(): Promise<void> {
+    const verdict = { clueId: clue.id, action: 'retire', updatedAt: clue.updatedAt } as const;
+    await withAccount(() => api.judgeClue(verdict)).finally(() => void reloadVolunteerClues());
+    moveFocus(heading);
+    notify(t('moderation.done.retire'));
   }
 
   return (
@@ -52,18 +68,25 @@ export function VolunteerClueCard({ stop, clue, number, heading, onEdit }: Props
         text={clue.text}
         notes={notes.filter((note): note is string => Boolean(note))}
       />
-      {own && (
+      {actor && (
         <ButtonRow>
-          {clue.status !== 'retired' && <Button {...clueAction('clues.edit', number)} onPress={onEdit} />}
-          <Button
-            {...clueAction('common.delete', number)}
-            variant="danger"
-            onPress={() => setDialog('delete')}
-          />
+          {own && clue.status !== 'retired' && (
+            <Button {...clueAction('clues.edit', number)} onPress={onEdit} />
+          )}
+          {own && (
+            <Button
+              {...clueAction('common.delete', number)}
+              variant="danger"
+              onPress={() => setDialog('delete')}
+            />
+          )}
+          {!own && isLive && (
+            <Button {...clueAction('clues.flag', number)} onPress={() => setDialog('flag')} />
+          )}
+          {actor.role === 'moderator' && isLive && !clue.unsent && (
+            <RetireButton text={clue.text} number={number} onRetire={() => run(retire)} />
+          )}
         </ButtonRow>
-      )}
-      {!own && clue.status !== 'retired' && clue.status !== 'rejected' && (
-        <Button {...clueAction('clues.flag', number)} onPress={() => setDialog('flag')} />
       )}
       {dialog === 'delete' && (
         <Confirm
@@ -81,7 +104,7 @@ export function VolunteerClueCard({ stop, clue, number, heading, onEdit }: Props
           about={clue.text}
           label={t('clues.flagField')}
           submitLabel={t('clues.flagSend')}
-          onSubmit={(reason) => submitWrite(stop, { type: 'flag', clueId: clue.id, reason })}
+          onSubmit={(reason, closed) => submitWrite(stop, { type: 'flag', clueId: clue.id, reason }, closed)}
           onClose={close}
         />
       )}

@@ -18,7 +18,7 @@ export function ReportButton({ stop }: { stop: Stop }): ReactElement {
           about={t('report.about')}
           label={t('report.field')}
           submitLabel={t('report.send')}
-          onSubmit={(reason) => submitWrite(stop, { type: 'report', reason })}
+          onSubmit={(reason, closed) => submitWrite(stop, { type: 'report', reason }, closed)}
           onClose={() => setOpen(false)}
         />
       )}

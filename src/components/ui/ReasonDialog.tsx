@@ -17,8 +17,8 @@ interface Props {
   label: string;
   submitLabel: string;
   /** The dialog closes when this resolves. If it rejects, the text stays and the error is spoken. */
-  onSubmit(reason: string): Promise<unknown>;
-  onClose(): void;
+  onSubmit: (reason: string, closed: AbortSignal) => Promise<unknown>;
+  onClose: () => void;
 }
 
 export function ReasonDialog({ title, about, label, submitLabel, onSubmit, onClose }: Props): ReactElement {
@@ -26,23 +26,30 @@ export function ReasonDialog({ title, about, label, submitLabel, onSubmit, onClo
   const [asked, setAsked] = useState(false);
 
   function close(): void {
-    if (asked || !form.dirty) return onClose();
+    // What is being sent can no longer be discarded.
+    if (asked || form.busy || !form.dirty) return onClose();
     setAsked(true);
     speak(t('common.discardQuestion'));
   }
 
+  async function send({ reason }: { reason: string }, closed: AbortSignal): Promise<void> {
+    setAsked(false);
+    await onSubmit(reason, closed);
+    // By now the same dialog may have been opened again, for something else.
+    if (!closed.aborted) onClose();
+  }
+
   return (
-    <Dialog title={title} closeLabel={t(asked ? 'common.discard' : 'common.cancel')} onClose={close}>
+    <Dialog
+      title={title}
+      closeLabel={t(form.busy ? 'common.close' : asked ? 'common.discard' : 'common.cancel')}
+      onClose={close}
+    >
       {about && <Text>{about}</Text>}
       <Field label={label} kind="sentences" {...form.bind('reason')} />
       {form.failure && <Callout tone="warning">{form.failure}</Callout>}
       {asked && <Callout tone="warning">{t('common.discardQuestion')}</Callout>}
-      <Button
-        label={submitLabel}
-        variant="primary"
-        busy={form.busy}
-        onPress={() => form.submit(({ reason }) => onSubmit(reason).then(onClose))}
-      />
+      <Button label={submitLabel} variant="primary" busy={form.busy} onPress={() => form.submit(send)} />
     </Dialog>
   );
 }

@@ -1,9 +1,11 @@
 import type { Clue, RiderClue } from '../models/clue';
 import type { QueuedWrite } from '../models/queued-write';
+import { addTo } from '../utils/collections';
 import { snapToCompass } from '../utils/geometry';
 
-/** A clue as a volunteer sees it. One from the rider's cache has no author. */
-export type ListedClue = RiderClue & Partial<Pick<Clue, 'authorId' | 'rejectReason'>> & { unsent?: boolean };
+/** A clue as a volunteer sees it. One from the rider's cache has none of the optional fields. */
+export type ListedClue = RiderClue &
+  Partial<Pick<Clue, 'authorId' | 'rejectReason' | 'stopMove' | 'updatedAt'>> & { unsent?: boolean };
 
 /** The clues as they will be once these waiting writes have gone out. */
 export function withWritesApplied(clues: ListedClue[], waiting: QueuedWrite[]): ListedClue[] {
@@ -40,4 +42,11 @@ export function groupByDirection<C extends RiderClue>(clues: C[]): DirectionGrou
         .filter((clue) => snapToCompass(clue.approachBearingDeg) === bearingDeg)
         .sort((a, b) => b.distanceFromSignFt - a.distanceFromSignFt),
     }));
+}
+
+/** Stops stay in the order that they first appear. */
+export function groupByStopAndDirection<C extends Clue>(clues: C[]): DirectionGroup<C>[] {
+  const byStop = new Map<string, C[]>();
+  for (const clue of clues) addTo(byStop, clue.stopId, clue);
+  return [...byStop.values()].flatMap(groupByDirection);
 }

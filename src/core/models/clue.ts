@@ -17,6 +17,11 @@ export const clueContentSchema = z.object({
 });
 export type ClueContent = z.infer<typeof clueContentSchema>;
 
+export const changesNothing = (edit: Partial<ClueContent>, clue: Omit<ClueContent, 'permanent'>): boolean =>
+  (['kind', 'text', 'approachBearingDeg', 'distanceFromSignFt'] as const).every(
+    (field) => edit[field] === clue[field],
+  );
+
 /** The phone picks the id, so a replayed write is harmless. */
 export const newClueSchema = clueContentSchema.extend({
   id: z.uuid(),

@@ -24,10 +24,18 @@ export class RequestError extends Error {
   get isRetryable(): boolean {
     return this.status === null || this.status === 429 || this.status >= 500;
   }
+
+  /** Whether the phone's connection is at fault, and not the backend. */
+  get isOffline(): boolean {
+    return this.code === 'unreachable' || this.code === 'notOurs';
+  }
 }
 
+const unanswered = (code: 'unreachable' | 'slow' | 'serverDown' | 'notOurs' | 'unexpected'): RequestError =>
+  new RequestError(null, code, t(`network.${code}`));
+
 export const asRequestError = (error: unknown): RequestError =>
-  error instanceof RequestError ? error : new RequestError(null, 'unexpected', t('network.unexpected'));
+  error instanceof RequestError ? error : unanswered('unexpected');
 
 export interface ApiRequest<T> {
   method?: Method;
@@ -51,7 +59,13 @@ export function supplyToken(source: () => string | undefined): void {
   currentToken = source;
 }
 
-async function send({ method, path, query, body, signal }: ApiRequest<unknown>): Promise<AxiosResponse> {
+async function send({
+  method,
+  path,
+  query,
+  body,
+  signal,
+}: ApiRequest<unknown>): Promise<AxiosResponse<unknown>> {
   const token = currentToken();
   const headers = {
     Authorization: token && `Bearer ${token}`,
@@ -70,15 +84,14 @@ async function send({ method, path, query, body, signal }: ApiRequest<unknown>):
     });
   } catch (error) {
     const slow = isAxiosError(error) && ['ECONNABORTED', 'ETIMEDOUT'].includes(error.code ?? '');
-    throw new RequestError(null, 'unreachable', t(slow ? 'network.slow' : 'network.unreachable'));
+    throw unanswered(slow ? 'slow' : 'unreachable');
   }
 }
 
 export async function request<T = void>(options: ApiRequest<T>): Promise<T> {
   const { status, data, headers } = await send(options);
   // Anything not in our own shapes, such as a Wi-Fi sign-in page, is neither a success nor a refusal.
-  const notOurs = (): RequestError =>
-    new RequestError(null, 'not_ours', t(status >= 500 ? 'network.serverDown' : 'network.notOurs'));
+  const notOurs = (): RequestError => unanswered(status >= 500 ? 'serverDown' : 'notOurs');
 
   if (status >= 300) {
     const refusal = refusalSchema.safeParse(data).data;
