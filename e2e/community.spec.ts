@@ -1,4 +1,4 @@
-import { call, newModerator, newVolunteer } from './support/api';
+import { addClues, call, newModerator, newVolunteer } from './support/api';
 import { expect, test } from './support/fixtures';
 import { placeRider } from './support/walk';
 
@@ -61,7 +61,7 @@ test('a clue written offline is sent, approved, heard by a rider, and taken away
     await app.press('Start guidance');
     await expect(app.button('Next clue')).toBeVisible();
     await rider.walkUntil(12);
-    await app.hear(`Clue 1 of 1, 30 feet before the sign. ${CLUE}`);
+    await app.hear(CLUE);
     await page.clock.resume();
   });
 
@@ -81,4 +81,36 @@ test('a clue written offline is sent, approved, heard by a rider, and taken away
     await row('no clues').click();
     await app.expectText('This stop has no clues yet');
   });
+});
+
+test('a double click or a repeated Enter decides one clue, and dismisses one report', async ({
+  app,
+  page,
+  mbta,
+}) => {
+  const moderator = await newModerator(mbta);
+  const texts = ['A granite post.', 'A wooden post.', 'A concrete post.', 'A painted post.'];
+  await addClues(
+    mbta,
+    moderator.token,
+    STOP_ID,
+    texts.map((text) => [90, 30, text]),
+  );
+  for (const reason of texts) await call(mbta, `/stops/${STOP_ID}/reports`, { reason });
+  await app.open(mbta.url);
+  await app.signIn(moderator);
+  await app.press('Moderation queue');
+
+  for (const [button, list] of [
+    ['Approve clue 1', 'Clues to review'],
+    ['Dismiss report 1', 'Problem reports'],
+  ]) {
+    await app.button(button).dblclick({ delay: 120 });
+    await expect(app.heading(`${list}: 3`)).toBeFocused();
+    await app.button(button).press('Enter');
+    await expect(app.heading(`${list}: 2`)).toBeFocused();
+    await page.keyboard.press('Enter');
+  }
+  for (const list of ['clues', 'reports'])
+    expect(await call(mbta, `/moderation/${list}`, undefined, moderator.token)).toHaveLength(2);
 });

@@ -29,17 +29,20 @@ export async function newModerator(backend: Backend) {
   return account;
 }
 
-export async function addApprovedClues(
-  backend: Backend,
-  stopId: string,
-  clues: [bearingDeg: number, feet: number, text: string][],
-) {
-  const { token } = await newModerator(backend);
+type ClueRow = [bearingDeg: number, feet: number, text: string];
+
+export async function addClues(backend: Backend, token: string, stopId: string, clues: ClueRow[]) {
   const { lat, lon } = await call(backend, `/stops/${stopId}`);
-  for (const [approachBearingDeg, distanceFromSignFt, text] of clues) {
-    const content = { kind: 'other', text, approachBearingDeg, distanceFromSignFt, permanent: true };
-    const added = await call(backend, '/clues', { id: randomUUID(), stopId, lat, lon, ...content }, token);
-    const verdict = { clueId: added.id, action: 'approve', updatedAt: added.updatedAt };
-    await call(backend, '/moderation/clues', verdict, token);
-  }
+  return Promise.all(
+    clues.map(([approachBearingDeg, distanceFromSignFt, text]) => {
+      const content = { kind: 'other', text, approachBearingDeg, distanceFromSignFt, permanent: true };
+      return call(backend, '/clues', { id: randomUUID(), stopId, lat, lon, ...content }, token);
+    }),
+  );
+}
+
+export async function addApprovedClues(backend: Backend, stopId: string, clues: ClueRow[]) {
+  const { token } = await newModerator(backend);
+  for (const { id, updatedAt } of await addClues(backend, token, stopId, clues))
+    await call(backend, '/moderation/clues', { clueId: id, action: 'approve', updatedAt }, token);
 }
