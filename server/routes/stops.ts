@@ -41,6 +41,9 @@ const stopAnswer = stopWithCluesSchema.partial({ clues: true });
 const stopList = { 200: z.array(stopAnswer) };
 const HOME_LIST_STOPS = 10;
 
+/** Compresses each answer in one go. Streaming would hold a compressor of many megabytes for every client at once. */
+const compress = { syncThreshold: Infinity };
+
 /** Fastify passes text on untouched. Checking a long list against its schema would cost more than making it. */
 const sendJson = (reply: FastifyReply, json: string): FastifyReply =>
   reply.type('application/json; charset=utf-8').send(json);
@@ -49,7 +52,7 @@ export function stopRoutes(api: Api, { directory }: Context): void {
   const toJson = async (stops: Stop[], { include }: Included): Promise<string> =>
     include ? JSON.stringify(await directory.withClues(stops)) : directory.toJson(stops);
 
-  // Writing and compressing an area takes up to 30 MB, so each is done in one go, with other requests let in between.
+  // An area takes tens of milliseconds, so areas take turns, with other requests let in between.
   // Areas wider than the app's have their own queue, so that riders do not wait behind them.
   const [usualAreas, wideAreas] = [pLimit(1), pLimit(1)];
   const awaitTurn = (radiusM: number): Promise<void> =>
@@ -58,7 +61,7 @@ export function stopRoutes(api: Api, { directory }: Context): void {
   api.get(
     '/stops/nearby',
     {
-      compress: { syncThreshold: Infinity },
+      compress,
       schema: {
         summary: 'Stops near a point, nearest first',
         querystring: nearbyQuery,
@@ -81,6 +84,7 @@ export function stopRoutes(api: Api, { directory }: Context): void {
   api.get(
     '/stops/search',
     {
+      compress,
       schema: {
         summary: 'Stops by name, intersection, route or id',
         querystring: searchQuery,

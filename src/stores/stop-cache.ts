@@ -4,7 +4,7 @@ import { create } from 'zustand';
 
 import { latField, lonField } from '@/core/models/fields';
 import { inRiderOrder } from '@/core/saved-routes';
-import { type LatLon, metersBetween } from '@/core/utils/geometry';
+import { metersBetween } from '@/core/utils/geometry';
 import { oneAtATime } from '@/core/utils/one-at-a-time';
 import { t } from '@/i18n';
 import { type CachedStop, readStopFiles, writeStopFiles } from '@/services/storage/stop-files';
