@@ -24,8 +24,8 @@ test.describe('on the real stops', () => {
     await app.expectText('No saved routes yet');
     const twins = app.button(/^Mount Auburn Street at Main Street/);
     await expect(twins).toHaveCount(2);
-    await expect(twins.nth(0)).toHaveAccessibleName(/71 to Watertown.* feet.*3 clues$/);
-    await expect(twins.nth(1)).toHaveAccessibleName(/71 to Harvard.* feet.*no clues$/);
+    await expect(twins.nth(0)).toHaveAccessibleName(/ feet\. 71 to Watertown.*3 clues$/);
+    await expect(twins.nth(1)).toHaveAccessibleName(/ feet\. 71 to Harvard.*no clues$/);
 
     await twins.first().click();
     await app.stopClock();
@@ -34,17 +34,20 @@ test.describe('on the real stops', () => {
     await expect(app.button('Next clue')).toBeVisible();
     await rider.walkUntil(24);
     await app.hear(FAR_CLUE);
+    await app.press('Repeat');
+    await app.hear('Clue 1 of 2');
     await app.press('Next clue');
     await app.hear(NEAR_CLUE);
 
     const said = (await app.spoken()).join('\n');
-    const approach = said.slice(0, said.indexOf('Clue 1'));
+    const approach = said.slice(0, said.indexOf(FAR_CLUE));
     const feet = [...approach.matchAll(/(\d+) feet(?: away)?, (?:12 o'clock|to the east)/g)].map((found) =>
       Number(found[1]),
     );
     expect(feet.length).toBeGreaterThanOrEqual(3);
     expect(feet).toEqual([...new Set(feet)].sort((a, b) => b - a));
     expect(approach).toContain("12 o'clock");
+    expect(approach).toContain('may point across traffic');
     expect(said).toMatch(
       new RegExp(
         `Clue 1 of 2, 60 feet before the sign. ${FAR_CLUE}.*Clue 2 of 2, 20 feet before the sign. ${NEAR_CLUE}`,
@@ -68,7 +71,7 @@ test("on the sample, two clicks start guidance, which runs to the beacon's arriv
   await app.hear('You have arrived. Check the clues to confirm.');
   await app.expectText('Beacon: very close');
   expect((await app.spoken()).join(' ')).toMatch(
-    /Guidance to Harbor Street.*o'clock.*An iron fence begins.*You have arrived/,
+    /The stop is \d+ feet away.*o'clock.*An iron fence begins.*concrete to brick.*square metal pole.*You have arrived/,
   );
 
   await app.press("I'm at the stop");

@@ -25,13 +25,16 @@ test('a rider reaches guidance in at most 8 swipes and 2 activations, then the s
   expect(reader.swipes).toBeLessThanOrEqual(8);
   expect(reader.activations).toBe(2);
 
-  await reader.hear('Guidance to');
-  await reader.hear('An iron fence');
-  await reader.hear('You have arrived');
-  await reader.swipeTo(/^button, Next clue/, 'previous');
-  await reader.activate();
-  await reader.hear('Clue 2 of 3');
-  await reader.activate();
+  for (const words of [
+    'The stop is',
+    'An iron fence',
+    'concrete to brick',
+    'square metal pole',
+    'You have arrived',
+  ]) {
+    await reader.hear(words);
+  }
+  await reader.use(/^button, Repeat/);
   await reader.hear('Clue 3 of 3');
   await reader.use(/^button, I'm at the stop/, /^heading, At the stop/);
   await reader.hear('Guidance has ended');
@@ -96,6 +99,7 @@ test('a volunteer signs up and adds a clue without touching the map', async ({ a
   await reader.use(/^button, Volunteer map/, /^heading, Volunteer map/);
   await reader.use(/^button, Harbor Street at Anchor Lane/, /^heading, Clues at/);
   await reader.use(/^button, Add clue/, /^heading, Add a clue/);
+  await reader.type(/^combobox, Kind of landmark/, 'Other');
   await reader.type(/^textbox, Clue text/, 'A fire hydrant stands on your left.');
   await reader.type(/^combobox, Way the rider walks/, 'Walking e');
   await reader.type(/^textbox, Distance/, '30 ft');

@@ -5,11 +5,13 @@ import type { App } from './app';
 const MODULE_PATH = '/virtual-screen-reader.js';
 const MOST_SWIPES = 80;
 
-/** Takes out what depends on the time of day, or on how far the simulated walker has got. */
+/** Takes out what depends on the date and time, or on how far the simulated walker has got. */
 const steady = (phrase: string) =>
   phrase
     .replace(', probably behind you', '')
     .replace(/(Arriving|\d+ minutes?)( \(scheduled\))?/gi, 'N minutes')
+    .replace(/\w+ \d+, \d{4}/g, 'DATE')
+    .replace(/The stop is \d+ feet away.*/, 'The stop is N feet away, DIRECTION.')
     .replace(/\. Then N[^.]*/g, '');
 
 /** A screen reader user with next, previous, activate and a keyboard for text. It keeps what they hear. */
