@@ -1,7 +1,6 @@
 // Stand-ins for the libraries that have a native half. All of the app's own code runs as it is.
 import { randomUUID } from 'node:crypto';
 
-import { useEffect } from 'react';
 import { Platform } from 'react-native';
 
 import { location, taskManager } from './location';
@@ -66,7 +65,6 @@ fake('expo-keep-awake', {
   activateKeepAwakeAsync: async (tag) => void (phone.keptAwake = phone.awakeTags.add(tag).size),
   deactivateKeepAwake: async (tag) =>
     void (phone.awakeTags.delete(tag), (phone.keptAwake = phone.awakeTags.size)),
-  useKeepAwake: () => useEffect(() => (phone.keptAwake++, () => void phone.keptAwake--), []),
 });
 
 const radio = {

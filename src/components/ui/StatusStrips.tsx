@@ -8,17 +8,20 @@ import { joinSentences } from '@/core/wording/sentences';
 import { useLargeText } from '@/hooks/use-large-text';
 import { t } from '@/i18n';
 import { sampleStart } from '@/services/device/environment';
-import { useOnline } from '@/stores/connection';
+import { useConnection } from '@/stores/connection';
 import { dismissNotice, useNotice } from '@/stores/notice';
 
 import { Control } from './Control';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-/** Says under the header that the data is made up, or that the app is offline. */
+/** Says under the header that the data is made up, or why the backend cannot be reached. */
 export function ModeStrip(): ReactElement | null {
-  const online = useOnline();
-  const text = joinSentences([sampleStart() && t('mode.sample'), !online && t('mode.offline')]);
+  const connection = useConnection();
+  const text = joinSentences([
+    sampleStart() && t('mode.sample'),
+    connection !== 'online' && t(`mode.${connection}`),
+  ]);
   return text ? (
     <View className="bg-badge px-4 py-1">
       <Text className="text-center font-strong text-sm text-on-badge">{text}</Text>

@@ -23,6 +23,3 @@ export function watchConnection(onChange: (connection: Connection) => void): () 
     else if (isInternetReachable === false) onChange('unreachable');
   });
 }
-
-export const watchConnectivity = (onChange: (online: boolean) => void): (() => void) =>
-  watchConnection((connection) => onChange(connection === 'online'));
