@@ -119,3 +119,44 @@ test('no decision stands on a clue that was flagged or edited after it was read'
     ],
   );
 });
+
+test('through any run of flags, edits, approvals and departures, riders hear only approved text with under three flags', async (t) => {
+  const { store, as, volunteer, moderator, add, judge, heard } = await startService(t);
+  const [clue, people] = [await add(), await volunteers(as, 5)];
+  const model = { text: clue.text, isApproved: false, open: [], overruled: [] };
+  const leave = async (index, how) => {
+    await how(people[index]);
+    model.open = model.open.filter(({ person }) => person !== people[index]);
+    people[index] = await as('volunteer');
+  };
+  async function flagOnce(index, step) {
+    const [person, { text }] = [people[index], model];
+    await flag(person, clue, `Step ${step}`);
+    const counts = !model.overruled.some((old) => old.person === person && old.text === text);
+    model.open.push({ person, text, counts });
+  }
+  async function approve() {
+    await judge((await moderator(`GET /stops/${clue.stopId}/clues`)).body[0], 'approve');
+    Object.assign(model, { isApproved: true, open: [], overruled: [...model.overruled, ...model.open] });
+  }
+  const moves = [
+    ...Array(8).fill(flagOnce),
+    approve,
+    approve,
+    (index) => leave(index, (person) => person('DELETE /account')),
+    (index) => leave(index, (person) => suspendUser(store.db, person.user)),
+    (_, step) =>
+      edit(volunteer, clue, Object.assign(model, { isApproved: false, text: `Edited at step ${step}` }).text),
+  ];
+  let seed = 7;
+  const below = (count) => (seed = (seed * 48271) % 2147483647) % count;
+  const outcomes = new Set();
+  for (let step = 0; step < 120; step++) {
+    await moves[below(moves.length)](below(people.length), step);
+    const against = new Set(model.open.filter(({ counts }) => counts).map(({ person }) => person)).size;
+    const outcome = !model.isApproved ? 'unread' : against >= 3 ? 'withdrawn' : 'heard';
+    assert.deepEqual(await heard(), outcome === 'heard' ? [clue.id] : [], `step ${step}`);
+    outcomes.add(outcome);
+  }
+  assert.equal(outcomes.size, 3);
+});

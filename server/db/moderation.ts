@@ -80,11 +80,12 @@ export async function listQueue(db: Db, { offset, limit }: PageRange): Promise<L
   return { items, total: await countRows(db, waiting) };
 }
 
-/** An author's rejected clues, the latest first. */
+/** An author's rejected clues, the latest first. Those at removed stops are left out, since they cannot be opened. */
 export async function listRejections(db: Db, authorId: string): Promise<ClueAtStop[]> {
   const rows = await selectClues(db)
     .where('authorId', '=', authorId)
     .where('status', '=', 'rejected')
+    .where(sql<boolean>`(SELECT NOT removed FROM stops WHERE stops.id = stopId)`)
     .orderBy('updatedAt', 'desc')
     .limit(SERVER_LIMITS.moderationList)
     .execute();

@@ -11,8 +11,8 @@ export const bit = (value: boolean): Bit => (value ? 1 : 0);
 
 /** Where the stop stood when a clue was written or last approved, or a beacon was loaded. */
 export interface SiteColumns {
-  siteLat: Generated<number>;
-  siteLon: Generated<number>;
+  siteLat: number;
+  siteLon: number;
   siteHeadingDeg: number | null;
   /** JSON of `StopMove`, while the stop stands elsewhere. */
   stopMove: string | null;
