@@ -34,7 +34,7 @@ test('the queue shows a clue among its list, with where it was written, its flag
   expect(page()).toMatch(/rider's left.\nAlready approved, 60 feet before the sign: An iron fence/);
   expect(lines(/^Clue 1,/)[0]).toMatch(
     new RegExp(
-      `Written 60 feet southwest of the sign.*${author.email}.*Flagged on ${DATE} by Moderator .moderator@example.org.: It is gone.`,
+      `It is gone. Flagged on ${DATE} by Moderator .moderator@example.org.*Written 60 feet southwest of the sign.*${author.email}`,
     ),
   );
   expect(lines(/^Check left and right/)).toHaveLength(1);
@@ -46,7 +46,7 @@ test('the queue shows a clue among its list, with where it was written, its flag
     ['report 1', 'sample-6'],
   ]) {
     await press(`Open stop of ${item}`);
-    expect(page()).toMatch(new RegExp(`^Clues at[^]*stop ${stop}`));
+    expect(page()).toMatch(new RegExp(`^Clues at[^]*Stop ${stop}`));
     await press('Back');
   }
 });

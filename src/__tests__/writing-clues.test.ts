@@ -13,20 +13,22 @@ test('the editor names the stop and the hand, asks for a kind, and warns without
   const text = `Cross the street. The curb is on your right. ${newText()}`;
   await volunteerAtStop();
   await press('Add clue');
-  expect(page()).toMatch(/stop sample-5, south side of Harbor Street.*Routes: 70 to Lighthouse Park/);
+  expect(page()).toMatch(
+    /Mount Gull Terrace\nStop sample-5, south side of Harbor Street.*Routes: 70 to Lighthouse Park/,
+  );
   expect(
     app
       .control(DIRECTION)
       .props.items.map(({ label }) => label)
       .filter((label) => /buses/.test(label)),
-  ).toEqual(['Walking east, with the buses', 'Walking west, against the buses']);
+  ).toEqual(['Walking east, with buses', 'Walking west, against buses']);
   await press('Save clue');
   expect(await heard(5)).toContain('Choose the kind of landmark.');
 
   await press('Back');
   await press('Add clue');
   await app.fillClue(text);
-  expect(page()).toContain("Walking east, the street is on the rider's left.");
+  expect(page()).toContain("Walking east, with buses, the street is on the rider's left.");
   expect(await heard()).toMatch(/Check left and right.*should be on the left.*cross a street/);
   await app.saveClue();
   expect(await queued(text)).toHaveLength(1);

@@ -72,6 +72,7 @@ export function ClueEditorScreen({ navigation, route }: ScreenProps<'ClueEditor'
 
   return (
     <Screen title={t(clue ? 'editor.editTitle' : 'editor.addTitle')}>
+      {stop && <Text variant="strong">{stop.spokenName}</Text>}
       {stop && <StopSummary stop={stop} />}
       {!clue && access && access !== 'granted' && <LocationHelp access={access} />}
       <Text>{t('editor.advice')}</Text>

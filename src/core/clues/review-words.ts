@@ -15,7 +15,7 @@ type Units = Settings['units'];
 /** A phone's position is no better than this. */
 const CAPTURE_ERROR_M = 4;
 
-/** "Walking east, with the buses" */
+/** "Walking east, with buses" */
 export function directionWords(t: Translate, { busHeadingDeg }: StreetStop, bearingDeg: number): string {
   const walking = walkingWords(t, bearingDeg);
   if (busHeadingDeg === null) return walking;
@@ -23,10 +23,10 @@ export function directionWords(t: Translate, { busHeadingDeg }: StreetStop, bear
   return bearingDeg === snapToCompass(busHeadingDeg + 180) ? t('editor.againstBuses', { walking }) : walking;
 }
 
-/** "Walking east, the street is on the rider's left." Null when that is not known. */
+/** "Walking east, with buses, the street is on the rider's left." Null when that is not known. */
 export function streetHandWords(t: Translate, stop: StreetStop, bearingDeg: number): string | null {
   const hand = streetHand(stop, bearingDeg);
-  return hand && t(`clues.streetOn.${hand}`, { walking: walkingWords(t, bearingDeg) });
+  return hand && t(`clues.streetOn.${hand}`, { walking: directionWords(t, stop, bearingDeg) });
 }
 
 /** What in a clue's text could lead a rider into the road. */
@@ -63,11 +63,6 @@ const personWords = (t: Translate, person: Person): string =>
 
 /** What a moderator is told about a clue, after its text. */
 export const queueNotes = (t: Translate, clue: QueuedClue, units: Units): string[] => [
-  t(`clues.status.${clue.status}`),
-  captureWords(t, clue, units),
-  clue.author
-    ? t('moderation.authorCount', { count: clue.authorCount, person: personWords(t, clue.author) })
-    : t('moderation.noAuthor'),
   ...(clue.flagCount ? [t('moderation.flagCount', { count: clue.flagCount })] : []),
   ...clue.flags.map(({ user, reason, counted, createdAt }) =>
     t(counted ? 'moderation.flag' : 'moderation.uncountedFlag', {
@@ -76,4 +71,9 @@ export const queueNotes = (t: Translate, clue: QueuedClue, units: Units): string
       reason: asSentence(reason),
     }),
   ),
+  t(`clues.status.${clue.status}`),
+  captureWords(t, clue, units),
+  clue.author
+    ? t('moderation.authorCount', { count: clue.authorCount, person: personWords(t, clue.author) })
+    : t('moderation.noAuthor'),
 ];

@@ -65,7 +65,7 @@ test('on any street, two directions are marked, and each warns of the wrong hand
       [0, 45, 90, 135, 180, 225, 270, 315].filter((deg) => directionWords(t, stop, deg).includes(mark));
     const warned = (deg) =>
       ['left', 'right'].filter((hand) => textWarnings(t, stop, `The curb is on your ${hand}.`, deg).length);
-    expect([marked('with the buses').map(warned), marked('against').map(warned)]).toEqual([
+    expect([marked('with buses').map(warned), marked('against').map(warned)]).toEqual([
       [['right']],
       [['left']],
     ]);
