@@ -33,6 +33,7 @@ test('known fault: every row for a closed stop leads with the closure, and gives
   expect(lines(/^This stop is closed\./)).toEqual([
     expect.stringMatching(/Route 70.*, 330 feet$/),
     expect.stringContaining('Harbor Street at Anchor Lane, 330 feet. 70 to Lighthouse Park'),
+    expect.stringMatching(CLOSED_ROW),
   ]);
   await app.search('anchor');
   await press(/^This stop is closed\. Harbor Street at Anchor Lane/);
