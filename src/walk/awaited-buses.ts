@@ -19,7 +19,7 @@ export const awaitedBuses = (buses: Bus[]): AwaitedBus[] =>
     .map((bus) => ({
       service: `${bus.route.routeId} ${bus.route.directionId}`,
       waitMs: bus.waitMs,
-      words: busWords(t, bus as UpcomingBus),
+      words: busWords(t, bus),
     }));
 
 export function followPracticeBus({ routes }: Stop, send: Send): WalkNews {

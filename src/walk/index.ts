@@ -29,6 +29,13 @@ export const pressInWalk = (control: GuidancePress): void => sendToWalk({ type: 
 
 export const endWalk = (): void => sendToWalk({ type: 'end' });
 
+/** Ends the walk as the app closes, but leaves it on offer for the next launch. */
+export function interruptWalk(): void {
+  const record = resumableWalk.get();
+  endWalk();
+  if (record !== resumableWalk.get()) void resumableWalk.set(record);
+}
+
 function walkTo(stop: CachedStop, start: Pick<GuidanceSetup, 'resumeAt' | 'closures'>): void {
   endWalk();
   const startedAtMs = Date.now();

@@ -1,6 +1,6 @@
 import { speakingTimeMs } from '../models/speech';
 import { type Draft, firstTime, say } from './draft';
-import { isWaiting } from './ending';
+import { isWaiting } from './state';
 import type { AwaitedBus } from './types';
 
 /** A little over two minutes, since waits are rounded down. */

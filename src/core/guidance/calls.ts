@@ -3,17 +3,17 @@ import { speakingTimeMs, type SpeechPriority } from '../models/speech';
 import type { Sentence, Translate } from '../wording/sentences';
 import { type Draft, firstTime, hint, say, sayCue } from './draft';
 import { isRiding, mayBeMoving } from './position/motion';
-import { gapM, STOP } from './position/plane';
+import { gapM, MAP_ERROR_M, STOP } from './position/plane';
 import { sightStop } from './position/sighting';
 import type { Track } from './position/track';
 import { type PositionLead, positionSentence } from './position/words';
 import { liveTrack } from './signal';
-import { type GuidanceState, rodeWithin } from './state';
+import { type GuidanceState, isWaiting, rodeWithin } from './state';
 import type { SayCue } from './types';
 
 const CALL_EVERY_M = 20;
 /** In the clue phase a call fills a silence this long, since the rider needs to hear that guidance is alive. */
-const QUIET_M = 8;
+const QUIET_M = 10;
 /** Beyond this, a call every 20 m is chatter. */
 const FAR_OFF_M = 500;
 const FAR_OFF_CALL_SHARE = 0.15;
@@ -71,24 +71,20 @@ function isCallDue(state: GuidanceState, track: Track): boolean {
   const { lastCall, nowMs, sighting, quietFrom } = state;
   if (!lastCall || state.beacon.level !== 'none') return false;
   if (nowMs - lastCall.atMs < (rodeWithin(state, STILL_RIDING_MS) ? RIDING_GAP_MS : MIN_GAP_MS)) return false;
-  const movedM = gapM(lastCall, track.at);
+  const distanceM = gapM(track.at, STOP);
+  const waitM = awaitsHeading(state, track) ? HEADING_WAIT_M : 0;
   if (state.phase === 'clues') {
-    // Once the rider is looking for the sign, a call with no direction adds nothing.
-    const needless = state.told.includes('close') && sighting?.compassDeg === null;
-    return (
-      !needless &&
-      state.travel !== null &&
-      movedM >= track.accuracyM &&
-      gapM(quietFrom ?? lastCall, track.at) >= QUIET_M
-    );
+    // So near that GPS cannot tell which way, "close" says all that there is to say.
+    if (distanceM < track.accuracyM + MAP_ERROR_M || isWaiting(state) || isRiding(track) || !state.travel)
+      return false;
+    return gapM(quietFrom ?? lastCall, track.at) >= Math.max(QUIET_M + waitM / 2, track.accuracyM);
   }
   // A rider may not know where north is, so the first clock hour is not kept waiting.
   if (state.hourOwed && typeof sighting?.clockDeg === 'number') return true;
-  const distanceM = gapM(track.at, STOP);
   // Weak GPS wanders 20 m by itself.
   const spacingM =
     distanceM > FAR_OFF_M ? FAR_OFF_CALL_SHARE * distanceM : Math.max(track.accuracyM, CALL_EVERY_M);
-  return movedM >= spacingM + (awaitsHeading(state, track) ? HEADING_WAIT_M : 0);
+  return gapM(lastCall, track.at) >= spacingM + waitM;
 }
 
 export function callIfDue(draft: Draft, roomMs: number): void {

@@ -5,20 +5,16 @@ import { isMoving, isRiding } from './position/motion';
 import { gapM, STOP } from './position/plane';
 import type { Track } from './position/track';
 import { dropBeacon } from './proximity';
-import { type GuidanceState, rodeWithin } from './state';
+import { type GuidanceState, isWaiting, rodeWithin } from './state';
 import type { EndReason } from './types';
 
 /** A bus's length and the map's error. A fix's own error is added. */
 const AT_STOP_M = 15;
-const WAITING_AFTER_MS = 10_000;
 /** A bus that halts at the stop with the rider on board stands for less than this. */
 const DWELL_MS = 60_000;
 const LEFT_STOP_M = 50;
 const PROGRESS_M = 20;
 const IDLE_MS = 30 * 60_000;
-
-export const isWaiting = ({ phase, standingSinceMs, nowMs }: GuidanceState): boolean =>
-  phase === 'arrived' || (standingSinceMs !== null && nowMs - standingSinceMs >= WAITING_AFTER_MS);
 
 /** Whether good GPS contradicts a rider who says that they are at the stop. */
 export const isFarOff = ({ signal, sighting, beacon }: GuidanceState): boolean =>

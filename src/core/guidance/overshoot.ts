@@ -1,12 +1,14 @@
 import { sayPosition } from './calls';
 import { type Draft, retract, say } from './draft';
 import { degreesApart } from '../utils/geometry';
-import { isRiding, type Travel } from './position/motion';
+import { isRiding } from './position/motion';
+import type { Travel } from './position/travel';
 import { bearingFrom, gapM, MAP_ERROR_M, STOP, stopAheadM } from './position/plane';
 import type { Track } from './position/track';
 import type { Overshoot } from './state';
 
 const CONFIRM_MS = 1500;
+const PASSED_MARGIN_M = 2;
 const PASSES_WITHIN_M = 30;
 const PASSED_GAIN_M = 4;
 /** Streets rarely lead straight to a stop, so the farther off it is, the more slack a detour gets. */
@@ -30,7 +32,9 @@ function startWatch({ at, accuracyM }: Track): Overshoot {
 function judgeOvershoot(watch: Overshoot, track: Track, travel: Travel | null): Overshoot['warned'] {
   if (!travel) return null;
   const accuracyM = Math.max(track.accuracyM, watch.closestAccuracyM);
-  if (-stopAheadM(track.at, travel.bearingDeg) < MAP_ERROR_M + track.accuracyM) return null;
+  // The map's error and the fix's are independent, so they add as squares.
+  if (-stopAheadM(track.at, travel.bearingDeg) < Math.hypot(MAP_ERROR_M, track.accuracyM) + PASSED_MARGIN_M)
+    return null;
   const gainM = gapM(track.at, STOP) - watch.closestM;
   const crossed = degreesApart(bearingFrom(STOP, watch.cameFrom), bearingFrom(STOP, track.at)) > 90;
   const cameIn = gapM(watch.cameFrom, STOP) > accuracyM;

@@ -7,7 +7,7 @@ import { closeGap, resumePoint } from './gaps';
 import { watchOvershoot } from './overshoot';
 import { enterCluesIfDue, leaveCluesIfFar } from './phases';
 import { ageFix } from './position/fix-clock';
-import { travelOf } from './position/motion';
+import { travelOf } from './position/travel';
 import { isValidFix, toSample } from './position/sample';
 import { sightStop } from './position/sighting';
 import { extendTrack } from './position/track';

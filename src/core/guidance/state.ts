@@ -4,7 +4,7 @@ import type { Stop } from '../models/stop';
 import type { Offset } from '../utils/geometry';
 import type { ClueOrder } from './clues/order';
 import type { FixClock } from './position/fix-clock';
-import type { Travel } from './position/motion';
+import type { Travel } from './position/travel';
 import type { Sighting } from './position/sighting';
 import type { Track } from './position/track';
 import type {
@@ -153,3 +153,8 @@ export const isGuiding = ({ phase }: { phase: GuidancePhase }): boolean =>
 
 export const rodeWithin = ({ rodeAtMs, nowMs }: GuidanceState, ms: number): boolean =>
   rodeAtMs !== null && nowMs - rodeAtMs <= ms;
+
+const WAITING_AFTER_MS = 10_000;
+
+export const isWaiting = ({ phase, standingSinceMs, nowMs }: GuidanceState): boolean =>
+  phase === 'arrived' || (standingSinceMs !== null && nowMs - standingSinceMs >= WAITING_AFTER_MS);

@@ -16,8 +16,8 @@ const PROOF_M_PER_DOUBT_DEG = 0.15;
 const ACROSS_RANGE_M = 45;
 const ACROSS_FOR_MS = 4000;
 const ACROSS_ACCURACIES = 1.6;
-/** The bus heading is good to about 10 degrees, so the street's line is less sure farther from the stop. */
-const SPREAD = 0.2;
+/** The bus heading is good to about 15 degrees, so the street's line is less sure farther from the stop. */
+const SPREAD = 0.27;
 
 /** Buses open to the right, so on the stop's sidewalk a rider who walks their way has the street on the left. */
 export function streetHand(

@@ -8,7 +8,7 @@ const idsFor = (clues, bearingDeg) => readClues(clues, bearingDeg, 'ft', t).map(
 const inClues = (options) => rider({ fromM: 50, ...options }).walk(12);
 
 test('acceptance 4: walking east, the 60 foot clue is read, then the 20 foot clue, and never the westbound one', () => {
-  const r = rider().walk(62).press('next').press('next');
+  const r = rider().walk(62).press('next').stand(6).press('next');
   expect(r.lists()).toEqual([['fence', 'mailbox']]);
   expect(r.heard('clue').slice(0, 2)).toEqual([
     'Clues for walking east. Clue 1 of 2, 60 feet before the sign. Landmark fence.',
@@ -45,7 +45,7 @@ describe('ordering', () => {
     const r = inClues({ headingDeg: 0 });
     expect(r.lists()).toEqual([['fence', 'wall', 'mailbox']]);
     expect(r.heard('clue')[0]).toMatch(/^No clues from this direction\./);
-    expect(r.press('next').view().cluePlace).toBe(
+    expect(r.press('next').press('next').view().cluePlace).toBe(
       'Clue 2 of 3, 40 feet before the sign, written for walking west',
     );
   });
@@ -60,15 +60,18 @@ describe('the first list', () => {
 
   test('comes from three bare fixes, by the way they travel and not by where the stop is', () => {
     const r = rider({ phone: NO_COURSE, clues: [clue('east', 120, 30), clue('north', 0, 30)] });
-    r.at = moveBy(moveBy(STOP, 180, 30), 270, 40);
-    expect(r.walk(15, 5).lists()).toEqual([['east']]);
+    r.at = moveBy(moveBy(STOP, 180, 30), 270, 33);
+    expect(r.walk(7.5, 2.5).lists()).toEqual([['east']]);
   });
 
   test('keeps a clue that is already behind in its place, and says so', () => {
     const r = inClues({ clues: [clue('far', 90, 300), ...CLUES] });
-    expect(r.heard('clue')[0]).toContain('Clue 1 of 3, 300 feet before the sign, probably behind you.');
+    expect(r.view().clueId).toBe('fence');
+    expect(r.press('previous').heard('clue')[0]).toContain(
+      'Clue 1 of 3, 300 feet before the sign, probably behind you.',
+    );
     expect(r.press('next').view().cluePlace).toBe('Clue 2 of 3, 60 feet before the sign');
-    expect(r.walk(32).view().cluePlace).toContain('probably behind you');
+    expect(r.walk(32).press('previous').view().cluePlace).toContain('probably behind you');
   });
 });
 
@@ -115,22 +118,24 @@ describe('a refresh', () => {
   });
 
   test('that withdraws the current clue interrupts, and reads the next', () => {
-    const r = refresh(inClues(), [CLUES[0], { ...CLUES[2], status: 'retired' }]);
+    const r = refresh(inClues().press('next'), [CLUES[0], { ...CLUES[2], status: 'retired' }]);
     expect(r.cuesOf('say')).toMatchObject([
-      { priority: 'urgent', text: expect.stringMatching(/^That clue has been withdrawn\..*mailbox/) },
+      { priority: 'urgent', text: 'That clue has been withdrawn.' },
+      { text: expect.stringContaining('mailbox') },
     ]);
+    expect(JSON.stringify(r.stand(30).heardOut)).not.toContain('fence');
   });
 
   test('that withdraws another clue keeps the rider on theirs', () => {
-    const r = refresh(inClues().press('next'), [CLUES[0]]);
+    const r = refresh(inClues().press('next').press('next'), [CLUES[0]]);
     expect(r.view()).toMatchObject({ clueId: 'mailbox', clueCount: 1 });
     expect(r.heard()[0]).toContain('A clue has been withdrawn.');
   });
 
   test('that withdraws every clue leaves none on screen', () => {
-    const r = refresh(inClues(), []);
+    const r = refresh(inClues().press('next'), []);
     expect(r.view().clueText).toBeNull();
-    expect(r.heard()).toEqual(['That clue has been withdrawn. This stop has no clues.']);
+    expect(r.heard()).toEqual(['That clue has been withdrawn.', 'This stop has no clues.']);
   });
 
   test('that brings the first clues, late, reads them', () => {

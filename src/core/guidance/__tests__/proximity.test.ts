@@ -85,8 +85,13 @@ test.each([
 test('an unavailable scanner is said once, even across a pause, and readings may resume', () => {
   const r = atPilotStop().beacon(6).send({ type: 'beaconUnavailable' });
   r.send({ type: 'pause' }).send({ type: 'resume' }).send({ type: 'beaconUnavailable' });
-  expect(r.heard().filter((text) => text.includes('unavailable'))).toHaveLength(1);
-  expect(r.view()).toMatchObject({ beaconLine: 'Beacon: unavailable', clueId: 'fence' });
+  expect(
+    r
+      .stand(30)
+      .heard()
+      .filter((text) => text.includes('unavailable')),
+  ).toHaveLength(1);
+  expect(r.view()).toMatchObject({ beaconLine: 'Beacon: unavailable', clueId: 'mailbox' });
   expect(r.beacon(2).pulses()).toEqual([1000, null, 500]);
 });
 

@@ -1,6 +1,6 @@
 import { t } from '@/i18n';
 
-import { practiceSetup, scriptedWalk, stopBriefing } from '..';
+import { PAST_THE_SIGN_AND_BACK, practiceSetup, scriptedWalk, stopBriefing } from '..';
 import { PILOT_STOP, rider, STOP } from './rider';
 
 const NEIGHBOR = { stopId: 'oak', spokenName: 'Oak Street', distanceM: 18, bearingDeg: 5 };
@@ -10,7 +10,7 @@ describe('the briefing', () => {
     expect(stopBriefing({ ...STOP, neighbor: NEIGHBOR, clueCount: 0 }, 'ft', t)).toEqual([
       'The stop is on the south side of Elm Street, buses head east.',
       'A different stop, Oak Street, is 60 feet north of it.',
-      'This stop has no clues yet, so guidance gives distance and direction only.',
+      'This stop has no clues yet.',
     ]);
   });
 
@@ -26,7 +26,7 @@ test('short verbosity drops hints, never a warning or a clue', () => {
   );
   expect(full).toContain('straight line');
   expect(short).not.toContain('straight line');
-  expect(short).toMatch(/different stop.*walking east.*Landmark fence.*probably passed.*signal lost/);
+  expect(short).toMatch(/across traffic.*walking east.*Landmark fence.*probably passed.*signal lost/);
 });
 
 describe.each([
@@ -64,21 +64,21 @@ test('a pause stops the pulses, and resuming says so and gives only a fresh posi
   r.send({ type: 'pause' }).walk(60).beacon(0.5);
   expect([r.pulses(), r.heard()]).toEqual([[null], []]);
   expect(r.send({ type: 'resume' }).view().distance).toBeNull();
-  expect(r.stand(1).heard()).toEqual([
+  expect(r.stand(8).heard()).toEqual([
     'Guidance was paused. Finding your position.',
     'The stop is 430 feet away, to the east.',
   ]);
 });
 
-test('a pause that cuts the briefing short is followed by the briefing', () => {
-  const r = rider().wait(1).send({ type: 'pause' }).wait(8).fromNow().send({ type: 'resume' });
-  expect(r.heard()).toEqual([expect.stringContaining('paused'), expect.stringContaining('south side')]);
+test('a pause, as for a permission dialog, does not lose the traffic caution', () => {
+  const r = rider().stand(1).send({ type: 'pause' }).wait(1).send({ type: 'resume' }).stand(20);
+  expect(r.heardOut.filter(({ text }) => text.includes('across traffic'))).toHaveLength(1);
 });
 
 test('after the app was killed, it returns to the same clue, unless the rider is now far off', () => {
   const resumeAt = { bearingDeg: 90, clueId: 'mailbox' };
   const near = rider({ fromM: 10, resumeAt });
-  expect(near.heard()[0]).toMatch(/^Resuming.*Clue 2 of 2/);
+  expect(near.stand(1).heard().join(' ')).toMatch(/^Resuming.*Clue 2 of 2/);
   expect(near.stand(3).view()).toMatchObject({ phase: 'clues', clueId: 'mailbox' });
   expect(rider({ fromM: 200, resumeAt }).stand(1).view()).toMatchObject({ phase: 'approach', clueId: null });
 });
@@ -93,16 +93,31 @@ test.each([
   expect(r.beacon(0.5).press('where').walk(50).wait(20).cues).toHaveLength(count);
 });
 
-test('the practice walk teaches calls, clues, each pulse rate and the tone within 100 s', () => {
+test('the practice walk teaches calls, the hand, clues, each pulse rate, the tone and turning round', () => {
   const { stop, clues, start } = practiceSetup(t);
   const r = rider({ stop, clues });
-  for (let second = 0; second < 100; second++) {
-    const { beaconM, ...fix } = scriptedWalk(start, stop, second);
+  for (let second = 0; second < 140; second++) {
+    const { beaconM, ...fix } = scriptedWalk(PAST_THE_SIGN_AND_BACK, start, stop, second);
     r.fix(fix);
     if (beaconM !== null) r.send({ type: 'beacon', distanceM: beaconM });
   }
-  expect(r.heard()[0]).toContain('Practice stop');
-  expect(r.heard('approach').length).toBeGreaterThanOrEqual(3);
-  expect(r.lists()).toEqual([clues.map((clue) => clue.id)]);
-  expect([r.pulses(), r.cuesOf('tone').length, r.heard('passed')]).toEqual([[1000, 500, 200], 1, []]);
+  const heard = r.heardOut.map(({ text }) => text);
+  expect(r.heard('approach').length).toBeGreaterThanOrEqual(2);
+  expect(heard.flatMap((text) => clues.filter((clue) => text.includes(clue.text)))).toEqual(clues);
+  expect(r.pulses()).toEqual([1000, 500, 200, 500, 1500, 200]);
+  expect([r.cuesOf('tone').length, r.heard('side').length, r.heard('passed')]).toEqual([
+    1,
+    2,
+    ['You may have passed the sign.'],
+  ]);
+});
+
+test('an urgent message is short enough that TalkBack will not make it wait', () => {
+  const r = rider({ stop: PILOT_STOP }).stand(2).wait(12).walk(130).beacon(0.5, 2, 2, 2, 0.5);
+  const bare = rider({ stop: PILOT_STOP, clues: [] })
+    .beacon(0.5)
+    .send({ type: 'locationBlocked', access: 'denied' });
+  const urgent = [...r.cuesOf('say'), ...bare.cuesOf('say')].filter(({ priority }) => priority === 'urgent');
+  expect(urgent).toHaveLength(7);
+  expect(urgent.filter(({ text }) => text.length > 50)).toEqual([]);
 });

@@ -89,10 +89,22 @@ describe('signal', () => {
   test('silence for 10 s is said once, hides the distance, and its end gives a fresh position', () => {
     const r = rider().stand(3).fromNow().wait(9);
     expect(r.heard()).toEqual([]);
-    expect(r.wait(30).heard()).toEqual([expect.stringMatching(/^GPS signal lost\./)]);
+    expect(r.wait(30).heard()).toEqual(['GPS signal lost.', 'Use Next clue to hear the clues.']);
     expect(r.view()).toMatchObject({ distance: null, direction: null, warning: 'GPS signal lost.' });
     expect(r.press('where').heard().at(-1)).toBe('GPS signal lost. The stop was last 330 feet to the east.');
-    expect(r.fromNow().stand(1).heard()).toEqual(['GPS is back.', 'The stop is 330 feet away, to the east.']);
+    expect(r.fromNow().stand(3).heard()).toEqual(['GPS is back.', 'The stop is 330 feet away, to the east.']);
+  });
+
+  test('revoked location names its cause, and is not then called a lost signal', () => {
+    const r = rider({ clues: [] })
+      .walk(20)
+      .fromNow()
+      .send({ type: 'locationBlocked', access: 'denied' })
+      .wait(30);
+    expect([...r.heard(), r.view().warning]).toEqual(
+      Array(2).fill('Location is no longer allowed for this app.'),
+    );
+    expect(r.stand(1).view().warning).toBeNull();
   });
 
   test('with no fix at all, the clues can still be read', () => {

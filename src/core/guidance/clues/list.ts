@@ -15,7 +15,7 @@ export type ListDirection = Pick<ClueList, 'bearingDeg' | 'guessed'>;
 /** A clue's distance is a volunteer's estimate. */
 const BEHIND_MARGIN_M = 3;
 const BEHIND_SLACK_M = 8;
-export const REVERSED_DEG = 120;
+const REVERSED_DEG = 120;
 
 export const clueSubject = (clue: RiderClue): Subject => `clue:${clue.id}`;
 
@@ -116,7 +116,7 @@ export function readClue(draft: Draft, priority: SpeechPriority, ...opening: Sen
   const words =
     asked || !settings.autoRead || !state.travel
       ? [`${cluePlace(t, list, list.index, settings.units)}.`, asSentence(clue.text)]
-      : [unaskedWords(t, clue)];
+      : [unaskedWords(t, clue, settings)];
   // This message gives the heading too.
   retract(draft, (subject) => subject === 'clue');
   say(

@@ -78,7 +78,10 @@ function planReading(draft: Draft, track: Track): Plan | null {
       !list?.readIds.includes(clue.id),
   );
   const slots = unread.map((clue, index): Slot => ({
-    text: joinSentences([index === 0 && !list?.headingHeard && listHeading(t, order), unaskedWords(t, clue)]),
+    text: joinSentences([
+      index === 0 && !list?.headingHeard && listHeading(t, order),
+      unaskedWords(t, clue, state.settings),
+    ]),
     endM: metersFromSign(clue) * (1 + PACED_OUT_ERROR) + errorM,
   }));
   if (owesClose(state))

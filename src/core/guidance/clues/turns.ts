@@ -1,11 +1,12 @@
 import { speakingTimeMs } from '../../models/speech';
 import { degreesApart } from '../../utils/geometry';
 import type { Draft } from '../draft';
-import { isRiding, latestSteps, paceOf, type Travel } from '../position/motion';
+import { isRiding, paceOf } from '../position/motion';
+import { latestSteps, type Travel } from '../position/travel';
 import { gapM, STOP, stopAheadM } from '../position/plane';
 import type { Track } from '../position/track';
 import type { ClueList } from '../state';
-import { announceList, directionOf, dropList, REVERSED_DEG, setList } from './list';
+import { announceList, directionOf, dropList, setList } from './list';
 import { metersFromSign, orderClues, sameOrder } from './order';
 import { toGoM } from './timing';
 
@@ -15,6 +16,9 @@ const NEW_WAY_AFTER_GUESS_DEG = 20;
 /** The new way must hold for this far, and farther when its bearing is in doubt. */
 const PROOF_M = 2;
 const PROOF_M_PER_DOUBT_DEG = 0.1;
+/** The cosine of about 30 degrees. */
+const STRAIGHT_TO_STOP = 0.85;
+const TURNED_ROUND_DEG = 140;
 /** "New direction", and the list's heading. */
 const OPENING_MS = 3000;
 /** A list that a far clue fixed is let go this far beyond its farthest landmark. */
@@ -23,7 +27,11 @@ const LEFT_LIST_M = 80;
 /** Turning round is what a rider does after passing the sign, so three steps back toward it are proof enough. */
 function turnedRound(list: ClueList, track: Track): number | null {
   const steps = latestSteps(track);
-  if (!steps || list.bearingDeg === null || degreesApart(list.bearingDeg, steps.bearingDeg) < REVERSED_DEG)
+  if (
+    !steps ||
+    list.bearingDeg === null ||
+    degreesApart(list.bearingDeg, steps.bearingDeg) < TURNED_ROUND_DEG
+  )
     return null;
   // Positions alone drift, so they count only when the rider is clearly beyond the sign.
   const leastM = steps.byCourse ? -track.accuracyM : track.accuracyM;
@@ -40,14 +48,19 @@ function isNewWay({ state }: Draft, list: ClueList, track: Track, { bearingDeg, 
     return aheadM >= -track.accuracyM && offDeg >= neededDeg && !sameOrder(order, list);
   }
   // Giving up clues costs more than keeping them, so it takes a clear turn that clearly leads to the sign.
-  return offDeg >= NEW_WAY_DEG + doubtDeg && aheadM >= Math.max(track.accuracyM, gapM(track.at, STOP) / 2);
+  return (
+    offDeg >= NEW_WAY_DEG + doubtDeg &&
+    aheadM >= Math.max(track.accuracyM, STRAIGHT_TO_STOP * gapM(track.at, STOP))
+  );
 }
 
 function turnedCorner(draft: Draft, list: ClueList, track: Track): number | null {
   const { state } = draft;
   const { travel, newWay } = state;
+  // A wavering moment keeps the proof so far.
+  if (!travel?.steady) return null;
   state.newWay = null;
-  if (!travel?.steady || !isNewWay(draft, list, track, travel)) return null;
+  if (!isNewWay(draft, list, track, travel)) return null;
   const held = newWay && degreesApart(newWay.bearingDeg, travel.bearingDeg) < NEW_WAY_DEG;
   state.newWay = held ? newWay : { x: track.at.x, y: track.at.y, bearingDeg: travel.bearingDeg };
   return gapM(state.newWay, track.at) >= PROOF_M + PROOF_M_PER_DOUBT_DEG * travel.doubtDeg

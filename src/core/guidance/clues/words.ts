@@ -17,9 +17,11 @@ export function listHeading(
   });
 }
 
-/** A clue as a walking rider hears it: what is coming, and no numbers. */
-export const unaskedWords = (t: Translate, clue: RiderClue): string =>
-  t('guidance.clue.ahead', { text: asSentence(clue.text) });
+/** A clue as a walking rider hears it. Once their cane finds the landmark, its distance is better than GPS. */
+export function unaskedWords(t: Translate, clue: RiderClue, { verbosity, units }: Settings): string {
+  const key = verbosity === 'full' && clue.distanceFromSignFt > 0 ? 'aheadAt' : 'ahead';
+  return `${t(`guidance.clue.${key}`, { distance: distanceWords(t, metersFromSign(clue), units) })} ${asSentence(clue.text)}`;
+}
 
 /** "Clue 1 of 3, 60 feet before the sign", with any caveat. */
 export function cluePlace(

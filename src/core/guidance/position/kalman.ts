@@ -37,17 +37,27 @@ export function predict(estimate: Estimate, seconds: number): Estimate {
   };
 }
 
-export function correct(estimate: Estimate, seen: Offset, noiseM: number): Estimate {
+/** Takes in one measurement of the position or of the velocity. */
+export function correct(
+  estimate: Estimate,
+  what: 'position' | 'velocity',
+  seen: Offset,
+  noise: number,
+): Estimate {
   const { x, y, velocity, positionVar, crossVar, velocityVar } = estimate;
-  const positionGain = positionVar / (positionVar + noiseM ** 2);
-  const velocityGain = crossVar / (positionVar + noiseM ** 2);
-  const miss = { x: seen.x - x, y: seen.y - y };
+  const [expected, withPosition, withVelocity, variance] =
+    what === 'position'
+      ? [estimate, positionVar, crossVar, positionVar]
+      : [velocity, crossVar, velocityVar, velocityVar];
+  const positionGain = withPosition / (variance + noise ** 2);
+  const velocityGain = withVelocity / (variance + noise ** 2);
+  const miss = { x: seen.x - expected.x, y: seen.y - expected.y };
   return {
     x: x + positionGain * miss.x,
     y: y + positionGain * miss.y,
     velocity: { x: velocity.x + velocityGain * miss.x, y: velocity.y + velocityGain * miss.y },
-    positionVar: (1 - positionGain) * positionVar,
-    crossVar: (1 - positionGain) * crossVar,
-    velocityVar: velocityVar - velocityGain * crossVar,
+    positionVar: positionVar - positionGain * withPosition,
+    crossVar: crossVar - positionGain * withVelocity,
+    velocityVar: velocityVar - velocityGain * withVelocity,
   };
 }

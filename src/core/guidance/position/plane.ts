@@ -17,11 +17,15 @@ export const stopAheadM = (rider: Offset, bearingDeg: number): number =>
   gapM(rider, STOP) * Math.cos((bearingFrom(rider, STOP) - bearingDeg) * RADIANS_PER_DEGREE);
 
 /** The mean of some bearings, and how well they agree, from 0 to 1. */
-export function meanBearing(bearings: number[]): { bearingDeg: number; agreement: number } {
-  const sum = { x: 0, y: 0 };
-  for (const deg of bearings) {
-    sum.x += Math.sin(deg * RADIANS_PER_DEGREE);
-    sum.y += Math.cos(deg * RADIANS_PER_DEGREE);
-  }
-  return { bearingDeg: bearingOf(sum), agreement: Math.hypot(sum.x, sum.y) / bearings.length };
+export function meanBearing(
+  bearings: number[],
+  weights = bearings.map(() => 1),
+): { bearingDeg: number; agreement: number } {
+  const sum = { x: 0, y: 0, weight: 0 };
+  bearings.forEach((deg, i) => {
+    sum.x += weights[i]! * Math.sin(deg * RADIANS_PER_DEGREE);
+    sum.y += weights[i]! * Math.cos(deg * RADIANS_PER_DEGREE);
+    sum.weight += weights[i]!;
+  });
+  return { bearingDeg: bearingOf(sum), agreement: Math.hypot(sum.x, sum.y) / sum.weight };
 }

@@ -9,6 +9,9 @@ export interface Sample extends Offset {
   speedMps: number | null;
 }
 
+export const WALKING_MPS = 0.3;
+/** Fixes must move this fast to overrule a phone that reports a speed of 0. */
+export const BRISK_MPS = 0.8;
 /** Assumed when the phone gives no accuracy: a poor fix, but a usable one. */
 const UNKNOWN_ACCURACY_M = 15;
 /** No phone does better in a street, whatever it claims. */
@@ -34,3 +37,9 @@ export function toSample(fix: Fix, stop: LatLon, atMs: number): Sample {
     speedMps: knownOrNull(fix.speedMps),
   };
 }
+
+/** Android reports an unknown course as 0, so due north counts only if the fixes head that way. */
+export const hasCourse = ({ courseDeg, speedMps }: Sample, velocity: Offset): boolean =>
+  courseDeg !== null &&
+  (speedMps === null || speedMps >= WALKING_MPS) &&
+  (courseDeg !== 0 || velocity.y > Math.abs(velocity.x));

@@ -1,4 +1,5 @@
-import { trustedHeading } from './motion';
+import { isMoving, isRiding } from './motion';
+import type { Travel } from './travel';
 import { bearingFrom, gapM, STOP } from './plane';
 import type { Track } from './track';
 import { degreesApart, snapToCompass, wrapDegrees } from '../../utils/geometry';
@@ -23,9 +24,22 @@ const SLACK_DEG = 8;
 const hold = (shownDeg: number | null | undefined, deg: number, stepDeg: number): number | null =>
   typeof shownDeg === 'number' && degreesApart(shownDeg, deg) <= stepDeg / 2 + SLACK_DEG ? shownDeg : null;
 
+/** The way the rider faces: a steady course when walking, the compass when standing, or null. */
+function trustedHeading(track: Track, travel: Travel | null, compassDeg: number | null): number | null {
+  // A seat on a bus may face any way, and its steel upsets a compass.
+  if (isRiding(track)) return null;
+  if (!isMoving(track)) return compassDeg;
+  return travel?.steady ? travel.bearingDeg : null;
+}
+
 /** With `shown`, each part stays as it was until it has clearly changed. */
 export function sightStop(
-  { track, compassDeg, nowMs }: { track: Track; compassDeg: number | null; nowMs: number },
+  {
+    track,
+    travel,
+    compassDeg,
+    nowMs,
+  }: { track: Track; travel: Travel | null; compassDeg: number | null; nowMs: number },
   shown: Sighting | null,
 ): Sighting {
   const measuredM = gapM(track.at, STOP);
@@ -38,7 +52,7 @@ export function sightStop(
 
   const bearingDeg = bearingFrom(track.at, STOP);
   const fresh = nowMs - track.atMs <= HEADING_LIFE_MS;
-  const headingDeg = trustedHeading(track, compassDeg);
+  const headingDeg = trustedHeading(track, travel, compassDeg);
   const usable = headingDeg !== null && (fresh || headingDeg === compassDeg);
   const turnDeg = usable && distanceM >= CLOCK_RANGE * accuracyM ? bearingDeg - headingDeg : null;
   return {

@@ -1,10 +1,9 @@
 import { correct, type Estimate, firstEstimate, predict } from './kalman';
-import { gapM } from './plane';
-import type { Sample } from './sample';
+import { gapM, meanBearing } from './plane';
+import { INDEPENDENT_FIXES, offLineM, wanderM } from './noise';
+import { hasCourse, type Sample } from './sample';
 import { median } from '../../utils/collections';
-import type { Offset } from '../../utils/geometry';
-
-export type TrailPoint = Offset & { atMs: number };
+import { RADIANS_PER_DEGREE } from '../../utils/geometry';
 
 /** Where the rider is and has lately been, from accepted fixes only. */
 export interface Track {
@@ -13,18 +12,16 @@ export interface Track {
   startedMs: number;
   /** The phone's own figure, or the scatter of its fixes where that is worse. */
   accuracyM: number;
+  /** The fixes' scatter from one to the next, and over a few seconds. */
   jitterM: number;
+  wanderM: number;
   /** The last few accepted fixes, oldest first. */
   recent: Sample[];
-  /** Smoothed positions, a step or more apart, oldest first. */
-  trail: TrailPoint[];
   /** Rejected fixes in a row that agree with each other. */
   jumps: Sample[];
 }
 
-const RECENT_FIXES = 12;
-const TRAIL_POINTS = 60;
-const TRAIL_STEP_M = 1;
+const RECENT_FIXES = 30;
 const RESTART_AFTER_MS = 30_000;
 /** Fixes delivered in a bunch still count as steps. */
 const MIN_STEP_S = 0.4;
@@ -35,6 +32,7 @@ const FASTEST_MPS = 35;
 const JITTER_PER_ACCURACY = 0.15;
 const JITTER_MEMORY = 0.9;
 const SURPRISE_SIGMAS = 2;
+const VELOCITY_ERROR_MPS = 0.8;
 
 const noiseOf = (sample: Sample, jitterM: number): number =>
   Math.max(jitterM, JITTER_PER_ACCURACY * sample.accuracyM);
@@ -42,7 +40,7 @@ const noiseOf = (sample: Sample, jitterM: number): number =>
 const secondsBetween = (fromMs: number, toMs: number): number => Math.max(MIN_STEP_S, (toMs - fromMs) / 1000);
 
 function startTrack(sample: Sample, jitterM: number): Track {
-  const { x, y, atMs, accuracyM } = sample;
+  const { atMs, accuracyM } = sample;
   const at = firstEstimate(sample, noiseOf(sample, jitterM));
   return {
     at,
@@ -51,35 +49,49 @@ function startTrack(sample: Sample, jitterM: number): Track {
     accuracyM,
     jitterM,
     recent: [sample],
-    trail: [{ x, y, atMs }],
+    wanderM: jitterM,
     jumps: [],
   };
 }
 
-/** Measures scatter by how far each fix lies off the line between its neighbours, whatever the speed. */
 function nextJitter({ jitterM, recent }: Track, last: Sample): number {
   const [first, middle] = recent.slice(-2);
   if (!first || !middle || last.atMs - first.atMs > 5000) return jitterM;
-  const before = secondsBetween(first.atMs, middle.atMs);
-  const share = before / (before + secondsBetween(middle.atMs, last.atMs));
-  const onLine = { x: first.x + share * (last.x - first.x), y: first.y + share * (last.y - first.y) };
-  // For white noise, that miss averages 1.5 standard deviations.
-  return JITTER_MEMORY * jitterM + ((1 - JITTER_MEMORY) * gapM(middle, onLine)) / 1.5;
+  return JITTER_MEMORY * jitterM + ((1 - JITTER_MEMORY) * offLineM(first, middle, last)) / 1.5;
+}
+
+/** With the phone's own velocity to carry the track along, positions can be averaged over their wander. */
+function filter(track: Track, expected: Estimate, sample: Sample, jitterM: number): Estimate {
+  // The more a fix surprises, the less it pulls.
+  const surpriseM = gapM(expected, sample) / SURPRISE_SIGMAS - Math.sqrt(expected.positionVar);
+  const noiseM = Math.max(noiseOf(sample, jitterM), surpriseM);
+  const { speedMps } = sample;
+  if (!speedMps || !hasCourse(sample, expected.velocity))
+    return correct(expected, 'position', sample, noiseM);
+  // Scattered courses would partly cancel, and the track would fall behind the rider.
+  const latest = [...track.recent.slice(-INDEPENDENT_FIXES), sample].filter((fix) =>
+    hasCourse(fix, expected.velocity),
+  );
+  const angle = meanBearing(latest.map((fix) => fix.courseDeg!)).bearingDeg * RADIANS_PER_DEGREE;
+  const velocity = { x: speedMps * Math.sin(angle), y: speedMps * Math.cos(angle) };
+  const moving = correct(expected, 'velocity', velocity, VELOCITY_ERROR_MPS);
+  return correct(moving, 'position', sample, Math.max(noiseM, track.wanderM * Math.sqrt(INDEPENDENT_FIXES)));
 }
 
 function accept(track: Track, expected: Estimate, sample: Sample): Track {
   const jitterM = nextJitter(track, sample);
-  // The more a fix surprises, the less it pulls.
-  const surpriseM = gapM(expected, sample) / SURPRISE_SIGMAS - Math.sqrt(expected.positionVar);
-  const at = correct(expected, sample, Math.max(noiseOf(sample, jitterM), surpriseM));
   const recent = [...track.recent.slice(1 - RECENT_FIXES), sample];
   const statedM = median(recent.slice(-3).map((fix) => fix.accuracyM));
-  const trail =
-    gapM(track.trail.at(-1)!, at) < TRAIL_STEP_M
-      ? track.trail
-      : [...track.trail.slice(1 - TRAIL_POINTS), { x: at.x, y: at.y, atMs: sample.atMs }];
-  const accuracyM = Math.max(statedM, 1.5 * jitterM);
-  return { at, atMs: sample.atMs, startedMs: track.startedMs, accuracyM, jitterM, recent, trail, jumps: [] };
+  return {
+    at: filter(track, expected, sample, jitterM),
+    atMs: sample.atMs,
+    startedMs: track.startedMs,
+    accuracyM: Math.max(statedM, 1.5 * jitterM),
+    jitterM,
+    wanderM: wanderM(recent),
+    recent,
+    jumps: [],
+  };
 }
 
 /** One jump is an error. Several that agree mean that the track was the error. */
