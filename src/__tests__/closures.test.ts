@@ -81,8 +81,8 @@ test('a route-wide detour is told at the stop, but neither marks rows nor asks b
   await launch();
   expect(page()).not.toContain('detour');
   await app.openNearestStop();
-  expect(page()).toContain('Route 70 detoured. Ask the driver.\nStart guidance');
-  expect(await heard(2)).toBe('Route 70 detoured.');
+  expect(page()).toContain('Start guidance\nRoute 70 detoured. Ask the driver.');
+  expect(await heard(2)).toBe('Route 70 detoured. Details follow the Start guidance button.');
   await press('Start guidance');
   expect(page()).toContain('Stop guidance');
 });

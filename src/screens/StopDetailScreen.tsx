@@ -36,8 +36,14 @@ export function StopDetailScreen({ navigation, route }: ScreenProps<'StopDetail'
   const { fix } = useRiderPosition();
   const units = useSettings((settings) => settings.units);
   const role = useUser()?.role ?? 'rider';
+  const news = [
+    ...warnings,
+    ...notices.map(({ lead }) => lead),
+    notices.length > 0 && t('alert.noticeBelow'),
+    unchecked,
+  ];
   // A warning can arrive after the rider has swiped past its place.
-  useSpoken(stop ? joinSentences([...warnings, ...notices.map(({ lead }) => lead), unchecked]) : problem);
+  useSpoken(stop ? joinSentences(news) : problem);
 
   if (!stop) {
     return (
@@ -74,9 +80,6 @@ export function StopDetailScreen({ navigation, route }: ScreenProps<'StopDetail'
       {!stop.removed && (
         <>
           <Text>{joinSentences(summary)}</Text>
-          {notices.map(({ text }) => (
-            <Callout key={text}>{text}</Callout>
-          ))}
           {unchecked && <Callout tone="warning">{unchecked}</Callout>}
           <StartGuidanceButton
             label={t('stop.start')}
@@ -87,6 +90,10 @@ export function StopDetailScreen({ navigation, route }: ScreenProps<'StopDetail'
               navigation.navigate('Guidance');
             }}
           />
+          {/* A notice can fill the screen, and may be about another part of the route. */}
+          {notices.map(({ text }) => (
+            <Callout key={text}>{text}</Callout>
+          ))}
           <StopArrivals stop={stop} />
           {stop.clues.length > 0 && <CluePreview clues={stop.clues} />}
           <Section title={t('stop.improve')}>

@@ -19,7 +19,11 @@ export function ArrivalLines({ lead, route, times }: RouteArrivals): ReactElemen
   return (
     <>
       <RowWarning>{lead}</RowWarning>
-      <RouteLine routeName={route.routeName} destination={(times ?? route).destination} />
+      <RouteLine
+        routeName={route.routeName}
+        directionName={route.directionName}
+        destination={(times ?? route).destination}
+      />
       {times && <Wait times={times} />}
       {rest !== '' && <Text variant="detail">{rest}</Text>}
     </>

@@ -3,20 +3,19 @@ import { View } from 'react-native';
 
 import { Inline } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-import { hoursWords } from '@/core/wording/stop-words';
+import { hoursWords, joinPhrases, towardWords } from '@/core/wording/stop-words';
 import { t } from '@/i18n';
 
 interface Props {
   routeName: string;
   destination: string;
+  directionName?: string;
   limitedHours?: string;
 }
 
 /** A route's badge and where it goes. */
-export function RouteLine({ routeName, destination, limitedHours }: Props): ReactElement {
-  const words = [destination && t('stop.toward', { destination }), hoursWords(t, limitedHours)].filter(
-    Boolean,
-  );
+export function RouteLine({ routeName, destination, directionName, limitedHours }: Props): ReactElement {
+  const words = joinPhrases([towardWords(t, destination, directionName), hoursWords(t, limitedHours)]);
   return (
     <Inline>
       <View className="min-w-12 max-w-full items-center rounded-md bg-badge px-2">
@@ -24,7 +23,7 @@ export function RouteLine({ routeName, destination, limitedHours }: Props): Reac
           {routeName}
         </Text>
       </View>
-      {words.length > 0 && <Text>{words.join(', ')}</Text>}
+      {words !== '' && <Text>{words}</Text>}
     </Inline>
   );
 }

@@ -38,7 +38,6 @@ export function StartGuidanceButton({ label, warnings, alternatives, onStart }: 
       {obstacle === 'warnings' && (
         <Dialog title={t('stop.warningTitle')} onClose={close}>
           <Text>{warnings.join(' ')}</Text>
-          {alternatives?.(close)}
           <Button
             label={t('stop.startAnyway')}
             variant={alternatives ? 'outline' : 'primary'}
@@ -47,6 +46,7 @@ export function StartGuidanceButton({ label, warnings, alternatives, onStart }: 
               onStart();
             }}
           />
+          {alternatives?.(close)}
         </Dialog>
       )}
       {obstacle && obstacle !== 'warnings' && (

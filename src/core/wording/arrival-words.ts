@@ -1,7 +1,7 @@
 import { millisecondsToMinutes } from 'date-fns/millisecondsToMinutes';
 
 import { joinSentences, type Translate } from './sentences';
-import { joinPhrases, routeAndDirection, routeWay, routeWords } from './stop-words';
+import { joinPhrases, routeAndDirection, routeWay, routeWords, towardWords } from './stop-words';
 import { isOutOfDate, isUpcoming, nextBuses, type UpcomingBus } from '../arrivals';
 import type { StopPredictions } from '../models/realtime';
 import type { Stop, StopRoute } from '../models/stop';
@@ -9,7 +9,7 @@ import type { Stop, StopRoute } from '../models/stop';
 /** How the latest attempt to refresh went. */
 export type RefreshOutcome = 'waiting' | 'fresh' | 'offline' | 'feedDown';
 
-type NamedBus = Pick<UpcomingBus, 'route' | 'destination' | 'waitMs' | 'isRealtime' | 'isDelayed'>;
+export type NamedBus = Pick<UpcomingBus, 'route' | 'destination' | 'waitMs' | 'isRealtime' | 'isDelayed'>;
 
 /** Rounds down, so that a rider never thinks they have more time than they do. */
 export function waitWords(t: Translate, bus: NamedBus): string {
@@ -30,9 +30,9 @@ export function busWords(t: Translate, bus: NamedBus): string {
 function laterWords(t: Translate, [next, ...later]: UpcomingBus[]): string {
   if (later.every((bus) => bus.destination === next?.destination))
     return later.map((bus) => waitWords(t, bus)).join(', ');
-  const whereTo = ({ destination, route }: UpcomingBus): string =>
-    destination ? t('stop.toward', { destination }) : route.directionName.toLowerCase();
-  return later.map((bus) => joinPhrases([waitWords(t, bus), whereTo(bus)])).join('; ');
+  return later
+    .map((bus) => joinPhrases([waitWords(t, bus), towardWords(t, bus.destination, bus.route.directionName)]))
+    .join('; ');
 }
 
 export interface RouteTimes {

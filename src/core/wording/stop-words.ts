@@ -15,6 +15,10 @@ export const joinPhrases = (phrases: Sentence[]): string => phrases.filter(Boole
 export const routeWords = (t: Translate, { routeName, destination }: NamedRoute): string =>
   destination ? t('stop.routeTo', { route: routeName, destination }) : routeName;
 
+/** "to Harvard", or "inbound" when the destination is not known. */
+export const towardWords = (t: Translate, destination: string, directionName = ''): string =>
+  destination ? t('stop.toward', { destination }) : directionName.toLowerCase();
+
 /** "70 inbound" */
 export const routeWay = ({ routeName, directionName }: StopRoute): string =>
   `${routeName} ${directionName.toLowerCase()}`.trim();
@@ -27,7 +31,7 @@ export const routeAndDirection = (t: Translate, route: StopRoute): string =>
 export const hoursWords = (t: Translate, hours: string | undefined): string =>
   hours ? t('stop.limitedHours', { hours }) : '';
 
-/** A hub has up to 18 routes, which would take half a minute to hear. */
+/** Past this, only the first route's destination is given: a hub's whole list runs to over 60 words. */
 const ROUTES_IN_ROW = 3;
 
 /** What tells a stop from the others in a list. */
@@ -35,16 +39,22 @@ export interface StopLabel {
   /** Its name, with its town or number where those are called for. */
   title: string;
   routes: StopRoute[];
-  /** "and 12 more routes", or empty. */
+  /** "also routes 15, 19, 23", or empty. */
   more: string;
   /** "71 to Harvard, 70 to Central Square" */
   spokenRoutes: string;
 }
 
 function stopLabel(t: Translate, stop: Stop, withTown: boolean): StopLabel {
-  const routes = stop.routes.length > ROUTES_IN_ROW ? stop.routes.slice(0, ROUTES_IN_ROW - 1) : stop.routes;
-  const count = new Set(stop.routes.slice(routes.length).map((route) => route.routeId)).size;
-  const more = count > 0 ? t('stop.moreRoutes', { count }) : '';
+  const routes = stop.routes.filter(
+    ({ routeId }) => stop.routes.length <= ROUTES_IN_ROW || routeId === stop.routes[0]?.routeId,
+  );
+  const others = new Set(
+    stop.routes.filter((route) => !routes.includes(route)).map((route) => route.routeName),
+  );
+  const more = others.size
+    ? t('stop.moreRoutes', { count: others.size, routes: [...others].join(', ') })
+    : '';
   const parts = routes.flatMap((route) => [routeWords(t, route), hoursWords(t, route.limitedHours)]);
   return {
     title: joinPhrases([stop.spokenName, withTown && stop.town]),

@@ -30,6 +30,6 @@ test("a hub's routes are cut short, and odd hours are told", () => {
   ];
   expect(stopLabels(t, [{ spokenName: 'Nubian', town: 'Boston', routes }], true)[0]).toMatchObject({
     title: 'Nubian, Boston',
-    spokenRoutes: '1 to Harvard, late nights only, 2 to Harvard, and 2 more routes',
+    spokenRoutes: '1 to Harvard, late nights only, also routes 2, 3, 4',
   });
 });
