@@ -62,6 +62,8 @@ withSharedData(test, "searching the MBTA's stops", (shared) => {
         'Center Street at Arborway': '2002',
         'Ruggles Station': '17861',
         'Davis Square': '5104',
+        'the bus stop at Davis': '5104',
+        'North Station': '114',
       };
       for (const [query, id] of Object.entries(firsts)) assert.equal((await search(query))[0]?.id, id, query);
       assert.deepEqual(await search('one oh one'), await search('route 101'));

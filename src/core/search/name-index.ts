@@ -3,7 +3,7 @@ import { FIT, PLACE_WORDS, type Term, Vocabulary } from './vocabulary';
 import type { Stop } from '../models/stop';
 import { type LatLon, metersBetween } from '../utils/geometry';
 
-const POINTS = { repeated: 1, town: 2, inPlace: 2, wholeName: 3 };
+const POINTS = { repeated: 1, town: 2, inPlace: 2, otherWord: -1, wholeName: 3 };
 
 interface Name<S> {
   stop: S;
@@ -11,13 +11,16 @@ interface Name<S> {
   words: number[];
   /** How many words name it, not counting a busway or berth. */
   size: number;
+  othersFrom: number;
   townFrom: number;
 }
 
 /** 0 unless the name has every required term. Terms that stand together as typed score more. */
-function scoreName(terms: Term[], { words, size, townFrom }: Name<unknown>): number {
+function scoreName(terms: Term[], { words, size, othersFrom, townFrom }: Name<unknown>): number {
   let total = 0;
+  /** A bit for each word that an earlier term has matched. */
   let taken = 0;
+  /** How many of the name's first words have been typed, in order. */
   let leading = 0;
   let previous = -1;
   for (const { fits, optional } of terms) {
@@ -26,11 +29,12 @@ function scoreName(terms: Term[], { words, size, townFrom }: Name<unknown>): num
     for (let at = 0; at < words.length; at++) {
       const fit = fits[words[at]!];
       if (!fit) continue;
-      const inName = fit + (at === previous + 1 ? POINTS.inPlace : 0);
+      const inName = fit + (at >= othersFrom ? POINTS.otherWord : at === previous + 1 ? POINTS.inPlace : 0);
       const points = taken & (1 << at) ? POINTS.repeated : at < townFrom ? inName : POINTS.town;
       if (points > best) [best, bestAt] = [points, at];
     }
-    if (best === 0 && optional) continue;
+    // The "at" of "the stop at Davis" is not the one in "Mystic Street at Davis Avenue".
+    if (optional && (best === 0 || (previous < 0 && bestAt > 0))) continue;
     if (best === 0) return 0;
     if (bestAt === leading && fits[words[bestAt]!]! > FIT.start) leading++;
     total += best;
@@ -72,7 +76,7 @@ export function indexByName<S extends Stop>(stops: readonly S[]): NameFinder<S> 
       const others = [...written, ...(stop.stationId ? PLACE_WORDS : [])];
       const own = [...spoken, ...others.filter((word) => !spoken.includes(word))];
       const words = [...own, ...plainWords(stop.town)].map((word) => vocabulary.add(word, index));
-      return { stop, words, size: written.length, townFrom: own.length };
+      return { stop, words, size: written.length, othersFrom: spoken.length, townFrom: own.length };
     });
 
   return (words, near, limit) => {

@@ -3,7 +3,7 @@ import { plainWords, spellings } from './search-words';
 import type { Stop, StopRoute } from '../models/stop';
 import { addTo } from '../utils/collections';
 
-const ROUTE_WORDS = new Set('the route rte rt bus line number no'.split(' '));
+const ROUTE_WORDS = new Set('the route rte rt bus line number no going'.split(' '));
 const DIRECTION = /\b(in|out)[\s-]?bound\b/i;
 const TOWARD = /\b(?:to|towards?)(?: the)?\b/i;
 
@@ -38,7 +38,7 @@ function listsByRouteKey<S extends Stop>(stops: readonly S[]): Map<string, Route
   for (const direction of [...directions.keys()].sort()) {
     const served = directions.get(direction)!.sort((a, b) => a.route.order - b.route.order);
     const { route } = served[0]!;
-    const destinations = new Set(served.map((each) => each.route.destination));
+    const destinations = new Set(served.map((each) => each.route.destination.replace(/ via .*/, '')));
     addTo(lists, routeKey(route.routeName), {
       route,
       stops: served.map(({ stop }) => stop),
