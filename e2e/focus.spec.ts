@@ -141,7 +141,7 @@ test.describe('on the sample', () => {
 });
 
 test('walking does not re-sort the stops under focus until the rider asks', async ({ app, mbta }) => {
-  const names = async () => (await app.stopRows().allInnerTexts()).map((text) => text.replace(/\n.*$/, ''));
+  const names = async () => (await app.stopRows().allInnerTexts()).map((text) => text.replace(/\d+ feet/, ''));
   const start = await call(mbta, '/stops/2046');
   await app.allowLocation(start);
   await app.open(mbta.url);

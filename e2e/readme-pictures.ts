@@ -26,7 +26,7 @@ async function main() {
     await app.hear("o'clock");
     await picture('guidance');
     await page.emulateMedia({ colorScheme: 'dark' });
-    await app.hear('Clue 1 of 3');
+    await app.hear('An iron fence');
     await picture('guidance-dark');
   } finally {
     await browser.close();

@@ -33,11 +33,13 @@ test.describe('on the real stops', () => {
     await app.expectScreen('Mount Auburn Street at Main Street');
     await expect(app.button('Next clue')).toBeVisible();
     await rider.walkUntil(24);
-    await app.hear(FAR_CLUE);
-    await app.press('Repeat');
+    await app.hear(FAR_CLUE, 0);
+    await rider.walkUntil(14);
+    await app.hear(NEAR_CLUE, 0);
+    await app.press('Previous clue');
     await app.hear('Clue 1 of 2');
     await app.press('Next clue');
-    await app.hear(NEAR_CLUE);
+    await app.hear('Clue 2 of 2');
 
     const said = (await app.spoken()).join('\n');
     const approach = said.slice(0, said.indexOf(FAR_CLUE));
@@ -50,7 +52,7 @@ test.describe('on the real stops', () => {
     expect(approach).toContain('may point across traffic');
     expect(said).toMatch(
       new RegExp(
-        `Clue 1 of 2, 60 feet before the sign. ${FAR_CLUE}.*Clue 2 of 2, 20 feet before the sign. ${NEAR_CLUE}`,
+        `Clue 1 of 2, 60 feet before the sign(, probably behind you)?. ${FAR_CLUE}.*Clue 2 of 2, 20 feet before the sign. ${NEAR_CLUE}`,
         's',
       ),
     );

@@ -73,7 +73,7 @@ test('the audit finds an unnamed control, a small target, faint text in a row an
     .stopRows()
     .first()
     .evaluate((row) => {
-      const [name, , , , , facts] = row.querySelectorAll<HTMLElement>('[dir]');
+      const [name, facts] = row.querySelectorAll<HTMLElement>('[dir]');
       name.style.color = '#666';
       facts.style.cssText = 'white-space: nowrap; width: 20px';
     });

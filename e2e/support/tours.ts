@@ -127,10 +127,10 @@ export const TOURS: Record<string, Tour> = {
     await app.press('Start guidance');
     await app.hear('feet');
     await check('approach');
-    await offline(app, check);
+    await app.page.context().setOffline(true);
     await app.hear('You have arrived');
     await check('clues');
-    await dialog(app, check, 'More about this walk', 'more dialog', 'Close');
+    await dialog(app, check, 'More about this walk', 'more dialog, offline', 'Close');
     await app.page.keyboard.press('Escape');
     await expect(app.heading('Stop guidance?')).toBeVisible();
     await check('stop dialog');
@@ -263,7 +263,7 @@ export const TOURS: Record<string, Tour> = {
     await app.signIn(SAMPLE_SIGN_INS.moderator);
     const fail = await hold(app, /moderation/);
     await app.press('Moderation queue');
-    await app.expectText('Loading the queue');
+    await app.expectText('Loading clues');
     await check('loading');
     fail();
     await app.expectText('The server is not working');

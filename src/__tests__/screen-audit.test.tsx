@@ -213,7 +213,7 @@ const TOURS = {
     await asVolunteerNear(1, app.SAMPLE_SIGN_INS.moderator);
     await connect('hanging');
     await press('Moderation queue');
-    audit('Loading the queue.');
+    audit('Loading clues.');
     await pass(10);
     audit('The server is taking too long');
     await connect('online');
