@@ -12,6 +12,7 @@ import { savedRoutes } from '@/stores/saved-routes';
 import { settings } from '@/stores/settings';
 import { loadStopCache } from '@/stores/stop-cache';
 import { volunteerClues } from '@/stores/volunteer-clues';
+import { interruptWalk } from '@/walk';
 
 /** Reads the fonts and all of storage. No screen opens sooner, so none can write over what is still unread. */
 export async function loadApp(): Promise<void> {
@@ -27,6 +28,8 @@ export async function loadApp(): Promise<void> {
 export function startSpeech(): () => void {
   const disconnect = deviceVoice.connect();
   return () => {
+    // Android may keep JavaScript alive after the app is swiped away.
+    interruptWalk();
     announcer.silence();
     disconnect();
   };
