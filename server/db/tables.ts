@@ -1,9 +1,9 @@
 import type { Generated, Kysely } from 'kysely';
 
+import type { StopTables } from './stop-tables';
 import type { User } from '../../src/core/models/account';
 import type { Clue } from '../../src/core/models/clue';
 import type { Beacon } from '../../src/core/models/stop';
-import type { StopTables } from './stop-tables';
 
 /** SQLite has no booleans. */
 type Bit = 0 | 1;

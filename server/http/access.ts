@@ -10,7 +10,7 @@ declare module 'fastify' {
     caller: Caller | null;
   }
   interface FastifyContextConfig {
-    /** The lowest role that may call the route. Without it, anyone may. */
+    /** The lowest role that may use the route. Without it, anyone may. */
     minRole?: User['role'];
   }
 }
