@@ -5,7 +5,7 @@ import palette from './src/components/ui/palette.json';
 import en from './src/locales/parts/device.json';
 
 const APP_ID = 'org.busstopnavigator.app';
-const mapsKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
+const mapsKey = process.env.GOOGLE_MAPS_ANDROID_KEY as string | undefined;
 
 const config: ExpoConfig = {
   name: en.app.name,

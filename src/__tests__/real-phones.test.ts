@@ -171,12 +171,12 @@ describe('each trouble names its cause', () => {
     await launch();
     phone.onlyBackendIsDown = true;
     await app.connect('offline');
-    expect(app.lines(/^(Offline|The server)/)).toEqual(['The server is not answering.']);
+    expect(app.lines(/^(Offline|Can't reach)/)).toEqual(["Can't reach the server."]);
     app.renders.count = 0;
     await app.connect('offline');
     expect(app.renders.count).toBe(0);
     await app.connect('online');
-    expect(app.lines(/^(Offline|The server)/)).toEqual([]);
+    expect(app.lines(/^(Offline|Can't reach)/)).toEqual([]);
   });
 });
 

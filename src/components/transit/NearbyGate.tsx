@@ -37,7 +37,7 @@ export function NearbyGate({ nearby, heading, children }: Props): ReactElement {
     return (
       <>
         <Callout tone="warning">{t('nearby.notCached', { cause: failure })}</Callout>
-        <Button label={t('common.tryAgain')} onPress={retry} />
+        <Button label={t('common.tryAgain')} onPress={() => void retry()} />
       </>
     );
   }

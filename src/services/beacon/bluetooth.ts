@@ -2,8 +2,9 @@ import { PermissionsAndroid, Platform } from 'react-native';
 import type BleManager from 'react-native-ble-manager';
 
 /** The library binds to its native half on import, so it is loaded only at a stop with a beacon. */
-// eslint-disable-next-line @typescript-eslint/no-require-imports
-export const loadBluetooth = (): typeof BleManager => require('react-native-ble-manager').default;
+export const loadBluetooth = (): typeof BleManager =>
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  (require('react-native-ble-manager') as { default: typeof BleManager }).default;
 
 const ANDROID_12 = 31;
 
