@@ -106,6 +106,23 @@ test('a closure that comes while the phone is locked is spoken', async () => {
   expect(heardOut()).toContain('This stop is closed.');
 });
 
+test('closures and buses are still fetched from a pocket', async () => {
+  await setOff();
+  await leaveApp();
+  app.network.requests = [];
+  await stand(130);
+  expect([/alerts/, /predictions/].map((path) => app.requestsLike(path).length >= 2)).toEqual([true, true]);
+});
+
+test('a rider who reaches the sign with the phone locked hears the next bus', async () => {
+  await launchNear(2, 20);
+  await startGuidance();
+  await leaveApp();
+  await walk(90, 20);
+  await stand(60);
+  expect(phone.ownVoice.join('\n')).toMatch(/Next bus|Route \d/);
+});
+
 test('the compass is ignored in a pocket, and used again in the hand', async () => {
   await launchNear(1, 130);
   await app.proveCompass();
