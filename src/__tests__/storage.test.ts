@@ -24,7 +24,9 @@ test('a version 1 store opens whole', async () => {
   await press('Resume guidance');
   expect(page()).toMatch(/Clue 2 of 2.* The picket fence ends/);
   await press('Stop guidance');
-  expect(page()).toMatch(/This stop has moved\. Board past the gate\.[^]*Route 70 inbound, 7 minutes/);
+  expect(page()).toMatch(
+    /A relocation affects this stop\. Board past the gate\.[^]*Route 70 inbound, 7 minutes/,
+  );
   await press('Add or check clues');
   expect(page()).toMatch(
     /begins on your right\. Approved\. You wrote this\.[^]*wooden pole\. Waiting to send/,
