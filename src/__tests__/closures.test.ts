@@ -67,7 +67,7 @@ test.each(['online', 'offline'])(
     await press(CLOSED_ROW);
     await press('Start guidance');
     expect(page()).toMatch(
-      /Nearest open stops\nHarbor Street at Anchor Lane.*71 to Compass.*\nLantern Avenue at Kelp.*\nGuide me/,
+      /Nearest open stops\nHarbor Street at Anchor Lane.*71 to Compass.*\nLantern Avenue at Kelp.*\nCancel/,
     );
     expect(app.screenFaults()).toEqual([]);
     await press(/^Lantern Avenue at Kelp/);

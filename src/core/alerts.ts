@@ -1,5 +1,6 @@
 import type { AlertScope, BusAlert } from './models/realtime';
 import type { Stop, StopRoute } from './models/stop';
+import { addTo } from './utils/collections';
 
 /**
  * What the feed proves. `closed`: buses do not stop. `changed`: a move or detour names the stop, perhaps as the
@@ -39,6 +40,17 @@ function match(alert: BusAlert, stop: Stop): AlertMatch {
   const kind = alert.effect === 'closed' ? 'closed' : namesStop ? 'changed' : 'notice';
   const routes = kind === 'changed' ? named : routesIn([...onStop, ...onRoute], stop);
   return { alert, kind, namesStop, routes };
+}
+
+/** Joins alerts that say the same thing, as when each route has its own copy. */
+export function withoutRepeats(matches: AlertMatch[]): AlertMatch[] {
+  const copies = new Map<string, AlertMatch[]>();
+  for (const each of matches)
+    addTo(copies, `${each.alert.effect} ${each.namesStop} ${each.alert.text}`, each);
+  return [...copies.values()].map((same) => ({
+    ...same[0]!,
+    routes: [...new Set(same.flatMap(({ routes }) => routes))],
+  }));
 }
 
 /** The alerts in force for buses that can be boarded at a stop, most serious first. */

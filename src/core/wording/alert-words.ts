@@ -1,6 +1,6 @@
 import { asSentence, joinSentences, type Translate } from './sentences';
 import { routeWay } from './stop-words';
-import { type AlertMatch, alertsAt } from '../alerts';
+import { type AlertMatch, alertsAt, withoutRepeats } from '../alerts';
 import { type BusAlert, isSameRoute, type RouteDirection } from '../models/realtime';
 import type { Stop, StopRoute } from '../models/stop';
 
@@ -54,14 +54,13 @@ export function warningsAt(
     const [lead, detail] = [t('alert.removed'), t('alert.removedDetail')];
     return [{ id: 'removed', kind: 'closed', routes: stop.routes, lead, detail, text: `${lead} ${detail}` }];
   }
-  const warnings = alertsAt(stop, alerts, nowMs).map((match) => {
+  return withoutRepeats(alertsAt(stop, alerts, nowMs)).map((match) => {
     const { alert, kind, routes } = match;
     const lead = leadWords(t, match, stop);
     const detail = alert.text && asSentence(alert.text).replace(lead, '').trim();
     const text = joinSentences([!opensWith(detail, lead) && lead, detail]);
     return { id: `${alert.id} ${lead}`, kind, routes, lead, detail, text };
   });
-  return warnings.filter(({ text }, index) => warnings.findIndex((other) => other.text === text) === index);
 }
 
 /** Whether the stop may be the wrong place to wait. A notice neither marks rows nor asks before guidance. */

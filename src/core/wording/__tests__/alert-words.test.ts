@@ -46,6 +46,12 @@ test('nothing is said twice, and a closure comes first', () => {
   ]);
 });
 
+test('an alert with a copy for each route is said once, and closes them all', () => {
+  const text = 'No service on routes 70 and 71.';
+  const copies = ['70', '71'].map((routeId) => alert('closed', { routeId }, { text }));
+  expect(warnings(...copies)).toMatchObject([{ text, routes: STOP.routes }]);
+});
+
 test('a route is closed exactly when one scope matches in every field, within one period', () => {
   const some = (fields) => fc.record(fields, { requiredKeys: [] });
   const scope = some({
