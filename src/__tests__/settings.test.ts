@@ -30,6 +30,12 @@ test("short speech drops hints, and keeps a clue's text", async () => {
   expect(said).not.toContain('straight line');
 });
 
+test('with reading as I walk off, the first clue is read and the rest wait for a press', async () => {
+  await guidanceAfter(/^Read clues as I walk/);
+  await app.walk(90, 95);
+  expect((await heard()).match(/Clue \d of 3|Ahead/g)).toEqual(['Clue 1 of 3']);
+});
+
 test('with haptics off, the beacon is still heard and shown', async () => {
   await guidanceAfter(/^Haptics/);
   await hearBeacon(0.5, 5);
