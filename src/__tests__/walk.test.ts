@@ -10,7 +10,8 @@ app.withBackend();
 function predict(waitsS, feedAgeS = 0) {
   const startMs = Date.now();
   // The backend's real clock must not correct the test's.
-  for (const line of ['GET /alerts', 'GET /stops/sample-1']) network.edits[line] = (data) => ({ data, headers: {} });
+  for (const line of ['GET /alerts', 'GET /stops/sample-1'])
+    network.edits[line] = (data) => ({ data, headers: {} });
   network.edits['GET /stops/sample-1/predictions'] = ([bus]) => ({
     headers: {},
     data: Object.entries(waitsS).map(([routeId, seconds]) => ({

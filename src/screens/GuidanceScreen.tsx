@@ -11,10 +11,7 @@ import { Confirm } from '@/components/ui/Dialog';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { isGuiding } from '@/core/guidance';
-import { rowLead } from '@/core/wording/alert-words';
-import { joinSentences } from '@/core/wording/sentences';
 import { useCachedStop } from '@/hooks/use-stop';
-import { useWarnings } from '@/hooks/use-warnings';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/navigation/route-types';
 import { moveFocus } from '@/services/device/focus';
@@ -25,7 +22,6 @@ import { endWalk } from '@/walk';
 export function GuidanceScreen({ navigation, route }: ScreenProps<'Guidance'>): ReactElement | null {
   const walk = useWalk();
   const stop = useCachedStop(walk?.stopId ?? '');
-  const warnings = useWarnings(stop);
   const [asking, setAsking] = useState(false);
   const heading = useRef(null);
   const guiding = walk !== null && isGuiding(walk.view);
@@ -97,14 +93,9 @@ export function GuidanceScreen({ navigation, route }: ScreenProps<'Guidance'>): 
   const dock = (
     <>
       <GuidanceControls hasClues={stop?.clues.length !== 0} onStop={leave} />
-      <GuidanceStatus walk={walk} clues={stop?.clues ?? []} warnings={warnings.map(({ text }) => text)} />
+      <GuidanceStatus walk={walk} />
     </>
   );
-  const warning = joinSentences([
-    rowLead(warnings),
-    stop?.inRoadway && t('guidance.briefing.roadway'),
-    view.warning,
-  ]);
   return (
     <Screen
       title={stopName ?? t('walk.practice')}
@@ -114,7 +105,7 @@ export function GuidanceScreen({ navigation, route }: ScreenProps<'Guidance'>): 
       noBackButton
       noModeStrip
     >
-      <GuidancePanel view={view} warning={warning} lastSaid={transcript[0]?.text} />
+      <GuidancePanel view={view} lastSaid={transcript[0]?.text} />
       {asking && (
         <Confirm
           title={t('walk.stopTitle')}

@@ -1,8 +1,7 @@
 import type { AwaitedBus } from '@/core/guidance';
 import type { Stop } from '@/core/models/stop';
-import { busWords } from '@/core/wording/arrival-words';
+import { busWords, type NamedBus } from '@/core/wording/arrival-words';
 import { t } from '@/i18n';
-import type { UpcomingBus } from '@/core/arrivals';
 
 import type { Send } from './narrator';
 import type { WalkNews } from './run';
@@ -10,10 +9,8 @@ import type { WalkNews } from './run';
 /** It comes within two minutes soon after the practice walker has settled at the sign. */
 const PRACTICE_BUS_MS = 5 * 60_000;
 
-type Bus = Pick<UpcomingBus, 'route' | 'destination' | 'waitMs' | 'isRealtime' | 'isDelayed'>;
-
 /** The first of these buses on each route and direction. */
-export const awaitedBuses = (buses: Bus[]): AwaitedBus[] =>
+export const awaitedBuses = (buses: NamedBus[]): AwaitedBus[] =>
   buses
     .filter((bus) => bus === buses.find(({ route }) => route === bus.route))
     .map((bus) => ({

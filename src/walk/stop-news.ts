@@ -1,4 +1,4 @@
-import { noop } from '@tanstack/react-query';
+import { noop, QueryObserver } from '@tanstack/react-query';
 
 import type { Closure } from '@/core/guidance';
 import { findSaved } from '@/core/saved-routes';
@@ -9,7 +9,6 @@ import { predictionsQuery, upcomingBuses } from '@/queries/predictions';
 import { stopQuery } from '@/queries/stops';
 import type { CachedStop } from '@/services/storage/stop-files';
 import { alerts } from '@/stores/alerts';
-import { useOnline } from '@/stores/connection';
 import { noteFix } from '@/stores/position';
 import { savedRoutes } from '@/stores/saved-routes';
 import { useStopCache } from '@/stores/stop-cache';
@@ -18,8 +17,8 @@ import { awaitedBuses } from './awaited-buses';
 import type { Send } from './narrator';
 import type { WalkNews } from './run';
 
-/** Counted in the walk's ticks, which come each second even while the phone is locked and queries do not poll. */
-const REFRESH_TICKS = { buses: 30, closures: 60, clues: 120 };
+const CLUES_REFRESH_MS = 120_000;
+const FROM_A_POCKET = { refetchIntervalInBackground: true };
 
 export const closuresAt = (stop: CachedStop): Closure[] =>
   currentWarnings(stop)
@@ -29,13 +28,6 @@ export const closuresAt = (stop: CachedStop): Closure[] =>
 /** Keeps a walk's clues, closures and buses up to date. With no answer, it goes on from what the phone has stored. */
 export function followStopNews(first: CachedStop, send: Send): WalkNews {
   let stop = first;
-  let ticks = 0;
-
-  function refresh(isDue: (everyTicks: number) => boolean = () => true): void {
-    if (isDue(REFRESH_TICKS.buses)) queryClient.query(predictionsQuery([stop.id])).catch(noop);
-    if (isDue(REFRESH_TICKS.closures)) queryClient.query(alertsQuery).catch(noop);
-    if (isDue(REFRESH_TICKS.clues)) queryClient.query(stopQuery(stop.id)).catch(noop);
-  }
 
   function sendNews(): void {
     const cached = useStopCache.getState().stops.get(stop.id) ?? stop;
@@ -51,19 +43,23 @@ export function followStopNews(first: CachedStop, send: Send): WalkNews {
   const cleanups = [
     useStopCache.subscribe(sendNews),
     alerts.use.subscribe(sendNews),
-    useOnline.subscribe((online) => online && refresh()),
+    ...[
+      new QueryObserver(queryClient, {
+        ...stopQuery(stop.id),
+        ...FROM_A_POCKET,
+        refetchInterval: CLUES_REFRESH_MS,
+      }),
+      new QueryObserver(queryClient, { ...alertsQuery, ...FROM_A_POCKET }),
+      new QueryObserver(queryClient, { ...predictionsQuery([stop.id]), ...FROM_A_POCKET }),
+    ].map((observer) => observer.subscribe(noop)),
   ];
   sendNews();
-  refresh();
 
   return {
     onInput(input) {
       if (input.type === 'fix') noteFix(input.fix);
-      if (input.type === 'resume') refresh();
-      if (input.type !== 'tick') return;
-      ticks++;
-      refresh((everyTicks) => ticks % everyTicks === 0);
-      sendNews();
+      // Waits count down, and closures begin and end, by the clock.
+      if (input.type === 'tick') sendNews();
     },
     close: () => cleanups.forEach((cleanup) => cleanup()),
   };

@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import type { GuidanceView } from '@/core/guidance';
 import { isAboutStop } from '@/core/wording/alert-words';
 import { joinSentences } from '@/core/wording/sentences';
+import { useSpoken } from '@/hooks/use-spoken';
 import { useClosuresUnchecked, useWarnings } from '@/hooks/use-warnings';
 import { t } from '@/i18n';
 import type { CachedStop } from '@/services/storage/stop-files';
@@ -17,7 +18,11 @@ import { positionLine } from './GuidancePanel';
 
 /** The rider is told to wait only when nothing puts that in doubt. */
 export function AtTheStop({ stop, view }: { stop: CachedStop; view: GuidanceView }): ReactElement {
-  const closures = useWarnings(stop).filter(isAboutStop);
+  const warnings = useWarnings(stop);
+  const closures = warnings.filter(isAboutStop);
+  // A detour of a whole route may skip this stop, though only its text can say so.
+  const notices = warnings.filter((warning) => !isAboutStop(warning));
+  useSpoken(joinSentences(notices.map(({ lead }) => lead)));
   const doubts = [
     ...closures.map(({ text }) => text),
     ...(useClosuresUnchecked() ? [t('alert.unchecked')] : []),
@@ -38,6 +43,7 @@ export function AtTheStop({ stop, view }: { stop: CachedStop; view: GuidanceView
           mayWait && t('walk.waitAt', { name: stop.spokenName }),
         ])}
       </Text>
+      <Warnings warnings={notices.map(({ text }) => text)} />
       {!stop.removed && <StopArrivals stop={stop} />}
       <Text variant="detail">{t('walk.announcing')}</Text>
     </>

@@ -14,8 +14,6 @@ import { pressInWalk } from '@/walk';
 
 interface Props {
   view: GuidanceView;
-  /** Short sentences only. It stands below the clue, so it never pushes that out of view. */
-  warning: string;
   lastSaid: string | undefined;
 }
 
@@ -23,8 +21,8 @@ export const positionLine = ({ distance, direction }: GuidanceView): string =>
   distance ? [distance, direction].filter(Boolean).join(', ') : t('walk.noPosition');
 
 /** One big distance or one clue. It is one element in both phases, so focus stays on it as they change. */
-export function GuidancePanel({ view, warning, lastSaid }: Props): ReactElement {
-  const { distance, direction, listHeading, cluePlace, clueText, clueIndex, clueCount } = view;
+export function GuidancePanel({ view, lastSaid }: Props): ReactElement {
+  const { distance, direction, listHeading, cluePlace, clueText, clueIndex, clueCount, warning } = view;
   const [doubleTap] = useState(() =>
     Gesture.Tap()
       .numberOfTaps(2)
@@ -73,7 +71,8 @@ export function GuidancePanel({ view, warning, lastSaid }: Props): ReactElement 
               {content}
               {listHeading && <Text variant="detail">{listHeading}</Text>}
             </View>
-            {warning !== '' && <Callout tone="warning">{warning}</Callout>}
+            {/* Below the clue, so that it never pushes that out of view. */}
+            {warning && <Callout tone="warning">{warning}</Callout>}
             {lastSaid && <Text variant="detail">{t('walk.lastSaid', { text: lastSaid })}</Text>}
           </Stepper>
         </View>

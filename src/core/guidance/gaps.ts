@@ -1,15 +1,15 @@
 // A walk that was interrupted: the app was paused, frozen or killed, and the rider may have moved on.
+import { sayPosition } from './calls';
 import { degreesApart, snapToCompass } from '../utils/geometry';
 import { listDirection, markList, openList, readFirstAhead, setList } from './clues/list';
 import { type Draft, retract, say, setPhase } from './draft';
 import { warnOfOvershoot } from './overshoot';
+import { leaveCluesIfFar } from './phases';
 import { bearingFrom, gapM, MAP_ERROR_M, STOP, stopAheadM } from './position/plane';
 import type { Track } from './position/track';
 import { dropBeacon } from './proximity';
 import { type GuidanceState, isGuiding } from './state';
 import type { ResumePoint } from './types';
-import { sayPosition } from './calls';
-import { leaveCluesIfFar } from './phases';
 
 const OTHER_SIDE_DEG = 120;
 const OTHER_WAY_DEG = 60;

@@ -2,9 +2,9 @@ import { sayPosition } from './calls';
 import { type Draft, retract, say } from './draft';
 import { degreesApart } from '../utils/geometry';
 import { isRiding } from './position/motion';
-import type { Travel } from './position/travel';
 import { bearingFrom, gapM, MAP_ERROR_M, STOP, stopAheadM } from './position/plane';
 import type { Track } from './position/track';
+import type { Travel } from './position/travel';
 import type { Overshoot } from './state';
 
 const CONFIRM_MS = 1500;

@@ -1,16 +1,16 @@
 import type { Fix } from '../models/position';
-import { followNewWay } from './clues/turns';
 import { markList } from './clues/list';
+import { followNewWay } from './clues/turns';
 import type { Draft } from './draft';
 import { watchProgress } from './ending';
 import { closeGap, resumePoint } from './gaps';
 import { watchOvershoot } from './overshoot';
 import { enterCluesIfDue, leaveCluesIfFar } from './phases';
 import { ageFix } from './position/fix-clock';
-import { travelOf } from './position/travel';
 import { isValidFix, toSample } from './position/sample';
 import { sightStop } from './position/sighting';
 import { extendTrack } from './position/track';
+import { travelOf } from './position/travel';
 import { liveTrack, watchSignal } from './signal';
 import { isGuiding } from './state';
 import { watchStreet } from './street';

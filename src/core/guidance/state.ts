@@ -4,9 +4,9 @@ import type { Stop } from '../models/stop';
 import type { Offset } from '../utils/geometry';
 import type { ClueOrder } from './clues/order';
 import type { FixClock } from './position/fix-clock';
-import type { Travel } from './position/travel';
 import type { Sighting } from './position/sighting';
 import type { Track } from './position/track';
+import type { Travel } from './position/travel';
 import type {
   AwaitedBus,
   BeaconProximity,

@@ -135,7 +135,7 @@ export interface GuidanceView {
   pickedBearingDeg: number | null;
   /** "Beacon: near"; null where no beacon is in use. */
   beaconLine: string | null;
-  /** Weak or lost GPS, or a rider who is probably in the wrong place. */
+  /** In short sentences: a closure, a hazard, weak or lost GPS, or a rider who is probably in the wrong place. */
   warning: string | null;
   /** Why guidance has ended. */
   ending: string | null;

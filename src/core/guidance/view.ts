@@ -19,7 +19,13 @@ function warningLine(state: GuidanceState, t: Translate): string | null {
   const gpsOvershoot = signal !== 'lost' && overshoot?.warned && t(`guidance.overshoot.${overshoot.warned}`);
   const passed = beacon.level === 'passed' ? t('guidance.beacon.passed') : gpsOvershoot;
   return (
-    joinSentences([passed, isAcross(state) && acrossWords(t, state.stop), signalKey && t(signalKey)]) || null
+    joinSentences([
+      ...new Set(state.closures.map(({ lead }) => lead)),
+      state.stop.inRoadway && t('guidance.briefing.roadway'),
+      passed,
+      isAcross(state) && acrossWords(t, state.stop),
+      signalKey && t(signalKey),
+    ]) || null
   );
 }
 

@@ -1,14 +1,14 @@
 import { speakingTimeMs } from '../../models/speech';
 import { degreesApart } from '../../utils/geometry';
 import type { Draft } from '../draft';
-import { isRiding, paceOf } from '../position/motion';
-import { latestSteps, type Travel } from '../position/travel';
-import { gapM, STOP, stopAheadM } from '../position/plane';
-import type { Track } from '../position/track';
-import type { ClueList } from '../state';
 import { announceList, directionOf, dropList, setList } from './list';
 import { metersFromSign, orderClues, sameOrder } from './order';
 import { toGoM } from './timing';
+import { isRiding, paceOf } from '../position/motion';
+import { gapM, STOP, stopAheadM } from '../position/plane';
+import type { Track } from '../position/track';
+import { latestSteps, type Travel } from '../position/travel';
+import type { ClueList } from '../state';
 
 /** How far a walk must differ from the list's direction to be a new way. */
 const NEW_WAY_DEG = 50;

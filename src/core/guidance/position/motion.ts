@@ -1,9 +1,9 @@
-import { median } from '../../utils/collections';
-import type { Offset } from '../../utils/geometry';
 import { predict, speedOf } from './kalman';
 import { gapM } from './plane';
 import { BRISK_MPS, type Sample, WALKING_MPS } from './sample';
 import type { Track } from './track';
+import { median } from '../../utils/collections';
+import type { Offset } from '../../utils/geometry';
 
 const RIDING_MPS = 3;
 /** The pace assumed for planning: a slower walker may speed up, and a faster figure is GPS error. */

@@ -1,7 +1,7 @@
 import { isMoving, isRiding } from './motion';
-import type { Travel } from './travel';
 import { bearingFrom, gapM, STOP } from './plane';
 import type { Track } from './track';
+import type { Travel } from './travel';
 import { degreesApart, snapToCompass, wrapDegrees } from '../../utils/geometry';
 
 /** Where the stop is, as the rider is told it. */

@@ -1,6 +1,6 @@
 import { correct, type Estimate, firstEstimate, predict } from './kalman';
-import { gapM, meanBearing } from './plane';
 import { INDEPENDENT_FIXES, offLineM, wanderM } from './noise';
+import { gapM, meanBearing } from './plane';
 import { hasCourse, type Sample } from './sample';
 import { median } from '../../utils/collections';
 import { RADIANS_PER_DEGREE } from '../../utils/geometry';
