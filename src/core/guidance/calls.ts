@@ -3,17 +3,19 @@ import { type Draft, firstTime, hint, say, sayCue } from './draft';
 import { speakingTimeMs, type SpeechPriority } from '../models/speech';
 import type { Sentence, Translate } from '../wording/sentences';
 import { isRiding, mayBeMoving } from './position/motion';
-import { gapM, MAP_ERROR_M, STOP } from './position/plane';
+import { gapM, MAP_ERROR_M, STOP, stopAheadM, STREET_WIDTH_M } from './position/plane';
 import { sightStop } from './position/sighting';
 import type { Track } from './position/track';
 import { type PositionLead, positionSentence } from './position/words';
 import { liveTrack } from './signal';
-import { type GuidanceState, isWaiting, rodeWithin } from './state';
+import { type GuidanceState, rodeWithin } from './state';
 import type { SayCue } from './types';
 
 const CALL_EVERY_M = 20;
 /** In the clue phase a call fills a silence this long, since the rider needs to hear that guidance is alive. */
 const QUIET_M = 10;
+/** A distance on the heels of a clue would be taken for part of it. */
+const BREATH_M = 3;
 /** Beyond this, a call every 20 m is chatter. */
 const FAR_OFF_M = 500;
 const FAR_OFF_CALL_SHARE = 0.15;
@@ -67,24 +69,28 @@ export function callIfOwed(draft: Draft): void {
   sayPosition(draft, 'normal', 'named');
 }
 
+/** Within the fix's error, "close" says all there is to say. Just past the sign, the overshoot warning is about to. */
+function isWorthCalling({ travel, overshoot }: GuidanceState, track: Track): boolean {
+  if (!travel || isRiding(track)) return false;
+  const leaving = !overshoot?.warned && stopAheadM(track.at, travel.bearingDeg) < 0;
+  return gapM(track.at, STOP) >= track.accuracyM + (leaving ? STREET_WIDTH_M : MAP_ERROR_M);
+}
+
 function isCallDue(state: GuidanceState, track: Track): boolean {
   const { lastCall, nowMs, sighting, quietFrom } = state;
   if (!lastCall || state.beacon.level !== 'none') return false;
   if (nowMs - lastCall.atMs < (rodeWithin(state, STILL_RIDING_MS) ? RIDING_GAP_MS : MIN_GAP_MS)) return false;
   const distanceM = gapM(track.at, STOP);
   const waitM = awaitsHeading(state, track) ? HEADING_WAIT_M : 0;
-  if (state.phase === 'clues') {
-    // So near that GPS cannot tell which way, "close" says all that there is to say.
-    if (distanceM < track.accuracyM + MAP_ERROR_M || isWaiting(state) || isRiding(track) || !state.travel)
-      return false;
-    return gapM(quietFrom ?? lastCall, track.at) >= Math.max(QUIET_M + waitM / 2, track.accuracyM);
-  }
+  const quietM = gapM(quietFrom ?? lastCall, track.at);
+  if (state.phase === 'clues')
+    return isWorthCalling(state, track) && quietM >= Math.max(QUIET_M + waitM / 2, track.accuracyM);
   // A rider may not know where north is, so the first clock hour is not kept waiting.
   if (state.hourOwed && typeof sighting?.clockDeg === 'number') return true;
   // Weak GPS wanders 20 m by itself.
   const spacingM =
     distanceM > FAR_OFF_M ? FAR_OFF_CALL_SHARE * distanceM : Math.max(track.accuracyM, CALL_EVERY_M);
-  return gapM(lastCall, track.at) >= spacingM + waitM;
+  return gapM(lastCall, track.at) >= spacingM + waitM && quietM >= BREATH_M;
 }
 
 export function callIfDue(draft: Draft, roomMs: number): void {

@@ -3,6 +3,7 @@ import type { SpeechPriority } from '../../models/speech';
 import { wrapDegrees, degreesApart } from '../../utils/geometry';
 import { asSentence, type Sentence } from '../../wording/sentences';
 import { type Draft, hint, retract, say } from '../draft';
+import { isMoving } from '../position/motion';
 import { bearingFrom, STOP, stopAheadM } from '../position/plane';
 import type { ClueList, GuidanceState } from '../state';
 import type { Subject } from '../types';
@@ -114,7 +115,7 @@ export function readClue(draft: Draft, priority: SpeechPriority, ...opening: Sen
   state.lastRead = 'clue';
   const isLast = asked && list.index === list.clues.length - 1;
   const words =
-    asked || !settings.autoRead || !state.travel
+    asked || !settings.autoRead || !(state.track && isMoving(state.track))
       ? [`${cluePlace(t, list, list.index, settings.units)}.`, asSentence(clue.text)]
       : [unaskedWords(t, clue, settings)];
   // This message gives the heading too.

@@ -14,8 +14,8 @@ export const WALKING_MPS = 0.3;
 export const BRISK_MPS = 0.8;
 /** Assumed when the phone gives no accuracy: a poor fix, but a usable one. */
 const UNKNOWN_ACCURACY_M = 15;
-/** No phone does better in a street, whatever it claims. */
-const BEST_ACCURACY_M = 3;
+/** No phone does better than 10 feet in a street, whatever it claims. */
+const BEST_ACCURACY_M = 3.05;
 /** A fix worse than this names no more than the city. */
 const USELESS_ACCURACY_M = 10_000;
 
