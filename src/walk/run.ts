@@ -21,8 +21,8 @@ import { openSensorFeed, type SensorFeed } from './sensor-feed';
 
 const OPENING_MS = 500;
 const LINES_KEPT = 4;
-/** The screen has a place of its own for each of these. */
-const SHOWN_ELSEWHERE: CueTopic[] = ['approach', 'clue', 'passed', 'signal', 'across', 'closure'];
+/** These have a place of their own on the screen, or would soon be out of date. */
+const NOT_KEPT: CueTopic[] = ['approach', 'clue', 'passed', 'signal', 'across', 'closure', 'bus'];
 
 /** Where a walk's clues, closures and buses come from. */
 export interface WalkNews {
@@ -45,7 +45,7 @@ function publish(stopId: string | null, { state, cues }: GuidanceStep): void {
   const view = guidanceView(state, t);
   let transcript = shown?.transcript ?? [];
   for (const cue of cues) {
-    if (cue.kind !== 'say' || SHOWN_ELSEWHERE.includes(cue.topic)) continue;
+    if (cue.kind !== 'say' || NOT_KEPT.includes(cue.topic)) continue;
     const { subject, text } = cue;
     transcript = [{ subject, text }, ...transcript.filter((line) => line.subject !== subject)].slice(
       0,

@@ -8,7 +8,7 @@ import { Stepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
 import type { GuidanceView } from '@/core/guidance';
 import { joinSentences } from '@/core/wording/sentences';
-import { useLargeText } from '@/hooks/use-large-text';
+import { useCramped } from '@/hooks/use-cramped';
 import { t } from '@/i18n';
 import { pressInWalk } from '@/walk';
 
@@ -29,13 +29,13 @@ export function GuidancePanel({ view, lastSaid }: Props): ReactElement {
       .runOnJS(true)
       .onEnd((_, finished) => finished && pressInWalk('where')),
   );
-  const largeText = useLargeText();
+  const cramped = useCramped();
   // Enlarged again, display sizes would break words in the middle.
-  const [biggest, big] = largeText ? (['clue', 'strong'] as const) : (['display', 'clue'] as const);
+  const [biggest, big] = cramped ? (['clue', 'strong'] as const) : (['display', 'clue'] as const);
 
   const content = clueText ? (
-    // At large text only a few lines show, so the clue comes before its place.
-    <View className={`gap-2 ${largeText ? 'flex-col-reverse' : ''}`}>
+    // Where only a few lines show, the clue comes before its place.
+    <View className={`gap-2 ${cramped ? 'flex-col-reverse' : ''}`}>
       <Text variant="strong" className="text-brand">
         {cluePlace}
       </Text>
@@ -71,6 +71,11 @@ export function GuidancePanel({ view, lastSaid }: Props): ReactElement {
               {content}
               {listHeading && <Text variant="detail">{listHeading}</Text>}
             </View>
+            {clueText && (
+              <Text variant={big} className="text-center text-brand">
+                {positionLine(view)}
+              </Text>
+            )}
             {/* Below the clue, so that it never pushes that out of view. */}
             {warning && <Callout tone="warning">{warning}</Callout>}
             {lastSaid && <Text variant="detail">{t('walk.lastSaid', { text: lastSaid })}</Text>}

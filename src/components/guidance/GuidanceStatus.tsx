@@ -20,7 +20,7 @@ export function GuidanceStatus({ walk }: { walk: WalkState }): ReactElement {
   return (
     <Inline>
       <View className="shrink grow">
-        {view.clueText && <Text variant="strong">{positionLine(view)}</Text>}
+        {view.clueText && <Text variant="detail">{positionLine(view)}</Text>}
         {view.beaconLine && <Text variant="strong">{view.beaconLine}</Text>}
       </View>
       <Button

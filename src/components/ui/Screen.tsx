@@ -12,7 +12,7 @@ import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'rea
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useEscapeKey } from '@/hooks/use-escape-key';
-import { useLargeText } from '@/hooks/use-large-text';
+import { useCramped } from '@/hooks/use-cramped';
 import { type FocusTarget, moveFocus } from '@/services/device/focus';
 import { dismissOldNotice } from '@/stores/notice';
 
@@ -56,7 +56,7 @@ export function Screen({
   const returnTo = useRef<FocusTarget>(null);
   const page = useRef<ScrollView>(null);
   const [contentTop, setContentTop] = useState(0);
-  const largeText = useLargeText();
+  const cramped = useCramped();
   const { width, height } = useWindowDimensions();
   const sideways = width > height;
   const goBack = navigation.getState()?.routes[0]?.key === key ? undefined : navigation.goBack;
@@ -72,9 +72,9 @@ export function Screen({
   );
   useEscapeKey(focused ? goBack : undefined);
   useEffect(() => {
-    // At large text the header alone can fill the page.
-    if (revealOn) page.current?.scrollTo({ y: largeText ? contentTop : 0, animated: false });
-  }, [revealOn, largeText, contentTop]);
+    // On a cramped screen the header alone can fill the page.
+    if (revealOn) page.current?.scrollTo({ y: cramped ? contentTop : 0, animated: false });
+  }, [revealOn, cramped, contentTop]);
 
   return (
     <OwnerContext value={heading}>
