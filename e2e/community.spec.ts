@@ -86,18 +86,21 @@ test('a clue written offline is sent, approved, heard by a rider, and taken away
 test('a double click or a repeated Enter decides one clue, and dismisses one report', async ({
   app,
   page,
-  mbta,
+  ownSample: backend,
 }) => {
-  const moderator = await newModerator(mbta);
+  const moderator = await newModerator(backend);
+  // The cards are all one size, so that the second click falls on the next one's button.
+  for (const { id } of await call(backend, '/moderation/clues', undefined, moderator.token))
+    await call(backend, '/moderation/clues', { clueId: id, action: 'retire' }, moderator.token);
   const texts = ['A granite post.', 'A wooden post.', 'A concrete post.', 'A painted post.'];
   await addClues(
-    mbta,
+    backend,
     moderator.token,
-    STOP_ID,
+    'sample-6',
     texts.map((text) => [90, 30, text]),
   );
-  for (const reason of texts) await call(mbta, `/stops/${STOP_ID}/reports`, { reason });
-  await app.open(mbta.url);
+  for (const reason of texts.slice(1)) await call(backend, '/stops/sample-6/reports', { reason });
+  await app.open(backend.url);
   await app.signIn(moderator);
   await app.press('Moderation queue');
 
@@ -112,5 +115,5 @@ test('a double click or a repeated Enter decides one clue, and dismisses one rep
     await page.keyboard.press('Enter');
   }
   for (const list of ['clues', 'reports'])
-    expect(await call(mbta, `/moderation/${list}`, undefined, moderator.token)).toHaveLength(2);
+    expect(await call(backend, `/moderation/${list}`, undefined, moderator.token)).toHaveLength(2);
 });

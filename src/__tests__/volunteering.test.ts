@@ -28,7 +28,9 @@ test('known fault: a new volunteer signs up and adds a clue without touching the
 
 test('the direction is prefilled from the first trusted heading, and an error is spoken and focused', async () => {
   await volunteerAtStop();
+  await press('Back');
   await app.proveCompass();
+  await app.openNearestStop();
   await press('Add clue');
   for (const trueHeading of [-1, 265, 10])
     await app.happen(() => phone.events.emit('heading', { trueHeading, accuracy: 3 }));
