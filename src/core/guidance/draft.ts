@@ -1,4 +1,4 @@
-import type { GuidanceState, GuidanceStep } from './state';
+import type { Fact, GuidanceStep } from './state';
 import type { CueTopic, GuidancePhase, SayCue, Subject } from './types';
 import type { SpeechPriority } from '../models/speech';
 import { joinSentences, type Sentence, type TextKey, type Translate } from '../wording/sentences';
@@ -38,10 +38,15 @@ export const hint = ({ state, t }: Draft, key: TextKey): Sentence =>
   state.settings.verbosity === 'full' && t(key);
 
 /** True the first time in a walk that it is asked about `fact`. */
-export function firstTime({ state }: Draft, fact: GuidanceState['told'][number]): boolean {
+export function firstTime({ state }: Draft, fact: Fact): boolean {
   if (state.told.includes(fact)) return false;
   state.told = [...state.told, fact];
   return true;
+}
+
+/** Lets it be said again. */
+export function untell({ state }: Draft, fact: Fact): void {
+  state.told = state.told.filter((told) => told !== fact);
 }
 
 export function setPhase({ state, cues }: Draft, phase: GuidancePhase): void {

@@ -1,5 +1,5 @@
 import { sayPosition } from './calls';
-import { type Draft, retract, say, setPhase } from './draft';
+import { type Draft, retract, say, setPhase, untell } from './draft';
 import { sayClosure } from './notices';
 import { isMoving, isRiding } from './position/motion';
 import { gapM, STOP } from './position/plane';
@@ -48,7 +48,7 @@ export function arrive(draft: Draft): void {
   state.waited = true;
   // This is when the rider decides whether to wait, so closures and any doubt about them are said again.
   state.notices = state.notices.filter((notice) => notice === 'screenMustStayOn');
-  state.told = state.told.filter((fact) => fact !== 'closuresUnchecked');
+  untell(draft, 'closuresUnchecked');
   for (const closure of state.closures) sayClosure(draft, closure);
   say(
     draft,

@@ -1,6 +1,6 @@
 import { sayPosition } from './calls';
 import { announceList, dropList, listDirection, setList } from './clues/list';
-import { type Draft, say, setPhase } from './draft';
+import { type Draft, say, setPhase, untell } from './draft';
 import { isRiding } from './position/motion';
 import { gapM, STOP } from './position/plane';
 import type { Track } from './position/track';
@@ -42,6 +42,7 @@ export function leaveCluesIfFar(draft: Draft, track: Track): void {
   if (distanceM <= CLUE_RANGE_M + track.accuracyM + (state.nearConfirmed ? LEAVE_MARGIN_M : 0)) return;
   setPhase(draft, 'approach');
   dropList(draft);
+  untell(draft, 'close');
   if (isRiding(track)) return;
   say(draft, 'notice:list', 'normal', state.clues.length > 0 && t('guidance.phase.tooFar'));
   state.callOwed ||= state.lastCall?.atMs !== state.nowMs;

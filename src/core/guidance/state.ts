@@ -60,6 +60,9 @@ export interface BeaconState {
   pulseMs: number | null;
 }
 
+/** What is said once a walk. */
+export type Fact = GuidanceNotice | 'caution' | 'close' | 'sidewalks' | 'across' | 'nextBus' | 'waiting';
+
 export type Hand = 'left' | 'right';
 
 export interface StreetState {
@@ -87,8 +90,7 @@ export interface GuidanceState {
   /** Messages that are waiting or being spoken. */
   pending: { id: number; subject: Subject; asked: boolean; atMs: number }[];
   messageCount: number;
-  /** What is said once a walk, and has been. */
-  told: (GuidanceNotice | 'caution' | 'close' | 'sidewalks' | 'across' | 'nextBus' | 'waiting')[];
+  told: Fact[];
   /** Notices that are waiting for a quiet moment. */
   notices: GuidanceNotice[];
   closures: Closure[];

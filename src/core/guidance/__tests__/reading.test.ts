@@ -47,6 +47,16 @@ test('at any pace, every clue is heard once, in order, to its end, before its la
   fc.assert(property, { seed: 12, numRuns: 15 });
 });
 
+test('a slow walker whose phone reports a speed of 0 hears every clue before the sign', () => {
+  const r = rider({ clues: EASTWARD, fromM: 50, phone: { courseDeg: null, speedMps: 0 } }).walk(45, 0.5);
+  expect(landmarksIn(heardOut(r))).toEqual(['fence', 'mailbox', 'pole']);
+});
+
+test('a rider who walks off and comes back hears the landmarks again', () => {
+  const r = rider({ clues: EASTWARD }).walk(75).turn(270).walk(20).turn(90).fromNow().walk(45);
+  expect(landmarksIn(r.heard())).toEqual(['fence', 'mailbox', 'pole']);
+});
+
 test('a clue ends shortly before its landmark, and sooner with worse GPS', () => {
   const leadM = (accuracyM) => {
     const r = rider({ clues: [clue('fence', 90, 60)], phone: { accuracyM } }).walk(100);
@@ -64,6 +74,17 @@ describe('a clue beyond the clue phase', () => {
     expect([landmarksIn(heardOut(r)), r.view().phase]).toEqual([['driveways'], 'approach']);
     expect(landmarksIn(r.walk(78).heard())).toEqual(['driveways', 'fence', 'mailbox', 'pole']);
     expect(r.lists()).toHaveLength(1);
+  });
+
+  test('does not bind a rider who then comes round the block', () => {
+    const r = rider({ clues: [...clues, clue('hedge', 0, 30)], fromM: 150 })
+      .walk(70)
+      .fromNow();
+    r.turn(180).walk(80).turn(90).walk(80).turn(0).walk(35);
+    expect([r.heard('clue'), landmarksIn(r.walk(45).heard())]).toEqual([
+      ['New direction. Clues for walking north.'],
+      ['hedge'],
+    ]);
   });
 
   test('is not read to a rider on a parallel street, or coming the other way', () => {

@@ -2,7 +2,7 @@ import type { RiderClue } from '../../models/clue';
 import type { SpeechPriority } from '../../models/speech';
 import { wrapDegrees, degreesApart } from '../../utils/geometry';
 import { asSentence, type Sentence } from '../../wording/sentences';
-import { type Draft, hint, retract, say } from '../draft';
+import { type Draft, hint, retract, say, untell } from '../draft';
 import { isMoving } from '../position/motion';
 import { bearingFrom, STOP, stopAheadM } from '../position/plane';
 import type { ClueList, GuidanceState } from '../state';
@@ -57,14 +57,18 @@ function behindBeyondM(state: GuidanceState, bearingDeg: number | null): number 
 }
 
 /** Keeps the list's caveats up to date, without letting jitter switch them on and off. */
-export function markList({ state }: Draft): void {
+export function markList(draft: Draft): void {
+  const { state } = draft;
   const { list, travel } = state;
   if (!list) return;
   const [was, now] = [list.behindBeyondM, behindBeyondM(state, list.bearingDeg)];
   const holds = was !== null && now !== null && now > was && now - was < BEHIND_SLACK_M && was >= 0;
   const seen = travel?.steady && list.bearingDeg !== null && !list.preview;
   const reversed = seen ? degreesApart(travel.bearingDeg, list.bearingDeg!) > REVERSED_DEG : list.reversed;
-  state.list = { ...list, behindBeyondM: holds ? was : now, reversed };
+  // A rider who walked off and comes back will meet the landmarks again.
+  const isBack = list.reversed && !reversed;
+  if (isBack) untell(draft, 'close');
+  state.list = { ...list, behindBeyondM: holds ? was : now, reversed, readIds: isBack ? [] : list.readIds };
 }
 
 /** The place of the first clue within `meters` of the sign, or else of the last. */

@@ -1,9 +1,10 @@
 import { speakingTimeMs } from '../../models/speech';
 import { degreesApart } from '../../utils/geometry';
-import type { Draft } from '../draft';
+import { type Draft, say, untell } from '../draft';
 import { announceList, directionOf, dropList, setList } from './list';
 import { metersFromSign, orderClues, sameOrder } from './order';
 import { toGoM } from './timing';
+import { listHeading } from './words';
 import { isRiding, paceOf } from '../position/motion';
 import { gapM, STOP, stopAheadM } from '../position/plane';
 import type { Track } from '../position/track';
@@ -21,8 +22,6 @@ const STRAIGHT_TO_STOP = 0.85;
 const TURNED_ROUND_DEG = 140;
 /** "New direction", and the list's heading. */
 const OPENING_MS = 3000;
-/** A list that a far clue fixed is let go this far beyond its farthest landmark. */
-const LEFT_LIST_M = 80;
 
 /** Turning round is what a rider does after passing the sign, so three steps back toward it are proof enough. */
 function turnedRound(list: ClueList, track: Track): number | null {
@@ -73,19 +72,26 @@ export function followNewWay(draft: Draft, track: Track): void {
   const { state, t } = draft;
   const { list } = state;
   if (!list || list.preview) return;
-  if (
-    state.phase === 'approach' &&
-    gapM(track.at, STOP) > Math.max(0, ...list.clues.map(metersFromSign)) + LEFT_LIST_M &&
-    list.reversed
-  )
-    return dropList(draft);
+  const isFarOff = state.phase === 'approach';
+  if (isFarOff && (list.reversed || isRiding(track))) return dropList(draft);
   if (state.pickedBearingDeg !== null || isRiding(track)) return;
   const bearingDeg = turnedRound(list, track) ?? turnedCorner(draft, list, track);
   if (bearingDeg === null) return;
 
   const direction = directionOf(bearingDeg, false);
+  if (isFarOff) {
+    // The new way's clues wait until one falls due.
+    dropList(draft);
+    return say(
+      draft,
+      'clue',
+      'normal',
+      t('guidance.list.newWay'),
+      listHeading(t, orderClues(state.clues, bearingDeg)),
+    );
+  }
   // Having been told that the sign is behind them, the rider needs to hear again when it is close.
-  if (state.overshoot?.warned) state.told = state.told.filter((fact) => fact !== 'close');
+  if (state.overshoot?.warned) untell(draft, 'close');
   if (!list.matched && !orderClues(state.clues, direction.bearingDeg).matched) {
     state.list = { ...list, ...direction, reversed: false };
     state.newWay = null;

@@ -6,6 +6,7 @@ import { median } from '../../utils/collections';
 import type { Offset } from '../../utils/geometry';
 
 const RIDING_MPS = 3;
+const SLOW_WALK_GROUP = 5;
 /** The pace assumed for planning: a slower walker may speed up, and a faster figure is GPS error. */
 const PACE_MPS = { least: 0.7, most: 2 };
 
@@ -40,11 +41,21 @@ const keepsStepping = (track: Track, paceMps: number): boolean =>
   speedOf(track.at) >= paceMps &&
   (track.recent.length < 3 || gainsGround(track, track.recent.length >= 9 ? 3 : 1, paceMps));
 
+/** Android reports an unknown speed as 0, and some phones a slow one. Brisk steps overrule that, and so does a long slow walk. */
+function overrulesZero(track: Track): boolean {
+  const alwaysZero = track.recent.slice(-3 * SLOW_WALK_GROUP).every(({ speedMps }) => !speedMps);
+  return (
+    keepsStepping(track, BRISK_MPS + track.jitterM) ||
+    (alwaysZero &&
+      keepsStepping(track, WALKING_MPS) &&
+      gainsGround(track, SLOW_WALK_GROUP, WALKING_MPS, track.wanderM))
+  );
+}
+
 export function isMoving(track: Track): boolean {
   const speed = reportedSpeed(track);
   if (speed === null) return keepsStepping(track, WALKING_MPS);
-  // Android reports an unknown speed as 0, so fixes that clearly walk overrule a zero.
-  return speed >= WALKING_MPS || (speed === 0 && keepsStepping(track, BRISK_MPS + track.jitterM));
+  return speed >= WALKING_MPS || (speed === 0 && overrulesZero(track));
 }
 
 /** Android reports an unknown speed as 0, so then, as with none, the fixes decide. */
