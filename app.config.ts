@@ -2,7 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 import { withInfoPlist } from 'expo/config-plugins';
 
 import palette from './src/components/ui/palette.json';
-import en from './src/locales/parts/device.json';
+import en from './src/locales/en.json';
 
 const APP_ID = 'org.busstopnavigator.app';
 const mapsKey = process.env.GOOGLE_MAPS_ANDROID_KEY as string | undefined;

@@ -1,14 +1,7 @@
 import { createInstance } from 'i18next';
 
 import type { Translate } from '@/core/wording/sentences';
-import guidance from '@/locales/en.json';
-import community from '@/locales/parts/community.json';
-import device from '@/locales/parts/device.json';
-import kit from '@/locales/parts/kit.json';
-import search from '@/locales/parts/search.json';
-import transit from '@/locales/parts/transit.json';
-
-const en = { ...kit, ...device, ...transit, ...search, ...community, ...guidance };
+import en from '@/locales/en.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
