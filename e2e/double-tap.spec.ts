@@ -17,7 +17,12 @@ function pointIn(...boxes) {
 
 const POINTERS = {
   finger: (page, { x, y }, tapNumber) => page.touchscreen.tap(x + 10 * (tapNumber % 2), y),
-  mouse: (page, { x, y }) => page.mouse.click(x, y),
+  async mouse(page, { x, y }, tapNumber) {
+    const click = { clickCount: 1 + (tapNumber % 2) };
+    await page.mouse.move(x, y);
+    await page.mouse.down(click);
+    await page.mouse.up(click);
+  },
 };
 
 async function openSaved(app) {
@@ -67,11 +72,18 @@ for (const [pointer, tap] of Object.entries(POINTERS)) {
       await expect(app.button(first)).toBeVisible();
       await app.stopClock();
 
-      for (const [tapNumber, visible] of [true, true, false].entries()) {
+      async function tapAndWait(tapNumber) {
         await tap(page, point, tapNumber);
         await page.clock.runFor(300);
-        await expect(app.button(second)).toBeVisible({ visible });
       }
+      await tapAndWait(0);
+      await expect(app.button(second)).toBeVisible();
+      const focused = await page.locator(':focus').textContent();
+      await tapAndWait(1);
+      await expect(app.button(second)).toBeVisible();
+      await expect(page.locator(':focus')).toHaveText(focused);
+      await tapAndWait(2);
+      await expect(app.button(second)).toBeHidden();
     });
   }
 

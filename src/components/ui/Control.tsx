@@ -54,15 +54,18 @@ export function Control(props: ControlProps): ReactElement {
   }
   const guardedPress = useTapGuard(press, name);
 
-  // react-native-web gives the space bar to buttons only.
-  const spaceBar = Platform.OS === 'web' &&
-    role !== 'button' && {
-      onKeyDown(event: KeyboardEvent): void {
-        if (event.key !== ' ') return;
-        event.preventDefault();
-        press();
-      },
-    };
+  const web = Platform.OS === 'web' && {
+    // react-native-web gives the space bar to buttons only.
+    onKeyDown(event: KeyboardEvent): void {
+      if (role === 'button' || event.key !== ' ') return;
+      event.preventDefault();
+      press();
+    },
+    // The second half of a double click must not take focus from where the first half sent it.
+    onMouseDown(event: MouseEvent): void {
+      if (event.detail > 1) event.preventDefault();
+    },
+  };
 
   return (
     <Pressable
@@ -78,7 +81,7 @@ export function Control(props: ControlProps): ReactElement {
       onPress={guardedPress}
       className={twMerge('min-h-12 min-w-12 max-w-full justify-center active:opacity-70', className)}
       {...state}
-      {...(spaceBar as object)}
+      {...(web as object)}
     >
       <View aria-hidden className={contentClassName}>
         {children}
