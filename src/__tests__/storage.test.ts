@@ -1,20 +1,24 @@
 import VERSION_1 from './fixtures/version-1-store.json';
+import VERSION_2 from './fixtures/version-2-store.json';
 import * as app from './support';
 
 const { heard, launch, lines, openTab, page, phone, press, savedRoute, store, stored } = app;
 
 app.withBackend();
 
-/** The fixture is frozen: every later release must open it. */
-function installVersion1() {
-  for (const [key, value] of Object.entries(VERSION_1)) phone.storage.set(key, JSON.stringify(value));
+/** The fixtures are frozen: every later release must open them. */
+function install(fixture) {
+  for (const [key, value] of Object.entries(fixture)) phone.storage.set(key, JSON.stringify(value));
   jest.setSystemTime(VERSION_1['navigator/area'].data.filledAtMs + 5 * 60_000);
 }
 
 const routes = () => page().match(/Route \d+(?=, from)/g);
 
-test('a version 1 store opens whole', async () => {
-  installVersion1();
+test.each([
+  [1, VERSION_1],
+  [2, VERSION_2],
+])('a version %i store opens whole', async (_, fixture) => {
+  install(fixture);
   phone.connection = 'offline';
   await launch();
   expect(page()).toMatch(/Elm Street at Oak Street, 25 meters\. 70 to Old Town, 2 clues/);
@@ -36,7 +40,7 @@ test('a version 1 store opens whole', async () => {
   expect(await heard()).not.toContain('damaged');
 });
 
-test('the version 1 fixture has every kind of entry that the app stores', async () => {
+test('the latest fixture has every kind of entry that the app stores', async () => {
   await app.launchNear(7);
   await app.signIn(app.SAMPLE_SIGN_INS.volunteer);
   await app.openVolunteerStop();
@@ -48,11 +52,11 @@ test('the version 1 fixture has every kind of entry that the app stores', async 
   await press('Start guidance');
   await press('Guide me there anyway');
   const kinds = (keys) => new Set(keys.map((key) => key.split('/')[1]));
-  expect(kinds([...phone.storage.keys()])).toEqual(kinds(Object.keys(VERSION_1)));
+  expect(kinds([...phone.storage.keys()])).toEqual(kinds(Object.keys(VERSION_2)));
 });
 
 test('known fault: a cached, saved stop that was removed warns first and shows no arrivals', async () => {
-  installVersion1();
+  install(VERSION_1);
   for (const name of ['session', 'outbox', 'walk']) phone.storage.delete(`navigator/${name}`);
   await launch();
   await app.connect('offline');
@@ -119,7 +123,7 @@ test('stops that did not fit in full storage are stored once there is room', asy
 });
 
 test('no screen opens until all of storage is read, so none can write over it', async () => {
-  installVersion1();
+  install(VERSION_1);
   phone.connection = 'offline';
   let finishReading;
   phone.slowReads['navigator/outbox'] = new Promise((resolve) => (finishReading = resolve));

@@ -1,7 +1,8 @@
 import type * as z from 'zod';
 
-/** Raise this only with a migration from every released version, and a fixture for each. */
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
+/** Each has a fixture. An entry's schema also reads its earlier shapes, and gives new fields their defaults. */
+const READABLE_VERSIONS: unknown[] = [1, FORMAT_VERSION];
 
 export const encodeStored = (data: unknown): string => JSON.stringify({ version: FORMAT_VERSION, data });
 
@@ -9,7 +10,7 @@ export const encodeStored = (data: unknown): string => JSON.stringify({ version:
 export function decodeStored(text: string): unknown {
   try {
     const { version, data } = JSON.parse(text) as { version?: unknown; data?: unknown };
-    return version === FORMAT_VERSION ? data : undefined;
+    return READABLE_VERSIONS.includes(version) ? data : undefined;
   } catch {
     return undefined;
   }
