@@ -3,7 +3,8 @@ import { View } from 'react-native';
 
 import { Inline } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-import { hoursWords, joinPhrases, towardWords } from '@/core/wording/stop-words';
+import { joinPhrases } from '@/core/wording/sentences';
+import { hoursWords, towardWords } from '@/core/wording/stop-words';
 import { t } from '@/i18n';
 
 interface Props {

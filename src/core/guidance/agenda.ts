@@ -1,6 +1,6 @@
 import { announceComingBus, announceNextBus } from './buses';
 import { callIfDue, callIfOwed } from './calls';
-import { markRead, noteListHeard } from './clues/list';
+import { markRead, noteListHeard } from './clues/announce';
 import { quietTimeMs, readIfDue } from './clues/reading';
 import type { Draft } from './draft';
 import { sayNotice } from './notices';

@@ -1,5 +1,6 @@
 import { sayPosition } from './calls';
-import { announceList, dropList, listDirection, setList } from './clues/list';
+import { announceList } from './clues/announce';
+import { dropList, listDirection, setList } from './clues/list';
 import { type Draft, say, setPhase, untell } from './draft';
 import { isRiding } from './position/motion';
 import { gapM, STOP } from './position/plane';

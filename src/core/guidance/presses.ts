@@ -1,5 +1,6 @@
 import { sayPosition } from './calls';
-import { listDirection, openList, readClue } from './clues/list';
+import { openList, readClue } from './clues/announce';
+import { listDirection } from './clues/list';
 import { type Draft, hint, say } from './draft';
 import { positionSentence } from './position/words';
 import { liveTrack, signalWarningKey } from './signal';

@@ -1,7 +1,7 @@
 import { millisecondsToMinutes } from 'date-fns/millisecondsToMinutes';
 
-import { joinSentences, type Translate } from './sentences';
-import { joinPhrases, routeAndDirection, routeWay, routeWords, towardWords } from './stop-words';
+import { joinPhrases, joinSentences, type Translate } from './sentences';
+import { routeAndDirection, routeWay, routeWords, towardWords } from './stop-words';
 import { isOutOfDate, isUpcoming, nextBuses, type UpcomingBus } from '../arrivals';
 import type { StopPredictions } from '../models/realtime';
 import type { Stop, StopRoute } from '../models/stop';

@@ -1,5 +1,5 @@
 import { compassWord, distanceWords } from './measures';
-import type { Sentence, Translate } from './sentences';
+import { joinPhrases, type Translate } from './sentences';
 import type { RiderClue } from '../models/clue';
 import type { Fix } from '../models/position';
 import type { SavedRoute } from '../models/saved-route';
@@ -8,8 +8,6 @@ import type { Stop, StopRoute } from '../models/stop';
 import { METERS_PER_FOOT, metersBetween } from '../utils/geometry';
 
 type NamedRoute = Pick<StopRoute, 'routeName' | 'destination'>;
-
-export const joinPhrases = (phrases: Sentence[]): string => phrases.filter(Boolean).join(', ');
 
 /** "71 to Harvard" */
 export const routeWords = (t: Translate, { routeName, destination }: NamedRoute): string =>

@@ -1,6 +1,7 @@
 import type { RiderClue } from '../../models/clue';
 import { type Draft, say } from '../draft';
-import { announceList, dropList, listDirection, openList, setList } from './list';
+import { announceList, openList } from './announce';
+import { dropList, listDirection, setList } from './list';
 import { approvedOnly } from './order';
 
 export function pickDirection(draft: Draft, bearingDeg: number | null): void {

@@ -1,7 +1,8 @@
 import { speakingTimeMs } from '../../models/speech';
 import { degreesApart } from '../../utils/geometry';
 import { type Draft, say, untell } from '../draft';
-import { announceList, directionOf, dropList, setList } from './list';
+import { announceList } from './announce';
+import { directionOf, dropList, setList } from './list';
 import { metersFromSign, orderClues, sameOrder } from './order';
 import { toGoM } from './timing';
 import { listHeading } from './words';
