@@ -11,8 +11,8 @@ import {
 import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useEscapeKey } from '@/hooks/use-escape-key';
 import { useCramped } from '@/hooks/use-cramped';
+import { useEscapeKey } from '@/hooks/use-escape-key';
 import { type FocusTarget, moveFocus } from '@/services/device/focus';
 import { dismissOldNotice } from '@/stores/notice';
 
