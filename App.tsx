@@ -2,7 +2,7 @@ import './global.css';
 import '@/zod-settings';
 
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, startTransition, useEffect, useState } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { AppNavigation } from '@/navigation/AppNavigation';
@@ -14,7 +14,8 @@ export function App(): ReactElement {
 
   useEffect(() => {
     const stopSpeech = startSpeech();
-    void loadApp().then(() => setLoaded(true));
+    // A transition pauses for events, so a fix that comes meanwhile is in Home's first drawing.
+    void loadApp().then(() => startTransition(() => setLoaded(true)));
     return stopSpeech;
   }, []);
   // GPS warms up while storage is read. Home then starts a watch of its own.
