@@ -1,6 +1,4 @@
-import { inBatches } from './batches';
-import { recordImport } from './last-import';
-import { readJsonMeta, writeMeta } from './meta';
+import { readJsonMeta, recordImport, writeMeta } from './meta';
 import { checkSites } from './sites';
 import { bit, type Db, type Tables } from './tables';
 import type { Stop, StopRoute } from '../../src/core/models/stop';
@@ -11,6 +9,14 @@ import {
   type StoredNetwork,
   toStop,
 } from '../stops/network';
+
+const BATCH_ROWS = 500;
+
+/** Splits rows for insertion, since SQLite caps the parameters of one statement. */
+export const inBatches = <T>(rows: T[]): T[][] =>
+  Array.from({ length: Math.ceil(rows.length / BATCH_ROWS) }, (_, index) =>
+    rows.slice(index * BATCH_ROWS, (index + 1) * BATCH_ROWS),
+  );
 
 /**
  * Makes this the network, in one transaction. Stops that are gone are hidden, and keep their clues.

@@ -1,16 +1,16 @@
 import type { Generated, Kysely } from 'kysely';
 
-import type { StopTables } from './stop-tables';
 import type { User } from '../../src/core/models/account';
 import type { Clue } from '../../src/core/models/clue';
 import type { Beacon } from '../../src/core/models/stop';
+import type { NetworkStop } from '../stops/network';
 
 /** SQLite has no booleans. */
 type Bit = 0 | 1;
 export const bit = (value: boolean): Bit => (value ? 1 : 0);
 
 /** Where the stop stood when a clue was written or last approved, or a beacon was loaded. */
-export interface SiteColumns {
+interface SiteColumns {
   siteLat: number;
   siteLon: number;
   siteHeadingDeg: number | null;
@@ -18,7 +18,19 @@ export interface SiteColumns {
   stopMove: string | null;
 }
 
-export interface Tables extends StopTables {
+export interface Tables {
+  meta: {
+    key: 'kind' | 'signingKey' | 'sampleSeeded' | 'importedAt' | 'lastImport' | 'publicRouteIds' | 'trips';
+    value: string;
+  };
+  stops: Omit<NetworkStop, 'outdoor' | 'inRoadway' | 'routes'> & {
+    outdoor: Bit;
+    inRoadway: Bit;
+    /** JSON of `StopRoute[]`. */
+    routes: string;
+    /** A stop that leaves the feed is kept, with its clues, in case it returns. */
+    removed: Bit;
+  };
   beacons: Omit<Beacon, 'active'> & SiteColumns & { active: Bit };
   users: User & { passwordHash: string; suspended: Generated<Bit> };
   sessions: { id: string; userId: string; expiresAt: string };

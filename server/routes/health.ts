@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { NO_CONTENT } from './shapes';
-import { lastImportSchema } from '../db/last-import';
+import { lastImportSchema } from '../db/meta';
 import type { Api, Context } from '../http/context';
 
 const healthSchema = z.object({

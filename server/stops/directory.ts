@@ -1,8 +1,7 @@
 import { type Beacon, servesPilotRoute, type Stop, type StopWithClues } from '../../src/core/models/stop';
 import { loadActiveBeacons } from '../db/beacons';
 import { loadRiderClues } from '../db/clues';
-import { type LastImport, readLastImport } from '../db/last-import';
-import { readMeta } from '../db/meta';
+import { type LastImport, readLastImport, readMeta } from '../db/meta';
 import { loadNetwork } from '../db/stops';
 import type { Store } from '../db/store';
 import { Refused } from '../refusal';

@@ -5,7 +5,7 @@ import { compareStops } from './stop-changes';
 import { withFeedFiles } from '../adapters/mbta/feed-files';
 import { openTables, type Progress } from '../adapters/mbta/feed-tables';
 import { readBusNetwork } from '../adapters/mbta/gtfs';
-import { recordImport } from '../db/last-import';
+import { recordImport } from '../db/meta';
 import { loadServedStops, replaceNetwork } from '../db/stops';
 import type { Store } from '../db/store';
 

@@ -2,7 +2,7 @@ import { isSameRoute } from '@/core/models/realtime';
 import type { Stop } from '@/core/models/stop';
 import { stopsAround } from '@/core/search/nearest-stops';
 import { isClosedFor, warningsFor } from '@/core/wording/alert-words';
-import { stopsNearQuery, WALKABLE_M } from '@/queries/stops-near';
+import { stopsNearQuery, WALKABLE_M } from '@/queries/stops';
 import { listedStops, useStopCache } from '@/stores/stop-cache';
 
 import { useScreenQuery } from './use-screen-query';

@@ -2,7 +2,7 @@ import { QueryObserver, queryOptions } from '@tanstack/react-query';
 
 import { type StopWarning, warningsAt } from '@/core/wording/alert-words';
 import { t } from '@/i18n';
-import { realtimeApi } from '@/services/backend/realtime-api';
+import { api } from '@/services/backend/api';
 import { serverNow } from '@/services/backend/server-clock';
 import type { CachedStop } from '@/services/storage/stop-files';
 import { alerts } from '@/stores/alerts';
@@ -16,7 +16,7 @@ const RECENT_MS = 5 * 60_000;
 export const alertsQuery = queryOptions({
   queryKey: ['alerts'],
   async queryFn({ signal }): Promise<null> {
-    void alerts.set({ list: await realtimeApi.alerts(signal), checkedAtMs: Date.now() });
+    void alerts.set({ list: await api.alerts(signal), checkedAtMs: Date.now() });
     return null;
   },
   // A query with no data forgets its error each time it tries again.

@@ -5,7 +5,7 @@ import type { Stop } from '@/core/models/stop';
 import { coarsePosition } from '@/core/search/nearest-stops';
 import type { LatLon } from '@/core/utils/geometry';
 import { isClosedFor } from '@/core/wording/alert-words';
-import { realtimeApi } from '@/services/backend/realtime-api';
+import { api } from '@/services/backend/api';
 import { serverNow } from '@/services/backend/server-clock';
 import { keepPredictions, predictions } from '@/stores/predictions';
 
@@ -21,9 +21,7 @@ export function predictionsQuery(stopIds: string[], around?: LatLon) {
   return queryOptions({
     queryKey: ['predictions', ids, square],
     async queryFn({ signal }): Promise<null> {
-      const answer = square
-        ? realtimeApi.predictionsAround(square, signal)
-        : realtimeApi.predictionsAt(ids, signal);
+      const answer = square ? api.predictionsAround(square, signal) : api.predictionsAt(ids, signal);
       keepPredictions(ids, await answer);
       return null;
     },

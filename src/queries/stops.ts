@@ -35,6 +35,15 @@ export const stopQuery = (id: string) =>
     gcTime: 30_000,
   });
 
+export const WALKABLE_M = 1000;
+
+/** The stops within a walk of another stop. */
+export const stopsNearQuery = ({ lat, lon }: LatLon) =>
+  queryOptions({
+    queryKey: ['stopsNear', lat, lon],
+    queryFn: ({ signal }) => api.area({ lat, lon }, WALKABLE_M, [], signal),
+  });
+
 const hasOwnQuery = ({ id }: CachedStop): boolean =>
   Boolean(queryClient.getQueryState(stopQuery(id).queryKey));
 

@@ -7,6 +7,7 @@ import { Section } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { LIMITS } from '@/core/models/limits';
+import { isSameRoute } from '@/core/models/realtime';
 import type { Stop, StopRoute } from '@/core/models/stop';
 import { indexByRoute } from '@/core/search/route-lists';
 import { joinSentences } from '@/core/wording/sentences';
@@ -20,8 +21,8 @@ import type { ScreenProps } from '@/navigation/route-types';
 import { useOpenStop } from './use-open-stop';
 
 /** A hub's row names only its first routes. */
-function withRouteFirst(stop: Stop, { routeId, directionId }: StopRoute): Stop {
-  const first = stop.routes.filter((route) => route.routeId === routeId && route.directionId === directionId);
+function withRouteFirst(stop: Stop, wanted: StopRoute): Stop {
+  const first = stop.routes.filter((route) => isSameRoute(route, wanted));
   return { ...stop, routes: [...new Set([...first, ...stop.routes])] };
 }
 
