@@ -6,6 +6,7 @@ import { withSharedData } from './support/shared-data';
 import { coarsePosition } from '../../src/core/search/nearest-stops';
 import { indexByRoute } from '../../src/core/search/route-lists';
 import { createStopFinder } from '../../src/core/search/stop-finder';
+import { metersBetween } from '../../src/core/utils/geometry';
 import { Directory } from '../stops/directory';
 
 const ids = (stops) => stops.map(({ id }) => id);
@@ -64,10 +65,34 @@ withSharedData(test, "searching the MBTA's stops", (shared) => {
         'Davis Square': '5104',
         'the bus stop at Davis': '5104',
         'North Station': '114',
+        'Government Center': '4510',
+        'Kendall Square': '2231',
+        'South Station': '6564',
+        'nearest T stop to Ruggles': '17861',
+        'Mount Auburn Street at Main Street, stop 2048': '2048',
       };
       for (const [query, id] of Object.entries(firsts)) assert.equal((await search(query))[0]?.id, id, query);
       assert.deepEqual(await search('one oh one'), await search('route 101'));
     });
+
+    await t.test(
+      'a station or its square finds the stops around it, before streets of that name',
+      async () => {
+        const places = {
+          'Harvard station': 'Harvard',
+          'Harvard Square': 'Harvard',
+          'Central Square Cambridge': 'Central',
+          'Copley Square': 'Copley',
+          'Coolidge Corner': 'Coolidge Corner',
+          'Hynes station': 'Hynes Convention Center',
+        };
+        for (const [query, name] of Object.entries(places)) {
+          const station = catalog.network.stations.find((each) => each.name === name);
+          const isNear = (await search(query)).slice(0, 2).map((stop) => metersBetween(stop, station) <= 250);
+          assert.deepEqual(isNear, [true, true], query);
+        }
+      },
+    );
 
     await t.test('known fault: far results do not bury near ones', async () => {
       const here = catalog.require('918');

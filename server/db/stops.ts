@@ -5,6 +5,7 @@ import type { Stop, StopRoute } from '../../src/core/models/stop';
 import {
   type BusNetwork,
   type NetworkStop,
+  type Station,
   type TripGroup,
   type StoredNetwork,
   toStop,
@@ -35,6 +36,7 @@ export function replaceNetwork(db: Db, network: BusNetwork): ReturnType<typeof c
     for (const batch of inBatches(rows)) await trx.replaceInto('stops').values(batch).execute();
     await writeMeta(trx, 'publicRouteIds', JSON.stringify([...network.publicRouteIds]));
     await writeMeta(trx, 'trips', JSON.stringify(network.tripGroups));
+    await writeMeta(trx, 'stations', JSON.stringify(network.stations));
     await writeMeta(trx, 'importedAt', new Date().toISOString());
     await recordImport(trx, 'imported');
     return checkSites(trx);
@@ -66,6 +68,7 @@ export async function loadNetwork(db: Db): Promise<StoredNetwork> {
   const tripGroups = (await readJsonMeta<TripGroup[]>(db, 'trips')) ?? [];
   return {
     stops: await loadServedStops(db),
+    stations: (await readJsonMeta<Station[]>(db, 'stations')) ?? [],
     removedIds: new Set(removed.map((row) => row.id)),
     publicRouteIds: new Map(await readJsonMeta<[string, string[]][]>(db, 'publicRouteIds')),
     trips: new Map(tripGroups.flatMap(({ trip, ids }) => ids.map((id) => [id, trip] as const))),

@@ -20,7 +20,15 @@ interface SiteColumns {
 
 export interface Tables {
   meta: {
-    key: 'kind' | 'signingKey' | 'sampleSeeded' | 'importedAt' | 'lastImport' | 'publicRouteIds' | 'trips';
+    key:
+      | 'kind'
+      | 'signingKey'
+      | 'sampleSeeded'
+      | 'importedAt'
+      | 'lastImport'
+      | 'publicRouteIds'
+      | 'trips'
+      | 'stations';
     value: string;
   };
   stops: Omit<NetworkStop, 'outdoor' | 'inRoadway' | 'routes'> & {

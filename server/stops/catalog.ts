@@ -1,11 +1,13 @@
 import { indexByPlace, type NearestFinder } from './nearby-grid';
-import { type StoredNetwork, toStop } from './network';
+import { type Station, type StoredNetwork, toStop } from './network';
 import type { Stop } from '../../src/core/models/stop';
 import { createStopFinder, type StopFinder } from '../../src/core/search/stop-finder';
 import { bearingBetween, metersBetween } from '../../src/core/utils/geometry';
+import { spokenName } from '../../src/core/wording/spoken-names';
 import { Refused } from '../refusal';
 
 const NEIGHBOR_M = 40;
+const NEAR_STATION_M = 250;
 
 function neighborOf(stop: Stop, nearest: NearestFinder<Stop>): Stop['neighbor'] {
   const other = nearest(stop, NEIGHBOR_M, 2).find((candidate) => candidate !== stop);
@@ -18,6 +20,12 @@ function neighborOf(stop: Stop, nearest: NearestFinder<Stop>): Stop['neighbor'] 
   };
 }
 
+function stationNear(stop: Stop, nearest: NearestFinder<Station>): Stop['nearStation'] {
+  const [station] = nearest(stop, NEAR_STATION_M, 1);
+  if (!station) return null;
+  return { spokenName: spokenName(station.name), distanceM: Math.round(metersBetween(stop, station)) };
+}
+
 /** The stops of one import that riders may see, indexed in memory. The directory adds their clues and beacons. */
 export class Catalog {
   readonly nearest: NearestFinder<Stop>;
@@ -27,11 +35,13 @@ export class Catalog {
   constructor(readonly network: StoredNetwork) {
     const stops = network.stops.filter((stop) => stop.outdoor).map(toStop);
     this.nearest = indexByPlace(stops);
-    this.search = createStopFinder(stops);
+    const nearestStations = indexByPlace(network.stations);
     for (const stop of stops) {
       stop.neighbor = neighborOf(stop, this.nearest);
+      stop.nearStation = stationNear(stop, nearestStations);
       this.stops.set(stop.id, stop);
     }
+    this.search = createStopFinder(stops);
   }
 
   get size(): number {

@@ -1,4 +1,5 @@
 import type { Stop } from '../../src/core/models/stop';
+import type { LatLon } from '../../src/core/utils/geometry';
 import { spokenName } from '../../src/core/wording/spoken-names';
 
 type FeedField = 'id' | 'name' | 'lat' | 'lon' | 'town' | 'stationId' | 'outdoor' | 'routes';
@@ -9,7 +10,11 @@ export interface NetworkStop extends Pick<Stop, FeedField | StreetField> {
   platform: string;
 }
 
-export interface NetworkTrip {
+export interface Station extends LatLon {
+  name: string;
+}
+
+interface NetworkTrip {
   /** The feed's own, which may be hidden from riders. */
   routeId: string;
   directionId: 0 | 1;
@@ -26,6 +31,8 @@ export interface TripGroup {
 /** What an agency's adapter makes of its timetable. */
 export interface BusNetwork {
   stops: NetworkStop[];
+  /** Train stations too, since riders name places by them. */
+  stations: Station[];
   /** For each route id in the agency's feeds, the routes that riders know it by. */
   publicRouteIds: Map<string, string[]>;
   tripGroups: TripGroup[];
@@ -38,7 +45,7 @@ export interface StoredNetwork extends Omit<BusNetwork, 'tripGroups'> {
   removedIds: Set<string>;
 }
 
-/** The stop as the feed has it, before clues, beacons and its neighbour are added. */
+/** The stop as the feed has it, before clues, beacons and what lies near it are added. */
 export const toStop = ({ platform, ...stop }: NetworkStop): Stop => ({
   ...stop,
   spokenName: spokenName(platform ? `${stop.name}, ${platform}` : stop.name),
@@ -47,4 +54,5 @@ export const toStop = ({ platform, ...stop }: NetworkStop): Stop => ({
   beacons: [],
   clueCount: 0,
   neighbor: null,
+  nearStation: null,
 });

@@ -1,13 +1,14 @@
 import type { FeedTables } from './feed-tables';
 import { locateStop, type StopLocation } from './stop-location';
 import { numberIn } from '../../files/table';
-import type { NetworkStop } from '../../stops/network';
+import type { NetworkStop, Station } from '../../stops/network';
 
 export type Place = Omit<NetworkStop, 'routes' | 'streetSide' | 'busHeadingDeg'> & StopLocation;
 
 /** Stops by id; null for a row where no bus could stop, such as a stairway or an entrance. */
 export type StopTable = Map<string, Place | null>;
 
+const STATION = 1;
 /** Below a station's main level, yet in the open air. */
 const OPEN_AIR_LEVEL = /ground|street|_st$|_ave$/i;
 
@@ -26,8 +27,12 @@ async function readLevels({ read, expect }: FeedTables, wanted: Set<string>): Pr
   return outdoor;
 }
 
-export async function readStopTable(tables: FeedTables, wanted: Set<string>): Promise<StopTable> {
+export async function readStopTable(
+  tables: FeedTables,
+  wanted: Set<string>,
+): Promise<{ stops: StopTable; stations: Station[] }> {
   const stops: StopTable = new Map();
+  const stations: Station[] = [];
   const levelIds = new Map<Place, string>();
   await tables.read(
     'stops.txt',
@@ -44,6 +49,10 @@ export async function readStopTable(tables: FeedTables, wanted: Set<string>): Pr
       ],
     },
     (row, validate) => {
+      if (Number(row.location_type) === STATION) {
+        const [lat, lon] = [Number(row.stop_lat), Number(row.stop_lon)];
+        if (lat && lon) stations.push({ name: row.stop_name, lat, lon });
+      }
       if (!wanted.has(row.stop_id)) return;
       validate();
       if (Number(row.location_type) > 0) return void stops.set(row.stop_id, null);
@@ -66,5 +75,5 @@ export async function readStopTable(tables: FeedTables, wanted: Set<string>): Pr
   const outdoor = await readLevels(tables, new Set(levelIds.values()));
   // An unknown level may be underground.
   for (const [place, levelId] of levelIds) place.outdoor = outdoor.get(levelId) ?? false;
-  return stops;
+  return { stops, stations };
 }

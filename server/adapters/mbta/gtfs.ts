@@ -43,7 +43,8 @@ export async function readBusNetwork(tables: FeedTables, nowMs: number): Promise
   const services = await readServices(tables, idsIn(busTrips, 'serviceId'));
   const trips = tripsInSeason(busTrips, services, serviceDay(nowMs));
   const { stopTimesOf, stopIds } = await readStopTimes(tables, allTrips, trips);
-  const patterns = groupTrips(trips, stopTimesOf, await readStopTable(tables, stopIds));
+  const { stops: places, stations } = await readStopTable(tables, stopIds);
+  const patterns = groupTrips(trips, stopTimesOf, places);
   const headings = busHeadings(patterns, await readPaths(tables, idsIn(patterns, 'shapeId')));
 
   const stops = [...routesByStop(patterns)].map(([place, routes]): NetworkStop => {
@@ -54,5 +55,5 @@ export async function readBusNetwork(tables: FeedTables, nowMs: number): Promise
     return { ...facts, routes, busHeadingDeg, streetSide };
   });
   if (stops.length === 0) throw new Error('it has no bus stops that can be boarded');
-  return { stops, publicRouteIds: publicRouteIds(patterns), tripGroups: tripGroups(busTrips) };
+  return { stops, stations, publicRouteIds: publicRouteIds(patterns), tripGroups: tripGroups(busTrips) };
 }

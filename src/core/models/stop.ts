@@ -52,6 +52,8 @@ export const stopSchema = z.object({
   inRoadway: z.boolean().default(false),
   /** The station that it is a berth of. */
   stationId: idField.nullable().default(null),
+  /** The nearest station, when it is a short walk away. */
+  nearStation: z.object({ spokenName: z.string(), distanceM: z.int() }).nullable().default(null),
   routeIds: z.array(idField),
   routes: z.array(stopRouteSchema),
   outdoor: z.boolean(),

@@ -3,7 +3,16 @@ import { FIT, PLACE_WORDS, type Term, Vocabulary } from './vocabulary';
 import type { Stop } from '../models/stop';
 import { type LatLon, metersBetween } from '../utils/geometry';
 
-const POINTS = { repeated: 1, town: 2, inPlace: 2, otherWord: -1, wholeName: 3 };
+const POINTS = {
+  repeated: 1,
+  town: 2,
+  inPlace: 2,
+  otherWord: -1,
+  wholeName: 3,
+  nearStation: -3,
+  meterFromStation: -0.001,
+};
+const NAMES_PER_STOP = 2;
 
 interface Name<S> {
   stop: S;
@@ -11,13 +20,16 @@ interface Name<S> {
   words: number[];
   /** How many words name it, not counting a busway or berth. */
   size: number;
+  /** What a match starts with. */
+  points: number;
   othersFrom: number;
   townFrom: number;
 }
 
 /** 0 unless the name has every required term. Terms that stand together as typed score more. */
-function scoreName(terms: Term[], { words, size, othersFrom, townFrom }: Name<unknown>): number {
-  let total = 0;
+function scoreName(terms: Term[], name: Name<unknown>): number {
+  const { words, size, othersFrom, townFrom } = name;
+  let total = name.points;
   /** A bit for each word that an earlier term has matched. */
   let taken = 0;
   /** How many of the name's first words have been typed, in order. */
@@ -61,23 +73,45 @@ function keepBest(best: Match[], match: Match, limit: number): void {
   if (best.length > limit) best.pop();
 }
 
-export type NameFinder<S> = (words: string[], near: LatLon | null, limit: number) => S[];
+type NameFinder<S> = (words: string[], near: LatLon | null, limit: number) => S[];
 
-/** Finds stops by the words of their names and towns, in any order: best match first, then nearest, then shortest. */
+/**
+ * Finds stops by the words of their names and towns, in any order: best match first, then nearest, then shortest.
+ * A stop near a station also goes by that name, since no stop in Central Square is called Central.
+ */
 export function indexByName<S extends Stop>(stops: readonly S[]): NameFinder<S> {
   const vocabulary = new Vocabulary();
-  const names = [...stops]
-    .sort(
-      (a, b) =>
-        a.spokenName.length - b.spokenName.length || Number(a.name > b.name) - Number(a.name < b.name),
-    )
-    .map((stop, index): Name<S> => {
-      const [spoken, written] = [plainWords(stop.spokenName), plainWords(stop.name)];
-      const others = [...written, ...(stop.stationId ? PLACE_WORDS : [])];
-      const own = [...spoken, ...others.filter((word) => !spoken.includes(word))];
-      const words = [...own, ...plainWords(stop.town)].map((word) => vocabulary.add(word, index));
-      return { stop, words, size: written.length, othersFrom: spoken.length, townFrom: own.length };
-    });
+  const names: Name<S>[] = [];
+  function addName(stop: S, spoken: string[], others: string[], size: number, points = 0): void {
+    const own = [...spoken, ...others.filter((word) => !spoken.includes(word))];
+    const words = [...own, ...plainWords(stop.town)].map((word) => vocabulary.add(word, names.length));
+    names.push({ stop, words, size, points, othersFrom: spoken.length, townFrom: own.length });
+  }
+
+  const shortestFirst = [...stops].sort(
+    (a, b) => a.spokenName.length - b.spokenName.length || Number(a.name > b.name) - Number(a.name < b.name),
+  );
+  for (const stop of shortestFirst) {
+    const written = plainWords(stop.name);
+    addName(
+      stop,
+      plainWords(stop.spokenName),
+      [...written, ...(stop.stationId ? PLACE_WORDS : [])],
+      written.length,
+    );
+  }
+  for (const stop of shortestFirst) {
+    if (!stop.nearStation) continue;
+    const { spokenName, distanceM } = stop.nearStation;
+    const station = plainWords(spokenName).filter((word) => !PLACE_WORDS.includes(word));
+    addName(
+      stop,
+      station,
+      PLACE_WORDS,
+      station.length,
+      POINTS.nearStation + POINTS.meterFromStation * distanceM,
+    );
+  }
 
   return (words, near, limit) => {
     const best: Match[] = [];
@@ -88,11 +122,15 @@ export function indexByName<S extends Stop>(stops: readonly S[]): NameFinder<S> 
           const name = names[index]!;
           const score = scoreName(terms, name);
           if (score > 0)
-            keepBest(best, { index, score, meters: near ? metersBetween(near, name.stop) : 0 }, limit);
+            keepBest(
+              best,
+              { index, score, meters: near ? metersBetween(near, name.stop) : 0 },
+              NAMES_PER_STOP * limit,
+            );
         }
       }
       if (best.length > 0) break;
     }
-    return best.map(({ index }) => names[index]!.stop);
+    return [...new Set(best.map(({ index }) => names[index]!.stop))].slice(0, limit);
   };
 }

@@ -31,6 +31,9 @@ export function createStopFinder<S extends Stop>(stops: readonly S[]): StopFinde
     const numbered = stopsById.get(idKey(words));
     if (numbered && words.includes('stop')) return [numbered];
     const named = findByName(words, near, limit);
+    // Rows that would look alike end with their number: "Main Street at Elm Street, stop 2046".
+    if (named.length === 0 && words.at(-2) === 'stop')
+      return findByName(words.slice(0, -2), near, limit).filter(({ id }) => id === words.at(-1));
     return numbered ? [...new Set([numbered, ...named])].slice(0, limit) : named;
   };
 }

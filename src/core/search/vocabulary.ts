@@ -5,7 +5,9 @@ import { spellings } from './search-words';
 
 /** Words that riders put around a name. They count for a name that has them, and against none. */
 const FILLER = new Set(
-  '@ and at opp opposite across from the of on in by near corner intersection bus stop'.split(' '),
+  '@ and at opp opposite across from the of on in by to near nearest closest corner intersection bus stop t mbta'.split(
+    ' ',
+  ),
 );
 /** People say "Ruggles Station" and "Davis Square", where the feed has "Ruggles" and "Davis". */
 export const PLACE_WORDS = ['station', 'square'];
