@@ -21,11 +21,11 @@ const due = (seconds, uncertainty = undefined) => ({
   arrival: at(seconds, uncertainty),
   departure: at(seconds, uncertainty),
 });
-const bus = (call, trip = {}) => ({
+const bus = (stopTime, trip = {}) => ({
   id: 'trip',
   tripUpdate: {
     trip: { routeId: '70', directionId: 1, ...trip },
-    stopTimeUpdate: [{ stopId: STOP.id, ...call }],
+    stopTimeUpdate: [{ stopId: STOP.id, ...stopTime }],
   },
 });
 const startWith = (t, entities, source = undefined) => {
@@ -111,6 +111,9 @@ test('new, replacement and duplicated trips run, each once, and a deleted one do
     bus(due(500), { tripId: 'sample-70-1', scheduleRelationship: DELETED }),
   ]);
   assert.deepEqual(summary(await anyone(PREDICTIONS)), ['59 in 100', '59 in 200', '70 in 300', '71 in 400']);
+  const added = { routeName: '59', directionName: 'Inbound' };
+  const names = (await anyone(PREDICTIONS)).body.map(({ addedRoute }) => addedRoute);
+  assert.deepEqual(names, [added, added, undefined, undefined]);
 });
 
 test("a bus has its trip's destination, and none if the trip is unknown and the route has several", async (t) => {

@@ -6,7 +6,7 @@ import type { Catalog } from '../stops/catalog';
 /** A time farther off than this is a fault in the feed. */
 const HORIZON_MS = 24 * 3600_000;
 
-type BoardedRoute = RouteDirection & Partial<StopRoute>;
+type BoardedRoute = RouteDirection & Partial<StopRoute> & Pick<Prediction, 'addedRoute'>;
 
 /** The routes that riders know a departure by. */
 function routesOf(departure: Departure, stop: Stop, catalog: Catalog): BoardedRoute[] {
@@ -19,7 +19,11 @@ function routesOf(departure: Departure, stop: Stop, catalog: Catalog): BoardedRo
   // With no direction, a bus at a stop served both ways could be going either way.
   if (directionId !== 0 && directionId !== 1) return regular.length === 1 ? regular : [];
   if (regular.length > 0 || !departure.isOffTimetable) return regular;
-  return routeIds.map((routeId) => ({ routeId, directionId }));
+  return routeIds.map((routeId) => ({
+    routeId,
+    directionId,
+    addedRoute: catalog.routeNames({ routeId, directionId }),
+  }));
 }
 
 /** The trip's own destination, or else the route's if it has only one. */
@@ -48,6 +52,7 @@ export function predictionsAt(
         stopId: stop.id,
         routeId: route.routeId,
         directionId: route.directionId,
+        ...(route.addedRoute && { addedRoute: route.addedRoute }),
         destination: destinationOf(bus, route, catalog),
         arrivalTime: new Date(atMs).toISOString(),
         isRealtime: bus.isRealtime,

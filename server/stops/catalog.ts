@@ -1,6 +1,7 @@
 import { indexByPlace, type NearestFinder } from './nearby-grid';
 import { type Station, type StoredNetwork, toStop } from './network';
-import type { Stop } from '../../src/core/models/stop';
+import { type Prediction, type RouteDirection, routeKey } from '../../src/core/models/realtime';
+import type { Stop, StopRoute } from '../../src/core/models/stop';
 import { createStopFinder, type StopFinder } from '../../src/core/search/stop-finder';
 import { bearingBetween, metersBetween } from '../../src/core/utils/geometry';
 import { spokenName } from '../../src/core/wording/spoken-names';
@@ -31,6 +32,7 @@ export class Catalog {
   readonly nearest: NearestFinder<Stop>;
   readonly search: StopFinder<Stop>;
   private readonly stops = new Map<string, Stop>();
+  private readonly routes = new Map<string, StopRoute>();
 
   constructor(readonly network: StoredNetwork) {
     const stops = network.stops.filter((stop) => stop.outdoor).map(toStop);
@@ -40,6 +42,7 @@ export class Catalog {
       stop.neighbor = neighborOf(stop, this.nearest);
       stop.nearStation = stationNear(stop, nearestStations);
       this.stops.set(stop.id, stop);
+      for (const route of stop.routes) this.routes.set(routeKey(route), route);
     }
     this.search = createStopFinder(stops);
   }
@@ -59,6 +62,11 @@ export class Catalog {
     throw this.network.removedIds.has(id)
       ? new Refused(404, 'stop_removed', 'This stop is no longer in service.')
       : new Refused(404, 'stop_not_found', 'That stop was not found.');
+  }
+
+  routeNames(route: RouteDirection): Prediction['addedRoute'] {
+    const { routeName = route.routeId, directionName = '' } = this.routes.get(routeKey(route)) ?? {};
+    return { routeName, directionName };
   }
 
   /** The routes that riders know a feed's route by; none for a train, a shuttle or an unknown route. */

@@ -80,3 +80,30 @@ test("a stop's screen gives its distance, after any warning that it stands in th
   await app.openNearestStop();
   expect(lines()[2]).toMatch(/^[^.]*between traffic lanes.* \d+ feet away\./);
 });
+
+test('an extra bus on a route that the stop does not list is shown, unless the stop is closed', async () => {
+  const extra = {
+    routeId: '741',
+    addedRoute: { routeName: 'SL1', directionName: 'Inbound' },
+    destination: '',
+  };
+  network.edits['GET /stops/sample-1/predictions'] = network.edits['GET /predictions'] = (buses) => ({
+    data: [...buses, { ...buses.findLast(({ stopId }) => stopId === 'sample-1'), ...extra }],
+  });
+  await launch();
+  for (const open of [app.openNearestStop, () => openTab('Arrivals')]) {
+    await open();
+    expect(lines(/SL1 inbound|Save route SL1/)).toEqual([
+      expect.stringMatching(/^Route SL1 inbound, \d+ minutes/),
+    ]);
+  }
+
+  const scopes = ['70', '71'].map((routeId) => ({ stopId: 'sample-1', routeId }));
+  network.edits['GET /alerts'] = () => ({
+    data: [{ id: '1', effect: 'closed', text: '', periods: [{}], scopes }],
+  });
+  await launch();
+  await openTab('Arrivals');
+  expect(lines(/^Route 70 inbound/)).toHaveLength(1);
+  expect(page()).not.toContain('SL1');
+});

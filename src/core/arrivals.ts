@@ -1,4 +1,10 @@
-import { isSameRoute, type Prediction, type RouteDirection, type StopPredictions } from './models/realtime';
+import {
+  isSameRoute,
+  type Prediction,
+  type RouteDirection,
+  routeKey,
+  type StopPredictions,
+} from './models/realtime';
 import { routeAtStopKey } from './models/saved-route';
 import type { StopRoute } from './models/stop';
 import { AREA_RADIUS_M, CACHE_RADIUS_M } from './search/nearest-stops';
@@ -48,6 +54,14 @@ export const nextBuses = (
     .sort((a, b) => a.waitMs - b.waitMs)
     .slice(0, SHOWN_PER_ROUTE);
 
+/** The routes that only an extra or rerouted bus brings to a stop. */
+export function addedRoutes(known: StopPredictions | undefined): StopRoute[] {
+  const routes = (known?.predictions ?? []).flatMap(({ routeId, directionId, addedRoute }) =>
+    addedRoute ? { routeId, directionId, ...addedRoute, destination: '', order: 0 } : [],
+  );
+  return [...new Map(routes.map((route) => [routeKey(route), route])).values()];
+}
+
 /** One place to board a route in one direction. */
 interface Boarding {
   route: RouteDirection;
@@ -67,7 +81,7 @@ const bestFirst = (a: Boarding, b: Boarding): number =>
  */
 export function bestBoardings<B extends Boarding>(boardings: B[]): B[][] {
   const byDirection = new Map<string, B[]>();
-  for (const each of boardings) addTo(byDirection, `${each.route.directionId} ${each.route.routeId}`, each);
+  for (const each of boardings) addTo(byDirection, routeKey(each.route), each);
   const byRoute = new Map<string, B[]>();
   for (const choices of byDirection.values()) {
     const best = choices.sort(bestFirst)[0]!;

@@ -3,7 +3,7 @@ import type { LatLon } from '@/core/utils/geometry';
 import { isClosedFor, rowLead, warningsFor } from '@/core/wording/alert-words';
 import { arrivalsCaveat, type RouteArrivals, routeTimes } from '@/core/wording/arrival-words';
 import { t } from '@/i18n';
-import { predictionsQuery } from '@/queries/predictions';
+import { predictionsQuery, routesNow } from '@/queries/predictions';
 import { asRequestError } from '@/services/backend/request';
 import { serverNow } from '@/services/backend/server-clock';
 import { useOnline } from '@/stores/connection';
@@ -37,7 +37,7 @@ export function usePredictions(stopIds: string[], around?: LatLon): LivePredicti
 
   function arrivalsAt(stop: Stop): RouteArrivals[] {
     const warnings = warningsAt(stop);
-    return stop.routes.map((route) => ({
+    return routesNow(stop).map((route) => ({
       stop,
       route,
       lead: rowLead(warningsFor(route, warnings)),

@@ -1,7 +1,7 @@
 import { queryOptions } from '@tanstack/react-query';
 
-import { isOutOfDate, nextBuses, type UpcomingBus } from '@/core/arrivals';
-import type { Stop } from '@/core/models/stop';
+import { addedRoutes, isOutOfDate, nextBuses, type UpcomingBus } from '@/core/arrivals';
+import type { Stop, StopRoute } from '@/core/models/stop';
 import { coarsePosition } from '@/core/search/nearest-stops';
 import type { LatLon } from '@/core/utils/geometry';
 import { isClosedFor } from '@/core/wording/alert-words';
@@ -32,10 +32,18 @@ export function predictionsQuery(stopIds: string[], around?: LatLon) {
   });
 }
 
+/** A stop's routes, then those that an extra or rerouted bus brings to it while it is open. */
+export function routesNow(stop: Stop): StopRoute[] {
+  const added = addedRoutes(predictions.get()[stop.id]);
+  const warnings = currentWarnings({ ...stop, routes: [...stop.routes, ...added] });
+  const isOpen = (route: StopRoute): boolean => !isClosedFor(route, warnings);
+  return stop.routes.some(isOpen) ? [...stop.routes, ...added.filter(isOpen)] : stop.routes;
+}
+
 /** The buses that can be boarded at a stop, soonest first, from the last answer. */
 export function upcomingBuses(stop: Stop): { buses: UpcomingBus[]; outOfDate: boolean } {
   const [known, warnings, nowMs] = [predictions.get()[stop.id], currentWarnings(stop), serverNow()];
-  const buses = stop.routes
+  const buses = routesNow(stop)
     .filter((route) => !isClosedFor(route, warnings))
     .flatMap((route) => nextBuses(known, route, nowMs))
     .sort((a, b) => a.waitMs - b.waitMs);

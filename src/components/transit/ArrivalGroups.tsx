@@ -6,7 +6,7 @@ import { Section } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { bestBoardings } from '@/core/arrivals';
 import type { Fix } from '@/core/models/position';
-import { isSameRoute } from '@/core/models/realtime';
+import { isSameRoute, routeKey } from '@/core/models/realtime';
 import { routeAtStopKey } from '@/core/models/saved-route';
 import type { Stop } from '@/core/models/stop';
 import { inRiderOrder } from '@/core/saved-routes';
@@ -72,7 +72,7 @@ export function ArrivalGroups({ stops, center, reached, from, onOpen }: Props): 
     const place = joinPhrases([stop.spokenName, distance]);
     return (
       <CardLink
-        key={`${route.routeId} ${route.directionId}`}
+        key={routeKey(route)}
         name={`${arrivalsWords(t, row)} ${t('arrivals.at', { place })}`}
         onPress={() => onOpen(stop)}
       >

@@ -4,6 +4,7 @@ import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Layout';
 import { Phrase } from '@/components/ui/Phrase';
+import { routeKey } from '@/core/models/realtime';
 import type { Stop } from '@/core/models/stop';
 import { arrivalsWords } from '@/core/wording/arrival-words';
 import { usePredictions } from '@/hooks/use-predictions';
@@ -20,11 +21,11 @@ export function StopArrivals({ stop }: { stop: Stop }): ReactElement {
     <Section title={t('stop.nextBuses')}>
       {caveat && rows.some(({ times }) => times) && <Callout tone="warning">{caveat}</Callout>}
       {rows.map((row) => (
-        <Card key={`${row.route.routeId} ${row.route.directionId}`}>
+        <Card key={routeKey(row.route)}>
           <Phrase spoken={arrivalsWords(t, row)} className="gap-1">
             <ArrivalLines {...row} />
           </Phrase>
-          <SaveRouteButton stop={stop} route={row.route} />
+          {stop.routes.includes(row.route) && <SaveRouteButton stop={stop} route={row.route} />}
         </Card>
       ))}
     </Section>

@@ -3,6 +3,7 @@ import { memo, type ReactElement, useMemo } from 'react';
 import { CardLink } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import type { Fix } from '@/core/models/position';
+import { routeKey } from '@/core/models/realtime';
 import type { Stop } from '@/core/models/stop';
 import { rowLead } from '@/core/wording/alert-words';
 import { joinPhrases, joinSentences } from '@/core/wording/sentences';
@@ -34,7 +35,7 @@ const StopRow = memo(function StopRow({ stop, lead, label, distance, onOpen }: R
       <Text variant="strong">{label.title}</Text>
       <Text variant="detail">{joinPhrases([distance, clues])}</Text>
       {label.routes.map((route) => (
-        <RouteLine key={`${route.routeId} ${route.directionId}`} {...route} />
+        <RouteLine key={routeKey(route)} {...route} />
       ))}
       {label.more !== '' && <Text>{label.more}</Text>}
     </CardLink>

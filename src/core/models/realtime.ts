@@ -6,6 +6,8 @@ export const predictionSchema = z.object({
   stopId: idField,
   routeId: idField,
   directionId: directionField,
+  /** Given when an extra or rerouted bus comes to a stop that does not list its route. */
+  addedRoute: z.object({ routeName: z.string(), directionName: z.string() }).optional(),
   /** Where this trip ends, in full words; empty when unsure. */
   destination: z.string().default(''),
   arrivalTime: timeField,
@@ -18,6 +20,8 @@ export const predictionSchema = z.object({
 export type Prediction = z.infer<typeof predictionSchema>;
 
 export type RouteDirection = Pick<Prediction, 'routeId' | 'directionId'>;
+
+export const routeKey = ({ routeId, directionId }: RouteDirection): string => `${routeId} ${directionId}`;
 
 export const isSameRoute = (a: RouteDirection, b: RouteDirection): boolean =>
   a.routeId === b.routeId && a.directionId === b.directionId;

@@ -1,5 +1,6 @@
 import { withDigits } from './number-words';
 import { plainWords, spellings } from './search-words';
+import { routeKey } from '../models/realtime';
 import type { Stop, StopRoute } from '../models/stop';
 import { addTo } from '../utils/collections';
 
@@ -15,7 +16,7 @@ export interface RouteList<S> {
 }
 
 /** One spelling for "SL4", "route S L 4" and "Silver Line four". The slash keeps "62/76" apart from stop 6276. */
-const routeKey = (text: string): string =>
+const nameKey = (text: string): string =>
   text
     .split('/')
     .map((part) =>
@@ -28,18 +29,17 @@ const routeKey = (text: string): string =>
     .replace(/^crosstown(?=\d)/, 'ct')
     .replace(/stops?$/, '');
 
-function listsByRouteKey<S extends Stop>(stops: readonly S[]): Map<string, RouteList<S>[]> {
+function listsByName<S extends Stop>(stops: readonly S[]): Map<string, RouteList<S>[]> {
   const directions = new Map<string, { stop: S; route: StopRoute }[]>();
   for (const stop of stops)
-    for (const route of stop.routes)
-      addTo(directions, `${route.directionId} ${route.routeId}`, { stop, route });
+    for (const route of stop.routes) addTo(directions, routeKey(route), { stop, route });
 
   const lists = new Map<string, RouteList<S>[]>();
   for (const direction of [...directions.keys()].sort()) {
     const served = directions.get(direction)!.sort((a, b) => a.route.order - b.route.order);
     const { route } = served[0]!;
     const destinations = new Set(served.map((each) => each.route.destination.replace(/ via .*/, '')));
-    addTo(lists, routeKey(route.routeName), {
+    addTo(lists, nameKey(route.routeName), {
       route,
       stops: served.map(({ stop }) => stop),
       destinationWords: new Set([...destinations].flatMap(plainWords)),
@@ -51,11 +51,11 @@ function listsByRouteKey<S extends Stop>(stops: readonly S[]): Map<string, Route
 
 /** Finds the lists that a query names: both for "71", one for "71 inbound" or "71 to Harvard", and otherwise none. */
 export function indexByRoute<S extends Stop>(stops: readonly S[]): (query: string) => RouteList<S>[] {
-  const listsByKey = listsByRouteKey(stops);
+  const listsByKey = listsByName(stops);
   return (query) => {
     const way = DIRECTION.exec(query)?.[1]?.toLowerCase() ?? '';
     const [name = '', toward = ''] = query.replace(DIRECTION, '').split(TOWARD);
-    let lists = (listsByKey.get(routeKey(name)) ?? []).filter(({ route }) =>
+    let lists = (listsByKey.get(nameKey(name)) ?? []).filter(({ route }) =>
       route.directionName.toLowerCase().startsWith(way),
     );
     // Earlier words decide, so "Harvard Square" is Harvard and not Watertown Square.
