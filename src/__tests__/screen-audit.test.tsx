@@ -192,6 +192,9 @@ const TOURS = {
     await connect('offline');
     await press(/Anchor Lane, .* 70 to Tidewater/);
     audit('This list may be out of date.');
+    await connect('online');
+    await press('Back');
+    await press(/opposite Saint Elmo Road/);
     await auditDialog('Flag clue 1', 'Flag this clue');
   },
 
