@@ -107,3 +107,11 @@ test('an extra bus on a route that the stop does not list is shown, unless the s
   expect(lines(/^Route 70 inbound/)).toHaveLength(1);
   expect(page()).not.toContain('SL1');
 });
+
+test("a proxy's error page is not called no connection", async () => {
+  await launch();
+  await app.openNearestStop();
+  network.edits['GET /stops/sample-1/predictions'] = () => ({ status: 502, data: 'Bad Gateway' });
+  await app.pass(31);
+  expect(page()).toContain('Arrival times unavailable. The last ones known are from');
+});

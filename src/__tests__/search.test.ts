@@ -43,7 +43,7 @@ test('a search that gets no answer says what was searched, and runs again on rec
   await search('anchor');
   expect(page()).toContain('Searching. 2 stops found so far.');
   await pass(10);
-  expect(page()).toContain('2 stops found. With no connection, only stops stored on this phone');
+  expect(page()).toContain('2 stops found. The server is taking too long to answer. So only stops stored');
   await connect('offline');
   await connect('online');
   expect(lines(/stops found/)).toEqual(['2 stops found.']);

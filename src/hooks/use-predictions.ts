@@ -32,7 +32,7 @@ export function usePredictions(stopIds: string[], around?: LatLon): LivePredicti
 
   const nowMs = serverNow();
   const unanswered = online ? 'waiting' : 'offline';
-  const answered = !error ? 'fresh' : asRequestError(error).status === null ? 'offline' : 'feedDown';
+  const answered = !error ? 'fresh' : asRequestError(error).isOffline ? 'offline' : 'feedDown';
   const outcome = isFetchedAfterMount ? answered : unanswered;
 
   function arrivalsAt(stop: Stop): RouteArrivals[] {

@@ -41,7 +41,7 @@ function summaryOf({ stops, waiting, failure }: SearchResult): string {
   const count = stops.length;
   if (waiting) return t('search.soFar', { count });
   const caveat =
-    failure && (failure.status ? t('search.failed', { cause: failure.message }) : t('search.cacheOnly'));
+    failure && (failure.isOffline ? t('search.cacheOnly') : t('search.failed', { cause: failure.message }));
   return joinSentences([t('search.count', { count }), caveat]);
 }
 
