@@ -99,11 +99,14 @@ test('an extra bus on a route that the stop does not list is shown, unless the s
   }
 
   const scopes = ['70', '71'].map((routeId) => ({ stopId: 'sample-1', routeId }));
-  network.edits['GET /alerts'] = () => ({
-    data: [{ id: '1', effect: 'closed', text: '', periods: [{}], scopes }],
-  });
-  await launch();
-  await openTab('Arrivals');
+  async function openWithAlert(effect) {
+    network.edits['GET /alerts'] = () => ({ data: [{ id: '1', effect, text: '', periods: [{}], scopes }] });
+    await launch();
+    await openTab('Arrivals');
+  }
+  await openWithAlert('moved');
+  expect(page()).toContain('A relocation affects this stop. Route SL1 inbound');
+  await openWithAlert('closed');
   expect(lines(/^Route 70 inbound/)).toHaveLength(1);
   expect(page()).not.toContain('SL1');
 });

@@ -40,7 +40,7 @@ export function usePredictions(stopIds: string[], around?: LatLon): LivePredicti
     return routesNow(stop).map((route) => ({
       stop,
       route,
-      lead: rowLead(warningsFor(route, warnings)),
+      lead: rowLead(stop.routes.includes(route) ? warningsFor(route, warnings) : warnings),
       times: isClosedFor(route, warnings) ? null : routeTimes(t, route, byStop[stop.id], outcome, nowMs),
     }));
   }
