@@ -81,9 +81,9 @@ test('a body that is not JSON or is too large, and an unknown address, get plain
 });
 
 const from = (url, address, token = undefined) => client(url, token, { 'x-forwarded-for': address });
-const statuses = async (count, call) => {
+const statuses = async (count, request) => {
   const seen = [];
-  for (let index = 0; index < count; index++) seen.push((await call(index)).status);
+  for (let index = 0; index < count; index++) seen.push((await request(index)).status);
   return seen;
 };
 

@@ -1,14 +1,14 @@
 import { t } from '@/i18n';
 import { stopQuery } from '@/queries/stops';
 import type { CachedStop } from '@/services/storage/stop-files';
-import { cachedStop, useStopCache } from '@/stores/stop-cache';
+import { useStopCache } from '@/stores/stop-cache';
 
 import { useLastFailure, useScreenQuery } from './use-screen-query';
 
 const REFRESH_MS = 60_000;
 
 export const useCachedStop = (id: string): CachedStop | undefined =>
-  useStopCache((cache) => cachedStop(cache, id));
+  useStopCache((cache) => cache.stops.get(id));
 
 interface OpenStop {
   stop: CachedStop | undefined;

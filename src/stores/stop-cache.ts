@@ -36,8 +36,6 @@ export const cachedArea = persisted({
   initial: null,
 });
 
-export const cachedStop = ({ stops }: StopCache, id: string): CachedStop | undefined => stops.get(id);
-
 /** The cached stops that riders may be offered. */
 export const listedStops = (stops: StopCache['stops']): CachedStop[] =>
   [...stops.values()].filter((stop) => stop.outdoor && !stop.removed);

@@ -1,8 +1,8 @@
 import { draftClue, signUp, STOP, verdict } from './service';
 
 /** Every route in the OpenAPI document, as "GET /stops/{id}", with its description. */
-export async function documentedRoutes(call): Promise<Map<string, any>> {
-  const { paths } = (await call('GET /openapi.json')).body;
+export async function documentedRoutes(request): Promise<Map<string, any>> {
+  const { paths } = (await request('GET /openapi.json')).body;
   return new Map(
     Object.entries(paths).flatMap(([path, methods]) =>
       Object.entries(methods).map(([method, operation]) => [`${method.toUpperCase()} ${path}`, operation]),
@@ -10,7 +10,7 @@ export async function documentedRoutes(call): Promise<Map<string, any>> {
   );
 }
 
-/** For each route: the lowest role that may call it, then a good request's id, query and body. */
+/** For each route: the lowest role that may use it, then a good request's id, query and body. */
 export const goodRequests = ({ own, others, account = signUp() }) => ({
   'GET /health': ['anyone'],
   'GET /ping': ['anyone'],
@@ -70,5 +70,5 @@ export const goodRequests = ({ own, others, account = signUp() }) => ({
   'POST /auth/logout': ['anyone'],
 });
 
-export const send = (call, route, { id = '', query = {}, body = undefined } = {}) =>
-  call(`${route.replace('{id}', id)}?${new URLSearchParams(query)}`, body);
+export const send = (request, route, { id = '', query = {}, body = undefined } = {}) =>
+  request(`${route.replace('{id}', id)}?${new URLSearchParams(query)}`, body);

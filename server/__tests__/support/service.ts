@@ -29,7 +29,7 @@ export async function feedFolder(change = (_tables) => {}) {
   return folder;
 }
 
-/** Makes calls such as `call('PUT /account', { role: 'volunteer' })`. */
+/** Makes requests such as `request('PUT /account', { role: 'volunteer' })`. */
 export const client =
   (url, token = undefined, headers = {}) =>
   async (route, body = undefined) => {

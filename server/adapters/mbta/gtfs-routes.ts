@@ -24,7 +24,7 @@ export async function readRouteTable({ read }: FeedTables): Promise<RouteTable> 
       optional: ['route_short_name', 'route_long_name', 'route_desc', 'route_sort_order', 'listed_route'],
     },
     (row, validate) => {
-      // If a trip names this route, it is then reported as lacking.
+      // A bad row is skipped. If a trip needs its route, the trips' check reports that.
       if (row.route_id === '' || !/^\d+$/.test(row.route_type)) return;
       const isBus = Number(row.route_type) === BUS && !/replacement/i.test(row.route_desc);
       if (isBus) validate();

@@ -80,7 +80,7 @@ function isSure(passes: Pass[]): boolean {
   return (
     passes.every(({ headingDeg }) => degreesApart(headingDeg, passes[0]!.headingDeg) <= AGREEMENT_DEG) &&
     passes.some(followsStopOrder) &&
-    // Buses turn round at a first or last stop, so its one leg disproves nothing.
+    // Buses turn round at a first or last stop, so the bearing to its one neighbour may point anywhere.
     passes.every((pass) => pass.legsDeg.length < 2 || followsStopOrder(pass))
   );
 }
