@@ -28,6 +28,7 @@ test('a feed that changes over a tenth of the stops is refused, unless forced, a
     [/puts 14 stops at 0,0/, await atZero()],
     [/loses the street side of 12 of the 14 stops/, await withStops((stop) => (stop.on_street = ''))],
     [/shapes.txt looks cut off.* 5 of the 6 /, await rewritten(keepRows(2), 'shapes.txt')],
+    [/directions.txt looks cut off/, await rewritten(keepRows(2), 'directions.txt')],
   ] as const;
   for (const [cause, source] of cases) {
     const message = await importFrom(source).then(() => 'imported', describeError);

@@ -15,7 +15,7 @@ export type RouteTable = Map<string, BusRoute | null>;
 
 const BUS = 3;
 
-export async function readRouteTable({ read }: FeedTables): Promise<RouteTable> {
+export async function readRouteTable({ has, read, expect }: FeedTables): Promise<RouteTable> {
   const routes: RouteTable = new Map();
   await read(
     'routes.txt',
@@ -47,5 +47,9 @@ export async function readRouteTable({ read }: FeedTables): Promise<RouteTable> 
       if (route && row.direction_id !== '') route.directions[Number(row.direction_id)] = direction;
     },
   );
+  if (has('directions.txt')) {
+    const listed = [...routes.values()].flatMap((route) => (route && !route.hidden ? route.id : []));
+    expect('directions.txt', listed, { has: (id) => routes.get(id)!.directions.length > 0 });
+  }
   return routes;
 }
