@@ -2,7 +2,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { call } from './support/api';
+import { request } from './support/api';
 import { auditFaults } from './support/audit';
 import { test as base, expect } from './support/fixtures';
 import { replayCapture } from './support/live-captures';
@@ -65,7 +65,7 @@ const FAULTS = {
 };
 
 async function openBeside(app, live, stopId) {
-  await app.allowLocation(await call(live, `/stops/${stopId}`));
+  await app.allowLocation(await request(live, `/stops/${stopId}`));
   await app.open(live.url);
   await expect(app.stopRows().first()).toBeVisible();
 }

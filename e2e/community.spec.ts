@@ -1,4 +1,4 @@
-import { addClues, call, newModerator, newVolunteer } from './support/api';
+import { addClues, request, newModerator, newVolunteer } from './support/api';
 import { expect, test } from './support/fixtures';
 import { placeRider } from './support/walk';
 
@@ -11,11 +11,11 @@ test('a clue written offline is sent, approved, heard by a rider, and taken away
   context,
   mbta,
 }) => {
-  const stop = await call(mbta, `/stops/${STOP_ID}`);
+  const stop = await request(mbta, `/stops/${STOP_ID}`);
   const [author, moderator, ...flaggers] = await Promise.all(
     [newVolunteer, newModerator, newVolunteer, newVolunteer, newVolunteer].map((create) => create(mbta)),
   );
-  const approved = () => call(mbta, `/stops/${STOP_ID}/clues`);
+  const approved = () => request(mbta, `/stops/${STOP_ID}/clues`);
   const rider = await placeRider(app, stop, 90, 20);
   const row = (clues) => app.button(new RegExp(`^${stop.spokenName}.*, ${clues}$`)).first();
 
@@ -37,7 +37,7 @@ test('a clue written offline is sent, approved, heard by a rider, and taken away
     await app.press('Save clue');
     await app.hear('Kept on this phone');
     await app.expectText('Waiting to send.');
-    expect(await call(mbta, '/moderation/clues', undefined, moderator.token)).toEqual([]);
+    expect(await request(mbta, '/moderation/clues', undefined, moderator.token)).toEqual([]);
 
     await context.setOffline(false);
     await app.expectText('Pending review.');
@@ -90,8 +90,8 @@ test('a double click or a repeated Enter decides one clue, and dismisses one rep
 }) => {
   const moderator = await newModerator(backend);
   // The cards are all one size, so that the second click falls on the next one's button.
-  for (const { id } of await call(backend, '/moderation/clues', undefined, moderator.token))
-    await call(backend, '/moderation/clues', { clueId: id, action: 'retire' }, moderator.token);
+  for (const { id } of await request(backend, '/moderation/clues', undefined, moderator.token))
+    await request(backend, '/moderation/clues', { clueId: id, action: 'retire' }, moderator.token);
   const texts = ['A granite post.', 'A wooden post.', 'A concrete post.', 'A painted post.'];
   await addClues(
     backend,
@@ -99,7 +99,7 @@ test('a double click or a repeated Enter decides one clue, and dismisses one rep
     'sample-6',
     texts.map((text) => [90, 30, text]),
   );
-  for (const reason of texts.slice(1)) await call(backend, '/stops/sample-6/reports', { reason });
+  for (const reason of texts.slice(1)) await request(backend, '/stops/sample-6/reports', { reason });
   await app.open(backend.url);
   await app.signIn(moderator);
   await app.press('Moderation queue');
@@ -115,5 +115,5 @@ test('a double click or a repeated Enter decides one clue, and dismisses one rep
     await page.keyboard.press('Enter');
   }
   for (const list of ['clues', 'reports'])
-    expect(await call(backend, `/moderation/${list}`, undefined, moderator.token)).toHaveLength(2);
+    expect(await request(backend, `/moderation/${list}`, undefined, moderator.token)).toHaveLength(2);
 });

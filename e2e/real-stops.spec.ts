@@ -1,4 +1,4 @@
-import { addApprovedClues, call } from './support/api';
+import { addApprovedClues, request } from './support/api';
 import { auditFaults, measuredFaults } from './support/audit';
 import { expect, test } from './support/fixtures';
 import { placeRider } from './support/walk';
@@ -13,7 +13,7 @@ for (const scale of [2, 3]) {
     page,
     mbta,
   }) => {
-    const stop = await call(mbta, `/stops/${STOP_ID}`);
+    const stop = await request(mbta, `/stops/${STOP_ID}`);
     if (!stop.clueCount) await addApprovedClues(mbta, STOP_ID, [[90, 30, CLUE]]);
     const rider = await placeRider(app, stop, 90, 20);
     await page.setViewportSize({ width: 320, height: 568 });

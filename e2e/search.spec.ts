@@ -1,4 +1,4 @@
-import { call } from './support/api';
+import { request } from './support/api';
 import { auditFaults } from './support/audit';
 import { expect, test } from './support/fixtures';
 
@@ -8,7 +8,7 @@ test("known faults: search puts the rider's own stop first, and names the town",
   mbta,
 }) => {
   await page.setViewportSize({ width: 320, height: 800 });
-  await app.allowLocation(await call(mbta, '/stops/918'));
+  await app.allowLocation(await request(mbta, '/stops/918'));
   await app.open(mbta.url);
   await expect(app.stopRows().first()).toBeVisible();
   await app.search('washington street');

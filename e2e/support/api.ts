@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Backend } from '../../server/__tests__/support/spawn';
 
-export async function call(backend: Backend, path: string, body?: object, token?: string) {
+export async function request(backend: Backend, path: string, body?: object, token?: string) {
   const response = await fetch(backend.url + path, {
     method: body ? 'POST' : 'GET',
     headers: { 'content-type': 'application/json', ...(token && { authorization: `Bearer ${token}` }) },
@@ -15,7 +15,7 @@ export async function call(backend: Backend, path: string, body?: object, token?
 
 export async function newVolunteer(backend: Backend) {
   const signIn = { email: `${randomUUID()}@example.org`, password: 'a long password' };
-  const { token } = await call(backend, '/auth/signup', {
+  const { token } = await request(backend, '/auth/signup', {
     ...signIn,
     displayName: 'Robin',
     role: 'volunteer',
@@ -32,11 +32,11 @@ export async function newModerator(backend: Backend) {
 type ClueRow = [bearingDeg: number, feet: number, text: string];
 
 export async function addClues(backend: Backend, token: string, stopId: string, clues: ClueRow[]) {
-  const { lat, lon } = await call(backend, `/stops/${stopId}`);
+  const { lat, lon } = await request(backend, `/stops/${stopId}`);
   return Promise.all(
     clues.map(([approachBearingDeg, distanceFromSignFt, text]) => {
       const content = { kind: 'other', text, approachBearingDeg, distanceFromSignFt, permanent: true };
-      return call(backend, '/clues', { id: randomUUID(), stopId, lat, lon, ...content }, token);
+      return request(backend, '/clues', { id: randomUUID(), stopId, lat, lon, ...content }, token);
     }),
   );
 }
@@ -44,5 +44,7 @@ export async function addClues(backend: Backend, token: string, stopId: string, 
 export async function addApprovedClues(backend: Backend, stopId: string, clues: ClueRow[]) {
   const { token } = await newModerator(backend);
   for (const { id, updatedAt } of await addClues(backend, token, stopId, clues))
-    await call(backend, '/moderation/clues', { clueId: id, action: 'approve', updatedAt }, token);
+    await request(backend, '/moderation/clues', { clueId: id, action: 'approve', updatedAt }, token);
 }
+
+export const call = request;

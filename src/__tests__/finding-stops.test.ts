@@ -48,7 +48,7 @@ test('the backend learns only a coarse position, and NetInfo probes nobody else'
 
   const { reachabilityUrl, reachabilityTest } = phone.netInfo;
   expect(reachabilityUrl).toBe(`${app.backend.url}/ping`);
-  expect(await app.call('GET', '/ping')).toBe('');
+  expect(await app.request('GET', '/ping')).toBe('');
   expect([await reachabilityTest({ status: 204 }), await reachabilityTest({ status: 200 })]).toEqual([
     true,
     false,

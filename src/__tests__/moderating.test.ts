@@ -17,8 +17,8 @@ beforeEach(() =>
   app.runSql("DELETE FROM flags; DELETE FROM reports; DELETE FROM clues WHERE status = 'pending'"),
 );
 
-const flag = (who, clue) => app.call('POST', `/clues/${clue.id}/flags`, who, { reason: 'It is gone' });
-const report = (reason) => app.call('POST', '/stops/sample-6/reports', null, { reason });
+const flag = (who, clue) => app.request('POST', `/clues/${clue.id}/flags`, who, { reason: 'It is gone' });
+const report = (reason) => app.request('POST', '/stops/sample-6/reports', null, { reason });
 
 test('the queue shows a clue among its list, with where it was written, its flags and a warning', async () => {
   const written = moveBy(app.sampleStop(1), 225, 18);
@@ -82,7 +82,7 @@ test('a refused Reject leaves its error showing, and not the last success', asyn
   const texts = [newText(), newText()];
   const [, second] = await Promise.all(texts.map((text) => app.addClue(author, 'sample-8', text)));
   await openQueue();
-  await app.call('DELETE', `/clues/${second.id}`, author);
+  await app.request('DELETE', `/clues/${second.id}`, author);
   for (const text of texts) {
     await heard();
     await press(`Reject clue ${numberOf(text)}`);
@@ -99,7 +99,10 @@ test('a moderator retires an approved clue from its stop, unless it has just bee
   await report('The post is gone.');
   await openQueue();
   await press('Open stop of report 1');
-  await app.judge(await app.call('PUT', `/clues/${clue.id}`, author, { ...clue, text: changed }), 'approve');
+  await app.judge(
+    await app.request('PUT', `/clues/${clue.id}`, author, { ...clue, text: changed }),
+    'approve',
+  );
   for (const [read, outcome] of [
     [text, 'Approved.'],
     [changed, 'Retired.'],

@@ -33,7 +33,7 @@ async function signOut() {
 }
 
 const backedUp = async (rider) =>
-  (await app.call('GET', '/saved-routes', rider)).map(({ routeId }) => Number(routeId));
+  (await app.request('GET', '/saved-routes', rider)).map(({ routeId }) => Number(routeId));
 
 test("Home ranks by use, then by last use, while Saved Routes keeps the rider's order", async () => {
   await launchWith(savedRoute(1), savedRoute(2, { stopId: 'sample-1' }), savedRoute(3, { useCount: 2 }));
@@ -136,7 +136,7 @@ test('signing in merges two phones, and an entry deleted offline stays deleted o
 test("a second account on a phone neither gets nor deletes the first one's routes", async () => {
   const [first, second] = [await app.newAccount('rider'), await app.newAccount('rider')];
   // The released app copied entries between accounts, ids and all.
-  await app.call('PUT', '/saved-routes', second, [savedRoute(2)]);
+  await app.request('PUT', '/saved-routes', second, [savedRoute(2)]);
   await launchWith(savedRoute(1), savedRoute(2));
   await app.signIn(first);
   await signOut();
@@ -157,7 +157,7 @@ test("a second account on a phone neither gets nor deletes the first one's route
 test("an account's changes that were never backed up wait on the phone while another is signed in", async () => {
   const [first, second] = [await app.newAccount('rider'), await app.newAccount('rider')];
   const userId = first.user.id;
-  await app.call('PUT', '/saved-routes', first, [savedRoute(2)]);
+  await app.request('PUT', '/saved-routes', first, [savedRoute(2)]);
   await launchWith(savedRoute(1, { userId }), savedRoute(2, { userId, deleted: true }));
   await app.signIn(second);
   expect([await savedList(), await backedUp(second)]).toEqual([[], []]);
@@ -211,8 +211,8 @@ test('saving a route that the other phone has deleted saves it', async () => {
   await openTab('Home');
   await app.openNearestStop();
   await press(/^Save route 70/);
-  const [saved] = await app.call('GET', '/saved-routes', rider);
-  await app.call('PUT', '/saved-routes', rider, [{ ...saved, deleted: true }]);
+  const [saved] = await app.request('GET', '/saved-routes', rider);
+  await app.request('PUT', '/saved-routes', rider, [{ ...saved, deleted: true }]);
   await press(/^Saved route 70 to Lighthouse Park$/);
   expect([await savedList(), await backedUp(rider)]).toEqual([[70], [70]]);
 });
@@ -229,7 +229,7 @@ test('a change made while a backup is on its way is not undone by the answer', a
 
 test('a far stop that a backup brings to this phone is cached for use with no signal', async () => {
   const rider = await app.newAccount('rider');
-  await app.call('PUT', '/saved-routes', rider, [savedRoute(1)]);
+  await app.request('PUT', '/saved-routes', rider, [savedRoute(1)]);
   phone.position = { lat: 42.6, lon: -70.3 };
   await launch();
   await app.signIn(rider);

@@ -9,7 +9,7 @@ const storedClueIds = (stopId) => stored(`stops/${stopId}`).clues.map(({ id }) =
 const fills = () => requestsLike(/nearby/).length;
 
 async function retireClueAt(stopId) {
-  const [clue] = (await app.call('GET', `/stops/${stopId}/clues`, await app.moderator())).filter(
+  const [clue] = (await app.request('GET', `/stops/${stopId}/clues`, await app.moderator())).filter(
     ({ status }) => status === 'approved',
   );
   expect(storedClueIds(stopId)).toContain(clue.id);

@@ -7,7 +7,7 @@ const { connect, heading, heard, launch, lines, openTab, page, phone, press, req
 
 app.withBackend();
 
-const endSession = () => app.call('POST', '/auth/logout', app.stored('session'));
+const endSession = () => app.request('POST', '/auth/logout', app.stored('session'));
 
 test('known fault: a new volunteer signs up and adds a clue without touching the map', async () => {
   const text = newText();
@@ -139,7 +139,7 @@ test('a refused write is kept with its reason, does not block the next, and can 
   await openTab('Home');
   await app.openNearestStop();
   await app.reportProblem(text);
-  await app.call('PUT', '/account', author, { role: 'rider' });
+  await app.request('PUT', '/account', author, { role: 'rider' });
   await connect('online');
   expect(await heard()).toContain('was refused, and is kept on the Account tab');
   expect((await app.reports()).map(({ reason }) => reason)).toContain(text);
@@ -193,7 +193,7 @@ test('a 401 on saving leads to sign-in, after which the clue is sent once', asyn
 test('a 403 on saving leads to the account, and the clue is still in the editor', async () => {
   const text = newText();
   const author = await volunteerAtStop();
-  await app.call('PUT', '/account', author, { role: 'rider' });
+  await app.request('PUT', '/account', author, { role: 'rider' });
   await writeClue(text);
   expect(page()).toMatch(/^Your account[^]*Role: rider/);
   await press('Volunteer mode');
@@ -202,7 +202,7 @@ test('a 403 on saving leads to the account, and the clue is still in the editor'
   expect(await queued(text)).toHaveLength(1);
 });
 
-test('a 401 never interrupts guidance, and rider calls work with a dead token', async () => {
+test('a 401 never interrupts guidance, and rider requests work with a dead token', async () => {
   await launch();
   await app.signIn(await app.newAccount('rider'));
   await endSession();
@@ -222,7 +222,7 @@ test('a clue edited after the moderator read it is not approved', async () => {
   const author = await app.newAccount();
   const clue = await app.addClue(author, 'sample-8', text);
   await openQueue();
-  await app.call('PUT', `/clues/${clue.id}`, author, { ...clue, text: changed });
+  await app.request('PUT', `/clues/${clue.id}`, author, { ...clue, text: changed });
   await press(`Approve clue ${numberOf(text)}`);
   expect(await queued(changed)).toHaveLength(1);
 
@@ -256,7 +256,7 @@ test('signing out ends the session on the backend, and a deleted account cannot 
   await app.signIn(who);
   const session = app.stored('session');
   await press('Sign out');
-  await expect(app.call('GET', '/account', session)).rejects.toMatchObject({ status: 401 });
+  await expect(app.request('GET', '/account', session)).rejects.toMatchObject({ status: 401 });
 
   await app.signIn(who);
   await press('Delete account');

@@ -98,7 +98,7 @@ test('leaving during a slow save says that it is still being sent, and a refusal
   await saveAndLeave(sent);
   expect([await heard(), await queued(sent)]).toMatchObject(['1 waiting change was sent.', [{}]]);
 
-  await app.call('PUT', '/account', author, { role: 'rider' });
+  await app.request('PUT', '/account', author, { role: 'rider' });
   await saveAndLeave(refused);
   expect(page()).toContain(`${refused} Refused:`);
 });
@@ -161,7 +161,7 @@ test("after signing out, a stop's clues still load, with nothing to do to them",
   await app.launchNear(1);
   await app.signIn(author);
   await app.openVolunteerStop();
-  await app.call('PUT', '/account', author, { role: 'rider' });
+  await app.request('PUT', '/account', author, { role: 'rider' });
   await app.writeClue(newText());
   for (const name of ['Sign out', 'Back', 'Back', 'Discard']) await press(name);
   expect(page()).toMatch(/sign in on the Account tab[^]*An iron fence/);

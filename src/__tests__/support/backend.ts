@@ -22,7 +22,7 @@ export function withBackend(options?: BackendOptions) {
   afterAll(() => backend.stop());
 }
 
-export async function call(method, path, who?, data?) {
+export async function request(method, path, who?, data?) {
   const headers = {
     Authorization: who && `Bearer ${who.token}`,
     'Content-Type': data ? 'application/json' : false,
@@ -40,22 +40,32 @@ export async function newAccount(role = 'volunteer') {
   const details = { email: `${randomUUID()}@example.org`, password: 'a long password' };
   return {
     ...details,
-    ...(await call('POST', '/auth/signup', null, { ...details, displayName: 'Pat', role })),
+    ...(await request('POST', '/auth/signup', null, { ...details, displayName: 'Pat', role })),
   };
 }
 
 const moderators = new Map();
 export const moderator = () =>
-  getOrCreate(moderators, backend.url, () => call('POST', '/auth/login', null, SAMPLE_SIGN_INS.moderator));
+  getOrCreate(moderators, backend.url, () => request('POST', '/auth/login', null, SAMPLE_SIGN_INS.moderator));
 
 export async function addClue(author, stopId, text, content = {}) {
-  const { lat, lon } = await call('GET', `/stops/${stopId}`);
+  const { lat, lon } = await request('GET', `/stops/${stopId}`);
   const usual = { kind: 'curb', approachBearingDeg: 90, distanceFromSignFt: 30, permanent: true };
-  return call('POST', '/clues', author, { id: randomUUID(), stopId, lat, lon, text, ...usual, ...content });
+  return request('POST', '/clues', author, {
+    id: randomUUID(),
+    stopId,
+    lat,
+    lon,
+    text,
+    ...usual,
+    ...content,
+  });
 }
 
 export const judge = async ({ id, updatedAt }, action, reason?) =>
-  call('POST', '/moderation/clues', await moderator(), { clueId: id, action, reason, updatedAt });
+  request('POST', '/moderation/clues', await moderator(), { clueId: id, action, reason, updatedAt });
 
-export const queuedClues = async () => call('GET', '/moderation/clues', await moderator());
-export const reports = async () => call('GET', '/moderation/reports', await moderator());
+export const queuedClues = async () => request('GET', '/moderation/clues', await moderator());
+export const reports = async () => request('GET', '/moderation/reports', await moderator());
+
+export const call = request;
