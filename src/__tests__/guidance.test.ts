@@ -133,9 +133,12 @@ test.each([
 
 test('the screen shows the clue once, with a live distance', async () => {
   await reachClues();
-  expect([lines(/iron fence/).length, ...lines(/^\d+ feet/)]).toEqual([1, '100 feet, to the east']);
+  expect([lines(/iron fence/).length, ...lines(/^\d+ feet/)]).toEqual([
+    1,
+    '100 feet, to the east. Clues for walking east.',
+  ]);
   await walk(90, 5);
-  expect(lines(/^\d+ feet/)).toEqual(["90 feet, 12 o'clock"]);
+  expect(lines(/^\d+ feet/)).toEqual(["90 feet, 12 o'clock. Clues for walking east."]);
 });
 
 test.each([[['Stop guidance']], [["I'm at the stop", 'Back to stop details']]])(

@@ -22,7 +22,7 @@ export const positionLine = ({ distance, direction }: GuidanceView): string =>
 
 /** One big distance or one clue. It is one element in both phases, so focus stays on it as they change. */
 export function GuidancePanel({ view, lastSaid }: Props): ReactElement {
-  const { distance, direction, listHeading, cluePlace, clueText, clueIndex, clueCount, warning } = view;
+  const { distance, direction, cluePlace, clueText, clueIndex, clueCount, warning } = view;
   const [doubleTap] = useState(() =>
     Gesture.Tap()
       .numberOfTaps(2)
@@ -69,7 +69,6 @@ export function GuidancePanel({ view, lastSaid }: Props): ReactElement {
           >
             <View className="min-h-[160px] justify-center gap-2 rounded-xl border border-line bg-card p-4">
               {content}
-              {listHeading && <Text variant="detail">{listHeading}</Text>}
             </View>
             {clueText && (
               <Text variant={big} className="text-center text-brand">

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Inline } from '@/components/ui/Layout';
+import { Phrase } from '@/components/ui/Phrase';
 import { Text } from '@/components/ui/Text';
 import { t } from '@/i18n';
 import type { WalkState } from '@/stores/walk';
@@ -20,7 +21,11 @@ export function GuidanceStatus({ walk }: { walk: WalkState }): ReactElement {
   return (
     <Inline>
       <View className="shrink grow">
-        {view.clueText && <Text variant="detail">{positionLine(view)}</Text>}
+        {view.listHeading && (
+          <Phrase spoken={`${positionLine(view)}. ${view.listHeading}`}>
+            <Text variant="detail">{view.listHeading}</Text>
+          </Phrase>
+        )}
         {view.beaconLine && <Text variant="strong">{view.beaconLine}</Text>}
       </View>
       <Button

@@ -1,6 +1,6 @@
 import { announceComingBus, announceNextBus } from './buses';
 import { callIfDue, callIfOwed } from './calls';
-import { markRead, noteListHeard } from './clues/announce';
+import { noteClueSpoken } from './clues/announce';
 import { quietTimeMs, readIfDue } from './clues/reading';
 import type { Draft } from './draft';
 import { sayNotice } from './notices';
@@ -17,10 +17,7 @@ export function noteSpoken(draft: Draft, id: number, outcome: SpeechOutcome): vo
   const message = state.pending.find((pending) => pending.id === id);
   state.pending = state.pending.filter((pending) => pending !== message);
   state.quietFrom = state.track && { x: state.track.at.x, y: state.track.at.y };
-  if (!message) return;
-  if (outcome === 'heard') noteListHeard(draft, message.subject);
-  // An unasked clue has had its second try. One that a press cut short is still read when its landmark is near.
-  if (outcome === 'heard' || (outcome === 'cut' && !message.asked)) markRead(draft, message.subject);
+  if (message) noteClueSpoken(draft, message, outcome);
 }
 
 /**
@@ -39,6 +36,8 @@ export function speakIfQuiet(draft: Draft): void {
   // The distance comes first, even while it waits a moment for a fix or a heading.
   if (awaitsFirstFix(state) || speaks(callIfOwed)) return;
   if (state.callOwed && liveTrack(state)) return;
+  // A rider who is about to pocket the phone must not have to wait for this behind the clues.
+  if (state.notices[0] === 'screenMustStayOn') return sayNotice(draft);
   if ([sayIfWaiting, sayIfAcross, readIfDue, announceComingBus, sayNotice].some(speaks)) return;
   const roomMs = quietTimeMs(draft);
   [sayHand, callIfDue, announceNextBus].some((rule) => speaks(() => rule(draft, roomMs)));

@@ -21,8 +21,9 @@ const FAR_OFF_M = 500;
 const FAR_OFF_CALL_SHARE = 0.15;
 const MIN_GAP_MS = 6000;
 const RIDING_GAP_MS = 60_000;
-/** A vehicle that slows or halts for this long is still a vehicle. */
-const STILL_RIDING_MS = 30_000;
+/** A vehicle that slows or halts for this long is still a vehicle, except where the rider may be getting off. */
+const HALT_MS = 30_000;
+const ALIGHTING_M = 150;
 /** A walker's call waits this long, or this far, for a heading that would give it a clock hour. */
 const HEADING_WAIT_MS = 2500;
 const HEADING_WAIT_M = 5;
@@ -79,8 +80,11 @@ function isWorthCalling({ travel, overshoot }: GuidanceState, track: Track): boo
 function isCallDue(state: GuidanceState, track: Track): boolean {
   const { lastCall, nowMs, sighting, quietFrom } = state;
   if (!lastCall || state.beacon.level !== 'none') return false;
-  if (nowMs - lastCall.atMs < (rodeWithin(state, STILL_RIDING_MS) ? RIDING_GAP_MS : MIN_GAP_MS)) return false;
   const distanceM = gapM(track.at, STOP);
+  const riding = rodeWithin(state, distanceM > ALIGHTING_M ? HALT_MS : MIN_GAP_MS);
+  if (nowMs - lastCall.atMs < (riding ? RIDING_GAP_MS : MIN_GAP_MS)) return false;
+  // What the rider last heard on board may now point the wrong way.
+  if (!riding && lastCall.atMs <= (state.rodeAtMs ?? -1)) return true;
   const waitM = awaitsHeading(state, track) ? HEADING_WAIT_M : 0;
   const quietM = gapM(quietFrom ?? lastCall, track.at);
   if (state.phase === 'clues')

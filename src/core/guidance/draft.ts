@@ -29,8 +29,12 @@ export function say(
 }
 
 /** Takes back the unfinished messages that have turned out to be wrong. */
-export function retract({ state, cues }: Draft, isWrong: (subject: Subject) => boolean): void {
-  for (const { subject } of state.pending) if (isWrong(subject)) cues.push({ kind: 'retract', subject });
+export function retract(
+  { state, cues }: Draft,
+  isWrong: (subject: Subject, asked: boolean) => boolean,
+): void {
+  for (const { subject, asked } of state.pending)
+    if (isWrong(subject, asked)) cues.push({ kind: 'retract', subject });
 }
 
 /** Context that "short" verbosity drops. Never use it for a warning or a clue. */

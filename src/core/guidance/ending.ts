@@ -6,6 +6,7 @@ import { gapM, STOP } from './position/plane';
 import type { Track } from './position/track';
 import { dropBeacon } from './proximity';
 import { type GuidanceState, isWaiting, rodeWithin } from './state';
+import { isAcross } from './street';
 import type { EndReason } from './types';
 
 /** A bus's length and the map's error. A fix's own error is added. */
@@ -17,11 +18,11 @@ const PROGRESS_M = 20;
 const IDLE_MS = 30 * 60_000;
 
 /** Whether good GPS contradicts a rider who says that they are at the stop. */
-export const isFarOff = ({ signal, sighting, beacon }: GuidanceState): boolean =>
-  signal === 'good' &&
-  !beacon.toldArrival &&
-  sighting !== null &&
-  sighting.distanceM > AT_STOP_M + 2 * sighting.accuracyM;
+export function isFarOff(state: GuidanceState): boolean {
+  const { signal, sighting, beacon } = state;
+  if (signal !== 'good' || beacon.toldArrival || !sighting) return false;
+  return isAcross(state) || sighting.distanceM > AT_STOP_M + 2 * sighting.accuracyM;
+}
 
 /** Keeps track of whether the rider is riding, waiting at the stop, or getting nearer. */
 export function watchProgress({ state }: Draft, track: Track): void {

@@ -63,6 +63,7 @@ function firstState(setup: GuidanceSetup, atMs: number): GuidanceState {
     quietFrom: null,
     overshoot: null,
     list: null,
+    clueOwed: false,
     pickedBearingDeg: bearingOrNull(setup.bearingDeg),
     nearConfirmed: false,
     newWay: null,

@@ -2,7 +2,9 @@ import { type Draft, firstTime, retract, say } from './draft';
 import type { Closure, GuidanceNotice } from './types';
 
 export function postNotice(draft: Draft, notice: GuidanceNotice): void {
-  if (firstTime(draft, notice)) draft.state.notices = [...draft.state.notices, notice];
+  const { state } = draft;
+  if (!firstTime(draft, notice)) return;
+  state.notices = notice === 'screenMustStayOn' ? [notice, ...state.notices] : [...state.notices, notice];
 }
 
 export function sayNotice(draft: Draft): void {

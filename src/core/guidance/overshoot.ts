@@ -9,6 +9,8 @@ import type { Overshoot } from './state';
 
 const CONFIRM_MS = 1500;
 const PASSED_MARGIN_M = 2;
+/** Longer than a wait at a curb. */
+const LONG_WAIT_MS = 90_000;
 const PASSES_WITHIN_M = 30;
 const PASSED_GAIN_M = 4;
 /** Streets rarely lead straight to a stop, so the farther off it is, the more slack a detour gets. */
@@ -54,8 +56,10 @@ function warnIfLeaving(draft: Draft, watch: Overshoot, track: Track): void {
   const { state } = draft;
   const { level } = state.beacon;
   // A beacon within a few steps knows better than GPS.
-  const verdict =
-    level === 'immediate' || level === 'near' ? null : judgeOvershoot(watch, track, state.travel);
+  const atBeacon = level === 'immediate' || level === 'near';
+  // A bus that pulls away moves like a walker at first.
+  const mayHaveBoarded = state.nowMs - (state.standingSinceMs ?? Infinity) >= LONG_WAIT_MS;
+  const verdict = atBeacon || mayHaveBoarded ? null : judgeOvershoot(watch, track, state.travel);
   const leavingSinceMs = verdict ? (watch.leavingSinceMs ?? track.atMs) : null;
   state.overshoot = { ...watch, leavingSinceMs };
   if (verdict && track.atMs - leavingSinceMs! >= CONFIRM_MS) warnOfOvershoot(draft, track, verdict);

@@ -2,7 +2,7 @@ import { sayPosition } from './calls';
 import { announceList } from './clues/announce';
 import { dropList, listDirection, setList } from './clues/list';
 import { type Draft, say, setPhase, untell } from './draft';
-import { isRiding } from './position/motion';
+import { isMoving, isRiding } from './position/motion';
 import { gapM, STOP } from './position/plane';
 import type { Track } from './position/track';
 import { isWeak, WARM_UP_MS } from './signal';
@@ -31,8 +31,10 @@ export function enterCluesIfDue(draft: Draft, track: Track): void {
   if (state.list && !state.list.preview) return;
 
   const list = setList(draft, listDirection(state));
-  // Otherwise the first clue waits until its landmark is near.
-  if (!(walkedIn && list.matched && state.settings.autoRead)) announceList(draft, 'normal');
+  // A walker's first clue is chosen when its turn comes, from where they are by then.
+  const readsItself = state.nearConfirmed && list.matched && state.settings.autoRead;
+  if (readsItself && (walkedIn || isMoving(track))) state.clueOwed = !walkedIn;
+  else announceList(draft, 'normal');
 }
 
 export function leaveCluesIfFar(draft: Draft, track: Track): void {

@@ -51,7 +51,7 @@ export function reviewPosition(draft: Draft, moved: boolean): void {
     leaveCluesIfFar(draft, track);
     enterCluesIfDue(draft, track);
     if (moved) followNewWay(draft, track);
-    if (moved) watchStreet(draft, track);
   }
+  if (track && moved) watchStreet(draft, track);
   markList(draft);
 }

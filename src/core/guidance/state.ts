@@ -27,6 +27,8 @@ export interface ClueList extends ClueOrder {
   guessed: boolean;
   /** The rider was last seen walking the opposite way. */
   reversed: boolean;
+  /** They have been beyond the sign, so they may have turned round unseen. */
+  beenPast: boolean;
   /** Clues farther than this from the sign are probably behind the rider. */
   behindBeyondM: number | null;
   /** Until the rider has heard which way the list is for, every clue opens with that. */
@@ -63,6 +65,14 @@ export interface BeaconState {
 /** What is said once a walk. */
 export type Fact = GuidanceNotice | 'caution' | 'close' | 'sidewalks' | 'across' | 'nextBus' | 'waiting';
 
+export interface PendingMessage {
+  id: number;
+  subject: Subject;
+  /** It answers a press. */
+  asked: boolean;
+  atMs: number;
+}
+
 export type Hand = 'left' | 'right';
 
 export interface StreetState {
@@ -88,7 +98,7 @@ export interface GuidanceState {
   wallMs: number;
 
   /** Messages that are waiting or being spoken. */
-  pending: { id: number; subject: Subject; asked: boolean; atMs: number }[];
+  pending: PendingMessage[];
   messageCount: number;
   told: Fact[];
   /** Notices that are waiting for a quiet moment. */
@@ -120,6 +130,8 @@ export interface GuidanceState {
   overshoot: Overshoot | null;
 
   list: ClueList | null;
+  /** A rider who starts within range, already walking, hears the first clue as soon as the voice is free. */
+  clueOwed: boolean;
   pickedBearingDeg: number | null;
   /** False while the clue phase rests on weak GPS or a resumed walk, and not on a good fix. */
   nearConfirmed: boolean;

@@ -79,6 +79,8 @@ export function sayHand(draft: Draft, roomMs: number): void {
     gapM(seen, track.at) < PROOF_M_PER_DOUBT_DEG * travel.doubtDeg
   )
     return;
+  // A second hand is no use to a rider who is already looking for the sign.
+  if (street.toldHand && state.told.includes('close')) return;
   const check = t(`guidance.street.${seen.hand}`);
   // It may eat into a clue's margin, since clues are no use on the wrong sidewalk.
   if (speakingTimeMs(check) / 2 > roomMs) return;

@@ -83,7 +83,7 @@ describe('the list changes', () => {
     const r = rider({ phone, clues: [...CLUES, clue('hedge', 0, 30)] });
     r.at = moveBy(moveBy(STOP, 180, 25), 270, 60);
     expect(r.walk(60).turn(0).walk(15).lists()).toEqual([['fence', 'mailbox'], ['hedge']]);
-    expect(r.heard().at(-1)).toMatch(/^New direction\. Clues for walking north\./);
+    expect(r.heard('clue').at(-1)).toMatch(/^New direction\. Clues for walking north\./);
   });
 
   test('after turning round past the sign, and the new clues are not called behind', () => {

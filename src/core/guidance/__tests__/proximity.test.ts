@@ -15,7 +15,7 @@ test('acceptance 7: far, near and immediate pulse faster and harder, and the ton
     { intervalMs: 500, strength: 'medium' },
     { intervalMs: 200, strength: 'heavy' },
   ]);
-  expect(r.cues.slice(-2)).toMatchObject([
+  expect(r.cues.filter(({ kind }) => kind !== 'retract').slice(-2)).toMatchObject([
     { kind: 'tone' },
     { topic: 'arrival', priority: 'urgent', text: 'You have arrived. Check the clues to confirm.' },
   ]);

@@ -232,3 +232,38 @@ describe.each([
     expect(landmarksIn(r.heard())).toEqual([]);
   });
 });
+
+test('"close" waits for the corner when the sign is just round it', () => {
+  const r = rider({ clues: [], stop: { ...STOP, busHeadingDeg: 90 }, headingDeg: 0 });
+  r.at = moveBy(moveBy(STOP, 270, 18), 180, 70);
+  expect(r.walk(70).heard('close')).toEqual([]);
+  expect(r.turn(90).walk(18).heard('close')).toHaveLength(1);
+});
+
+test('a walking start near the sign gives no clue for a landmark that has been passed, and ends at the sign', () => {
+  const r = rider({ clues: [clue('fence', 90, 45), SIGN], fromM: 15 })
+    .walk(15, 1.25)
+    .stand(20);
+  expect([landmarksIn(r.heard()), r.heard('close').length]).toEqual([['pole'], 1]);
+});
+
+test('clues that were browsed far out are read again as their landmarks come', () => {
+  const r = rider({ clues: EASTWARD }).walk(61, 0.7).stand(10);
+  for (let press = 0; press < 3; press++) r.press('next').stand(8);
+  expect(landmarksIn(r.fromNow().walk(39).heard())).toEqual(['fence', 'mailbox', 'pole']);
+});
+
+test('Next does not leave a clue that "Where is the stop?" cut off', () => {
+  const r = rider({ fromM: 30, headingDeg: 0 }).stand(20).press('next').stand(1).press('where').stand(5);
+  expect(r.press('next').view().clueId).toBe('fence');
+});
+
+test('a rider who resumes well before their last clue hears those that are ahead again', () => {
+  const r = rider({ clues: EASTWARD, fromM: 39, resumeAt: { bearingDeg: 90, clueId: 'pole' } });
+  expect(landmarksIn(r.stand(20).walk(39).heard())).toEqual(['fence', 'mailbox', 'pole']);
+});
+
+test('once the rider has been beyond the sign, a clue says which way it was written for', () => {
+  const r = rider({ clues: EASTWARD, phone: NO_COURSE }).walk(105).stand(5);
+  expect(r.press('repeat').heard().at(-1)).toContain('written for walking east');
+});

@@ -74,3 +74,8 @@ test.each([
   const neighbor = { stopId: 'twin', spokenName: STOP.spokenName, distanceM: 27, bearingDeg };
   expect(stopBriefing({ ...STREET_STOP, neighbor }, 'ft', t)[1]).toBe(sentence);
 });
+
+test('"at the stop" is doubted from across the street', () => {
+  const r = offset(onStreet(), 0, 20).walk(100).fromNow().press('here');
+  expect(r.heard().join(' ')).toMatch(/may not be at the stop yet\. The stop is 70 feet away/);
+});

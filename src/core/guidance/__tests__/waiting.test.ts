@@ -95,3 +95,13 @@ test('a closure interrupts once, unless it was accepted, and is said again at th
   expect(accepted.heard()).toEqual([]);
   expect(accepted.press('here').heard('closure')).toEqual(['This stop is closed.', 'Use Oak Street.']);
 });
+
+test('a rider who gets off a bus beyond the stop hears where it is now', () => {
+  const r = rider({ fromM: 400 }).walk(456, 8).fromNow().stand(10);
+  expect(r.heard()).toEqual(['180 feet, to the west.']);
+});
+
+test('a bus that creeps away after a long wait is not a rider passing the stop', () => {
+  const r = rider().walk(100).stand(120).fromNow().walk(18, 2).walk(60, 6);
+  expect([r.heard('passed'), r.view().phase]).toEqual([[], 'ended']);
+});

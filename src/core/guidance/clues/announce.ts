@@ -1,11 +1,19 @@
 import { clueSubject, firstWithin, type ListDirection, markList, setList } from './list';
+import { isStillFar, toGoM } from './timing';
 import { cluePlace, listHeading, unaskedWords } from './words';
 import type { RiderClue } from '../../models/clue';
-import type { SpeechPriority } from '../../models/speech';
+import type { SpeechOutcome, SpeechPriority } from '../../models/speech';
 import { asSentence, type Sentence } from '../../wording/sentences';
 import { type Draft, hint, retract, say } from '../draft';
 import { isMoving } from '../position/motion';
-import type { Subject } from '../types';
+import { MAP_ERROR_M } from '../position/plane';
+import type { GuidanceState, PendingMessage } from '../state';
+
+/** Only then is "Ahead" true. */
+const isNearing = (state: GuidanceState): boolean => {
+  const { track, list } = state;
+  return track !== null && isMoving(track) && toGoM(state, track, list?.bearingDeg ?? 0) > MAP_ERROR_M;
+};
 
 /** Speaks the current clue, after any opening sentences. */
 export function readClue(draft: Draft, priority: SpeechPriority, ...opening: Sentence[]): void {
@@ -16,11 +24,11 @@ export function readClue(draft: Draft, priority: SpeechPriority, ...opening: Sen
   const asked = priority === 'reply';
   state.list = { ...list, mayAdvance: asked };
   // Reading unasked never goes back up the list.
-  if (!asked) markRead(draft, ...list.clues.slice(0, list.index).map(clueSubject));
+  if (!asked) markRead(draft, list.clues.slice(0, list.index));
   state.lastRead = 'clue';
   const isLast = asked && list.index === list.clues.length - 1;
   const words =
-    asked || !settings.autoRead || !(state.track && isMoving(state.track))
+    asked || !settings.autoRead || !isNearing(state)
       ? [`${cluePlace(t, list, list.index, settings.units)}.`, asSentence(clue.text)]
       : [unaskedWords(t, clue, settings)];
   // This message gives the heading too.
@@ -61,27 +69,42 @@ export function openList(
   announceList(draft, priority, ...opening);
 }
 
-/** Reads the current clue, or the first still ahead if the rider has walked beyond it. */
+/** Reads the current clue, unless the rider has since walked beyond it, or well back before an earlier one. */
 export function readFirstAhead(draft: Draft): void {
   markList(draft);
-  const { list } = draft.state;
+  const { state } = draft;
+  const { list } = state;
   if (!list) return;
-  draft.state.list = { ...list, index: Math.max(list.index, firstWithin(list.clues, list.behindBeyondM)) };
+  const earliest = list.clues.findIndex((clue, index) => index === list.index || isStillFar(state, clue));
+  state.list = { ...list, index: Math.max(earliest, firstWithin(list.clues, list.behindBeyondM)) };
   readClue(draft, 'normal');
 }
 
-/** Notes that the rider heard a message on this subject to its end. */
-export function noteListHeard({ state }: Draft, subject: Subject): void {
+function markRead({ state }: Draft, clues: RiderClue[]): void {
   const { list } = state;
-  if (!list) return;
-  const index = list.clues.map(clueSubject).indexOf(subject);
-  if (index >= 0 || subject === 'clue')
-    state.list = { ...list, headingHeard: true, mayAdvance: list.mayAdvance || index === list.index };
+  state.list = list && { ...list, readIds: [...new Set([...list.readIds, ...clues.map(({ id }) => id)])] };
 }
 
-export function markRead({ state }: Draft, ...subjects: Subject[]): void {
-  const { list } = state;
-  const isRead = (clue: RiderClue): boolean =>
-    subjects.includes(clueSubject(clue)) || Boolean(list?.readIds.includes(clue.id));
-  state.list = list && { ...list, readIds: list.clues.filter(isRead).map(({ id }) => id) };
+/** Notes how much of the list the rider has now had. */
+export function noteClueSpoken(
+  draft: Draft,
+  { subject, asked }: PendingMessage,
+  outcome: SpeechOutcome,
+): void {
+  const { state } = draft;
+  const { list, pending } = state;
+  const clue = list?.clues.find((listed) => clueSubject(listed) === subject);
+  const isReplaced = pending.some((other) => other.subject === subject);
+  if (!list || isReplaced || (!clue && subject !== 'clue')) return;
+  const heard = outcome === 'heard';
+  const isCurrent = clue === list.clues[list.index];
+  // A rider who silences a clue that they asked for has had enough of it. Another answer cutting in is not that.
+  const silenced = asked && !pending.some((other) => other.asked);
+  state.list = {
+    ...list,
+    headingHeard: list.headingHeard || heard,
+    mayAdvance: isCurrent ? heard || silenced : list.mayAdvance,
+  };
+  // An unasked clue gets two tries. One asked for early, or cut short, is still read when its landmark is near.
+  if (clue && (asked ? heard && !isStillFar(state, clue) : outcome !== 'dropped')) markRead(draft, [clue]);
 }

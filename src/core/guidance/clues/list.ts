@@ -55,7 +55,7 @@ function behindBeyondM(state: GuidanceState, bearingDeg: number | null): number 
 /** Keeps the list's caveats up to date, without letting jitter switch them on and off. */
 export function markList(draft: Draft): void {
   const { state } = draft;
-  const { list, travel } = state;
+  const { list, travel, track } = state;
   if (!list) return;
   const [was, now] = [list.behindBeyondM, behindBeyondM(state, list.bearingDeg)];
   const holds = was !== null && now !== null && now > was && now - was < BEHIND_SLACK_M && was >= 0;
@@ -64,7 +64,18 @@ export function markList(draft: Draft): void {
   // A rider who walked off and comes back will meet the landmarks again.
   const isBack = list.reversed && !reversed;
   if (isBack) untell(draft, 'close');
-  state.list = { ...list, behindBeyondM: holds ? was : now, reversed, readIds: isBack ? [] : list.readIds };
+  const beenPast =
+    list.beenPast ||
+    (track !== null && list.bearingDeg !== null && toGoM(state, track, list.bearingDeg) < -BEHIND_MARGIN_M);
+  state.list = {
+    ...list,
+    behindBeyondM: holds ? was : now,
+    reversed,
+    beenPast,
+    readIds: isBack ? [] : list.readIds,
+  };
+  const behind = list.clues.filter((clue) => metersFromSign(clue) > (now ?? Infinity)).map(clueSubject);
+  retract(draft, (subject, asked) => !asked && behind.includes(subject));
 }
 
 /** The place of the first clue within `meters` of the sign, or else of the last. */
@@ -93,6 +104,7 @@ export function setList(draft: Draft, { bearingDeg, guessed }: ListDirection, at
     preview: state.phase === 'approach',
     guessed,
     reversed: false,
+    beenPast: false,
     behindBeyondM: behindM,
     headingHeard: false,
     mayAdvance: false,

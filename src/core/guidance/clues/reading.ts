@@ -1,24 +1,23 @@
 // Clues read themselves as the rider walks. GPS decides only when to speak, and early beats late.
 import type { RiderClue } from '../../models/clue';
+import { speakingTimeMs } from '../../models/speech';
 import { degreesApart } from '../../utils/geometry';
 import { joinSentences } from '../../wording/sentences';
 import { type Draft, firstTime, hint, say } from '../draft';
 import { isMoving, isRiding, paceOf } from '../position/motion';
-import { bearingFrom, gapM, MAP_ERROR_M, STOP } from '../position/plane';
+import { bearingFrom, gapM, MAP_ERROR_M, STOP, stopAheadM } from '../position/plane';
 import type { Track } from '../position/track';
 import { liveTrack } from '../signal';
 import type { GuidanceState } from '../state';
-import { isAcross } from '../street';
+import { isAcross, streetHand } from '../street';
 import { readClue } from './announce';
 import { directionOf, setList } from './list';
 import { type ClueOrder, metersFromSign, orderClues } from './order';
-import { type Slot, startM, toGoM } from './timing';
+import { marginM, type Slot, startM, toGoM } from './timing';
 import { listHeading, unaskedWords } from './words';
 
 /** A volunteer's distance may be short by this share. */
 const PACED_OUT_ERROR = 0.1;
-/** With worse GPS than this, reading still earlier would only lose the clues' spacing. */
-const WIDEST_MARGIN_M = 25;
 /** "Close" ends about here: soon enough to slow down, and late enough to be true. */
 const CLOSE_M = { least: 6, most: 9 };
 /** A far clue is for a rider who has the stop this nearly ahead. */
@@ -31,6 +30,8 @@ interface Plan {
   /** How much farther the rider can walk before it must begin. */
   slackM: number;
 }
+
+const closeM = (track: Track): number => Math.min(CLOSE_M.most, Math.max(CLOSE_M.least, marginM(track)));
 
 const closeWords = (draft: Draft): string => {
   const { stop, list } = draft.state;
@@ -67,17 +68,18 @@ function planReading(draft: Draft, track: Track): Plan | null {
   if (!order || order.bearingDeg === null) return null;
   const list = order === state.list ? state.list : null;
   const leftM = toGoM(state, track, order.bearingDeg);
-  const errorM = Math.min(WIDEST_MARGIN_M, track.accuracyM + MAP_ERROR_M / 2);
+  const errorM = marginM(track);
   if (leftM < -errorM) return null;
 
-  const withinM = list ? (list.behindBeyondM ?? Infinity) : leftM + errorM / 2;
-  const unread = order.clues.filter(
-    (clue) =>
-      state.settings.autoRead &&
-      order.matched &&
-      metersFromSign(clue) <= withinM &&
-      !list?.readIds.includes(clue.id),
-  );
+  // A landmark that will be behind the rider halfway through its clue would only make the next one late.
+  const isInTime = (clue: RiderClue): boolean =>
+    clue.distanceFromSignFt === 0 ||
+    metersFromSign(clue) + (paceOf(track) * speakingTimeMs(clue.text)) / 2000 <=
+      (list ? (list.behindBeyondM ?? Infinity) : leftM + errorM / 2);
+  const readsItself = state.settings.autoRead && order.matched;
+  const unread = readsItself
+    ? order.clues.filter((clue) => !list?.readIds.includes(clue.id) && isInTime(clue))
+    : [];
   const slots = unread.map((clue, index): Slot => ({
     text: joinSentences([
       index === 0 && !list?.headingHeard && listHeading(t, order),
@@ -85,8 +87,8 @@ function planReading(draft: Draft, track: Track): Plan | null {
     ]),
     endM: metersFromSign(clue) * (1 + PACED_OUT_ERROR) + errorM,
   }));
-  if (owesClose(state))
-    slots.push({ text: closeWords(draft), endM: Math.min(CLOSE_M.most, Math.max(CLOSE_M.least, errorM)) });
+  if (owesClose(state) && (unread.length || passesSign(state, track, order.bearingDeg)))
+    slots.push({ text: closeWords(draft), endM: closeM(track) });
   return slots.length ? { order, next: unread[0], slackM: leftM - startM(slots, track) } : null;
 }
 
@@ -97,22 +99,29 @@ export function quietTimeMs(draft: Draft): number {
   return plan ? (1000 * plan.slackM) / paceOf(track) : Infinity;
 }
 
+/** On a side street the sign may be abeam, and still round the corner. */
+function passesSign({ stop }: GuidanceState, track: Track, walkingDeg: number): boolean {
+  const asideM = Math.abs(stopAheadM(track.at, walkingDeg + 90));
+  return asideM <= (streetHand(stop, walkingDeg) ? 2 : 1) * (track.accuracyM + MAP_ERROR_M);
+}
+
 /** Reads the next clue, or says that the sign should be close, once the rider has walked to its place. */
 export function readIfDue(draft: Draft): void {
   const { state } = draft;
+  const { clueOwed } = state;
+  state.clueOwed = false;
   const track = liveTrack(state);
   const plan = track && planReading(draft, track);
-  if (!plan || plan.slackM > 0) return;
-  const { order, next } = plan;
-  const distanceM = gapM(track.at, STOP);
-  if (!next) {
-    // A rider who has stopped within reach of the sign is told too. One at a curb short of it is left to listen.
-    const reachM = isMoving(track) ? CLOSE_M.most + MAP_ERROR_M + 2 * track.accuracyM : CLOSE_M.least;
-    if (distanceM <= reachM && firstTime(draft, 'close')) say(draft, 'close', 'normal', closeWords(draft));
-    return;
+  if (!plan) return;
+  const { order, next, slackM } = plan;
+  // A rider who has stopped within reach of the sign is told too. One at a curb short of it is left to listen.
+  const isDue =
+    slackM <= 0 && (isMoving(track) || gapM(track.at, STOP) <= (next ? closeM(track) : CLOSE_M.least));
+  if (next && (isDue || clueOwed)) {
+    const list = order === state.list ? state.list : setList(draft, directionOf(order.bearingDeg!, false));
+    state.list = { ...list, preview: false, index: list.clues.indexOf(next) };
+    readClue(draft, 'normal');
+  } else if (isDue && firstTime(draft, 'close')) {
+    say(draft, 'close', 'normal', closeWords(draft));
   }
-  if (!isMoving(track)) return;
-  const list = order === state.list ? state.list : setList(draft, directionOf(order.bearingDeg!, false));
-  state.list = { ...list, preview: false, index: list.clues.indexOf(next) };
-  readClue(draft, 'normal');
 }

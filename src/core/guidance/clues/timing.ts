@@ -1,7 +1,9 @@
+import { metersFromSign } from './order';
+import type { RiderClue } from '../../models/clue';
 import { speakingTimeMs } from '../../models/speech';
 import { degreesApart } from '../../utils/geometry';
 import { paceOf, positionAt } from '../position/motion';
-import { stopAheadM, STREET_WIDTH_M } from '../position/plane';
+import { gapM, MAP_ERROR_M, STOP, stopAheadM, STREET_WIDTH_M } from '../position/plane';
 import type { Track } from '../position/track';
 import type { GuidanceState } from '../state';
 
@@ -14,6 +16,17 @@ export interface Slot {
 const ALONG_STREET_DEG = 45;
 /** Guidance decides once a second, and a screen reader is slow to begin. */
 const REACTION_MS = 1000;
+
+/** With worse GPS than this, reading still earlier would only lose the clues' spacing. */
+const WIDEST_MARGIN_M = 25;
+/** A clue heard farther than this before its margin would be forgotten by its landmark. */
+const REMEMBERED_M = 10;
+
+/** How much nearer the sign the rider may be than GPS says. */
+export const marginM = (track: Track): number => Math.min(WIDEST_MARGIN_M, track.accuracyM + MAP_ERROR_M / 2);
+
+export const isStillFar = ({ track }: GuidanceState, clue: RiderClue): boolean =>
+  track !== null && gapM(track.at, STOP) > metersFromSign(clue) + marginM(track) + REMEMBERED_M;
 
 /** The street's own line where the walk follows it, since a measured bearing may be some way out. */
 function lineOf(busHeadingDeg: number | null, walkingDeg: number): number {

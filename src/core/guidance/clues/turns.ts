@@ -34,7 +34,7 @@ function turnedRound(list: ClueList, track: Track): number | null {
   )
     return null;
   // Positions alone drift, so they count only when the rider is clearly beyond the sign.
-  const leastM = steps.byCourse ? -track.accuracyM : track.accuracyM;
+  const leastM = steps.byCourse ? -track.accuracyM : track.accuracyM / 2;
   return stopAheadM(track.at, steps.bearingDeg) >= leastM ? steps.bearingDeg : null;
 }
 
@@ -47,6 +47,7 @@ function isNewWay({ state }: Draft, list: ClueList, track: Track, { bearingDeg, 
     const neededDeg = list.guessed || !list.matched ? NEW_WAY_AFTER_GUESS_DEG : NEW_WAY_DEG;
     return aheadM >= -track.accuracyM && offDeg >= neededDeg && !sameOrder(order, list);
   }
+  if (offDeg >= TURNED_ROUND_DEG && list.beenPast) return aheadM >= -track.accuracyM;
   // Giving up clues costs more than keeping them, so it takes a clear turn that clearly leads to the sign.
   return (
     offDeg >= NEW_WAY_DEG + doubtDeg &&
@@ -91,8 +92,7 @@ export function followNewWay(draft: Draft, track: Track): void {
       listHeading(t, orderClues(state.clues, bearingDeg)),
     );
   }
-  // Having been told that the sign is behind them, the rider needs to hear again when it is close.
-  if (state.overshoot?.warned) untell(draft, 'close');
+  if (gapM(track.at, STOP) > track.accuracyM) untell(draft, 'close');
   if (!list.matched && !orderClues(state.clues, direction.bearingDeg).matched) {
     state.list = { ...list, ...direction, reversed: false };
     state.newWay = null;

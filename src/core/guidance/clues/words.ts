@@ -26,7 +26,7 @@ export function unaskedWords(t: Translate, clue: RiderClue, { verbosity, units }
 /** "Clue 1 of 3, 60 feet before the sign", with any caveat. */
 export function cluePlace(
   t: Translate,
-  list: ClueOrder & Partial<Pick<ClueList, 'behindBeyondM' | 'reversed'>>,
+  list: ClueOrder & Partial<Pick<ClueList, 'behindBeyondM' | 'reversed' | 'beenPast'>>,
   index: number,
   units: Settings['units'],
 ): string {
@@ -37,10 +37,11 @@ export function cluePlace(
     meters > 0
       ? t('guidance.clue.before', { ...count, distance: distanceWords(t, meters, units) })
       : t('guidance.clue.atSign', count);
-  if (!list.matched || list.reversed) {
-    return t('guidance.clue.writtenFor', { place, point: compassWord(t, clue.approachBearingDeg) });
-  }
-  return meters > (list.behindBeyondM ?? Infinity) ? t('guidance.clue.behind', { place }) : place;
+  const isWalked = list.matched && !list.reversed;
+  const placed =
+    isWalked && meters > (list.behindBeyondM ?? Infinity) ? t('guidance.clue.behind', { place }) : place;
+  if (isWalked && !list.beenPast) return placed;
+  return t('guidance.clue.writtenFor', { place: placed, point: compassWord(t, clue.approachBearingDeg) });
 }
 
 /** The clues for one direction, ordered and worded as guidance will read them. */

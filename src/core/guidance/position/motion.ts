@@ -39,7 +39,7 @@ function gainsGround({ recent }: Track, size: number, paceMps: number, marginM =
 
 const keepsStepping = (track: Track, paceMps: number): boolean =>
   speedOf(track.at) >= paceMps &&
-  (track.recent.length < 3 || gainsGround(track, track.recent.length >= 9 ? 3 : 1, paceMps));
+  (track.recent.length >= 9 ? gainsGround(track, 3, paceMps) : gainsGround(track, 1, paceMps, track.wanderM));
 
 /** Android reports an unknown speed as 0, and some phones a slow one. Brisk steps overrule that, and so does a long slow walk. */
 function overrulesZero(track: Track): boolean {

@@ -66,6 +66,15 @@ function filter(track: Track, expected: Estimate, sample: Sample, jitterM: numbe
   const surpriseM = gapM(expected, sample) / SURPRISE_SIGMAS - Math.sqrt(expected.positionVar);
   const noiseM = Math.max(noiseOf(sample, jitterM), surpriseM);
   const { speedMps } = sample;
+  // A speed of 0 may mean "unknown", but not straight after real ones.
+  if (speedMps === 0 && track.recent.slice(-INDEPENDENT_FIXES).some((fix) => fix.speedMps)) {
+    return correct(
+      { ...expected, x: track.at.x, y: track.at.y, velocity: { x: 0, y: 0 } },
+      'position',
+      sample,
+      noiseM,
+    );
+  }
   if (!speedMps || !hasCourse(sample, expected.velocity))
     return correct(expected, 'position', sample, noiseM);
   // Scattered courses would partly cancel, and the track would fall behind the rider.
