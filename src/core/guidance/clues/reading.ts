@@ -71,20 +71,24 @@ function planReading(draft: Draft, track: Track): Plan | null {
   const errorM = marginM(track);
   if (leftM < -errorM) return null;
 
+  const heading = !list?.headingHeard && listHeading(t, order);
+  const aheadWithinM = list ? (list.behindBeyondM ?? Infinity) : leftM + errorM / 2;
   // A landmark that will be behind the rider halfway through its clue would only make the next one late.
-  const isInTime = (clue: RiderClue): boolean =>
-    clue.distanceFromSignFt === 0 ||
-    metersFromSign(clue) + (paceOf(track) * speakingTimeMs(clue.text)) / 2000 <=
-      (list ? (list.behindBeyondM ?? Infinity) : leftM + errorM / 2);
+  function isInTime(clue: RiderClue): boolean {
+    const halfwayMs =
+      speakingTimeMs(joinSentences([heading, unaskedWords(t, clue, state.settings)])) -
+      speakingTimeMs(clue.text) / 2;
+    return (
+      clue.distanceFromSignFt === 0 ||
+      metersFromSign(clue) + (paceOf(track) * halfwayMs) / 1000 <= aheadWithinM
+    );
+  }
   const readsItself = state.settings.autoRead && order.matched;
   const unread = readsItself
     ? order.clues.filter((clue) => !list?.readIds.includes(clue.id) && isInTime(clue))
     : [];
   const slots = unread.map((clue, index): Slot => ({
-    text: joinSentences([
-      index === 0 && !list?.headingHeard && listHeading(t, order),
-      unaskedWords(t, clue, state.settings),
-    ]),
+    text: joinSentences([index === 0 && heading, unaskedWords(t, clue, state.settings)]),
     endM: metersFromSign(clue) * (1 + PACED_OUT_ERROR) + errorM,
   }));
   if (owesClose(state) && (unread.length || passesSign(state, track, order.bearingDeg)))
