@@ -234,7 +234,7 @@ test('the offer to resume can be declined, and lapses', async () => {
 
 test('a late answer withdraws a retired clue, which is never read again', async () => {
   await launchNear(6, 10);
-  const [clue] = await app.call('GET', '/stops/sample-6/clues', await app.moderator());
+  const [clue] = await app.request('GET', '/stops/sample-6/clues', await app.moderator());
   await app.judge(clue, 'retire');
   network.slow = /sample-6$/;
   await startGuidance();

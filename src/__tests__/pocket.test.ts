@@ -31,7 +31,7 @@ async function setOff(meters = 130) {
 }
 
 test('known fault: locked in mid-walk, the rider hears the same clues in the same order', async () => {
-  const clues = await app.call('GET', '/stops/sample-1/clues');
+  const clues = await app.request('GET', '/stops/sample-1/clues');
   const cluesIn = (lines) =>
     lines.flatMap((line) => clues.map(({ text }) => text).filter((text) => line.includes(text)));
 

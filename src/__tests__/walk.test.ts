@@ -30,7 +30,7 @@ test('a whole walk runs with no screen mounted', async () => {
   jest.resetModules();
   const { startWalk, endWalk } = jest.requireActual('../walk');
   const stopSpeech = jest.requireActual('../startup').startSpeech();
-  const stop = await app.call('GET', '/stops/sample-1?include=clues');
+  const stop = await app.request('GET', '/stops/sample-1?include=clues');
   await app.happen(() => startWalk(stop));
   await walk(90, 99);
   await app.hearBeacon(0.5, 10);
