@@ -67,5 +67,3 @@ export const judge = async ({ id, updatedAt }, action, reason?) =>
 
 export const queuedClues = async () => request('GET', '/moderation/clues', await moderator());
 export const reports = async () => request('GET', '/moderation/reports', await moderator());
-
-export const call = request;
