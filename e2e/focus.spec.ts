@@ -1,4 +1,4 @@
-import { call } from './support/api';
+import { request } from './support/api';
 import { expect, test } from './support/fixtures';
 import { NEAREST, saveBothRoutes } from './support/tours';
 import { moveBy } from '../src/core/utils/geometry';
@@ -141,8 +141,9 @@ test.describe('on the sample', () => {
 });
 
 test('walking does not re-sort the stops under focus until the rider asks', async ({ app, mbta }) => {
-  const names = async () => (await app.stopRows().allInnerTexts()).map((text) => text.replace(/\d+ feet/, ''));
-  const start = await call(mbta, '/stops/2046');
+  const names = async () =>
+    (await app.stopRows().allInnerTexts()).map((text) => text.replace(/\d+ feet/, ''));
+  const start = await request(mbta, '/stops/2046');
   await app.allowLocation(start);
   await app.open(mbta.url);
   await expect(app.stopRows()).toHaveCount(10);

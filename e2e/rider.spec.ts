@@ -1,4 +1,4 @@
-import { addApprovedClues, call } from './support/api';
+import { addApprovedClues, request } from './support/api';
 import { expect, test } from './support/fixtures';
 import { NEAREST } from './support/tours';
 import { placeRider } from './support/walk';
@@ -17,7 +17,7 @@ test.describe('on the real stops', () => {
       [270, 40, OTHER_WAY],
       [90, 60, FAR_CLUE],
     ]);
-    const rider = await placeRider(app, await call(mbta, '/stops/2046'), 90, 100);
+    const rider = await placeRider(app, await request(mbta, '/stops/2046'), 90, 100);
     await app.open(mbta.url);
 
     await expect(app.stopRows()).toHaveCount(10);

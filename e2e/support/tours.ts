@@ -10,7 +10,7 @@ const CLOSED = /^This stop is closed\. Lantern Avenue at Harbor Street/;
 type Check = (state: string) => Promise<void>;
 export type Tour = (app: App, check: Check, sample: Backend) => Promise<void>;
 
-/** Holds calls unanswered, and gives the function that fails them and all that follow. */
+/** Holds requests unanswered, and gives the function that fails them and all that follow. */
 async function hold({ page }: App, path: RegExp) {
   let release;
   const released = new Promise((resolve) => (release = resolve));
