@@ -46,5 +46,3 @@ export async function addApprovedClues(backend: Backend, stopId: string, clues: 
   for (const { id, updatedAt } of await addClues(backend, token, stopId, clues))
     await request(backend, '/moderation/clues', { clueId: id, action: 'approve', updatedAt }, token);
 }
-
-export const call = request;
