@@ -20,7 +20,7 @@ export function GuidanceStatus({ walk }: { walk: WalkState }): ReactElement {
   const { view } = walk;
   return (
     <Inline>
-      <View className="shrink grow">
+      <View className="max-w-full shrink grow">
         {view.listHeading && (
           <Phrase spoken={`${positionLine(view)}. ${view.listHeading}`}>
             <Text variant="detail">{view.listHeading}</Text>
