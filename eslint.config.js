@@ -61,8 +61,7 @@ module.exports = defineConfig([
       'import/order': [
         'error',
         {
-          groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
-          'newlines-between': 'always',
+          groups: ['builtin', 'external', 'internal', 'parent', ['sibling', 'index']],
           alphabetize: { order: 'asc', caseInsensitive: true },
         },
       ],

@@ -2,11 +2,11 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+import { type Backend, startBackend } from '../server/__tests__/support/spawn';
 import { request } from './support/api';
 import { auditFaults } from './support/audit';
 import { test as base, expect } from './support/fixtures';
 import { replayCapture } from './support/live-captures';
-import { type Backend, startBackend } from '../server/__tests__/support/spawn';
 
 const UNCHECKED = 'Closures could not be checked.';
 const ASKS = 'Guide me there anyway';

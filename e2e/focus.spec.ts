@@ -1,7 +1,7 @@
+import { moveBy } from '../src/core/utils/geometry';
 import { request } from './support/api';
 import { expect, test } from './support/fixtures';
 import { NEAREST, saveBothRoutes } from './support/tours';
-import { moveBy } from '../src/core/utils/geometry';
 
 const focusedName = (page) => page.evaluate(() => document.activeElement.ariaLabel);
 

@@ -1,6 +1,6 @@
+import { SAMPLE_SIGN_INS, SAMPLE_STOP_IDS } from '../server/sample/facts';
 import { expect, test } from './support/fixtures';
 import { NEAREST, saveBothRoutes } from './support/tours';
-import { SAMPLE_SIGN_INS, SAMPLE_STOP_IDS } from '../server/sample/facts';
 
 test.beforeEach(({ app, sample }) => app.open(sample.url));
 

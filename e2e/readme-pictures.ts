@@ -4,9 +4,9 @@ import { join } from 'node:path';
 import { chromium } from '@playwright/test';
 
 import config from '../playwright.config';
+import { ROOT, startBackend } from '../server/__tests__/support/spawn';
 import { App } from './support/app';
 import { NEAREST } from './support/tours';
-import { ROOT, startBackend } from '../server/__tests__/support/spawn';
 
 async function main() {
   const backend = await startBackend({ web: true });

@@ -1,6 +1,6 @@
+import { SAMPLE_SIGN_INS } from '../server/sample/facts';
 import { expect, test } from './support/fixtures';
 import { Reader } from './support/reader';
-import { SAMPLE_SIGN_INS } from '../server/sample/facts';
 
 async function launch(app, backend) {
   await app.open(backend.url);

@@ -1,11 +1,11 @@
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { ROOT } from '../server/__tests__/support/spawn';
+import palette from '../src/components/ui/palette.json';
 import { auditFaults, axeFaults, measuredFaults } from './support/audit';
 import { expect, test } from './support/fixtures';
 import { TOURS } from './support/tours';
-import { ROOT } from '../server/__tests__/support/spawn';
-import palette from '../src/components/ui/palette.json';
 
 const SMALL_PHONE = { width: 320, height: 568 };
 const SIDEWAYS = { width: 667, height: 375 };

@@ -2,6 +2,8 @@ import { randomBytes } from 'node:crypto';
 import { existsSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 
+import type { User } from '../src/core/models/account';
+import { servesPilotRoute } from '../src/core/models/stop';
 import { findUserByEmail, resetPassword, suspendUser, updateUser } from './accounts/users';
 import { runCommand } from './command';
 import { replaceBeacons } from './db/beacons';
@@ -10,8 +12,6 @@ import { databasePath, openStore, type Store } from './db/store';
 import { readSettings } from './settings';
 import { readBeaconFile } from './stops/beacon-file';
 import { type ImportOptions, importStops } from './stops/import-stops';
-import type { User } from '../src/core/models/account';
-import { servesPilotRoute } from '../src/core/models/stop';
 
 const PROGRAM = require.main === module ? 'npm run admin --' : 'bus-stop-navigator admin';
 const USAGE = `Usage: ${PROGRAM} COMMAND

@@ -1,9 +1,9 @@
 /* eslint-disable no-empty-pattern -- Playwright reads a fixture's needs from its first parameter. */
 import { test as base, expect } from '@playwright/test';
 
-import { App } from './app';
 import { NO_SHARED_FOLDER, sharedPath } from '../../scripts/shared-folder.cjs';
 import { type Backend, startBackend } from '../../server/__tests__/support/spawn';
+import { App } from './app';
 
 /** Chromium logs each request that a test fails on purpose. */
 const FAILED_REQUEST = /^Failed to load resource: (net::|.* status of (401|503))/;

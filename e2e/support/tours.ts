@@ -1,7 +1,7 @@
-import type { App } from './app';
-import { expect } from './fixtures';
 import type { Backend } from '../../server/__tests__/support/spawn';
 import { SAMPLE_SIGN_INS } from '../../server/sample/facts';
+import type { App } from './app';
+import { expect } from './fixtures';
 
 export const NEAREST = /^Harbor Street at Anchor Lane.*5 clues$/;
 const WITHOUT_CLUES = /^Harbor Street at Mount Gull/;

@@ -1,5 +1,5 @@
-import type { App } from './app';
 import { type LatLon, moveBy } from '../../src/core/utils/geometry';
+import type { App } from './app';
 
 const STRIDE_M = 2;
 

@@ -1,9 +1,9 @@
-import { simulateSpeech } from './simulated-speech';
-import type { Walk, WalkEvent } from './walk-format';
 import { createRangeEstimator } from '../../src/core/beacon/estimator';
 import type { Cue, GuidanceInput } from '../../src/core/guidance';
 import { DEFAULT_SETTINGS } from '../../src/core/models/settings';
 import { startNarrator } from '../../src/walk/narrator';
+import { simulateSpeech } from './simulated-speech';
+import type { Walk, WalkEvent } from './walk-format';
 
 const toMs = (seconds: number): number => Math.round(seconds * 1000);
 

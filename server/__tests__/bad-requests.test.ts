@@ -3,9 +3,9 @@ import { test } from 'node:test';
 
 import * as fc from 'fast-check';
 
+import { refusalSchema } from '../../src/core/models/fields';
 import { goodRequests, send } from './support/routes';
 import { assertRefused, client, signUp, startService, STOP } from './support/service';
-import { refusalSchema } from '../../src/core/models/fields';
 
 const ODD_TEXT = [
   '',

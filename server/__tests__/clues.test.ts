@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
-import { assertRefused, draftClue, startService, STOP } from './support/service';
 import { moveBy } from '../../src/core/utils/geometry';
+import { assertRefused, draftClue, startService, STOP } from './support/service';
 
 const CLUES = `GET /stops/${STOP.id}/clues`;
 const EDIT = draftClue({ text: 'The curb dips twice, for two driveways.' });

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { assertRefused, edit, feedFolder, flag, startService, STOP } from './support/service';
 import { moveBy } from '../../src/core/utils/geometry';
 import { replaceBeacons } from '../db/beacons';
 import { stopMove } from '../stops/stop-move';
+import { assertRefused, edit, feedFolder, flag, startService, STOP } from './support/service';
 
 const BEACON = { id: 'b', stopId: STOP.id, uuid: 'u', major: 1, minor: 1, txPowerDbm: -59, active: true };
 

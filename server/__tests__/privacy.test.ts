@@ -3,8 +3,8 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 
-import { assertRefused, draftClue, edit, flag, signUp, startService, STOP } from './support/service';
 import { moveBy } from '../../src/core/utils/geometry';
+import { assertRefused, draftClue, edit, flag, signUp, startService, STOP } from './support/service';
 
 const CLUES = `GET /stops/${STOP.id}/clues`;
 

@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { startService } from './support/service';
-import { withSharedData } from './support/shared-data';
 import { coarsePosition } from '../../src/core/search/nearest-stops';
 import { indexByRoute } from '../../src/core/search/route-lists';
 import { createStopFinder } from '../../src/core/search/stop-finder';
 import { metersBetween } from '../../src/core/utils/geometry';
 import { Directory } from '../stops/directory';
+import { startService } from './support/service';
+import { withSharedData } from './support/shared-data';
 
 const ids = (stops) => stops.map(({ id }) => id);
 

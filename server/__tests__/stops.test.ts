@@ -3,12 +3,12 @@ import { test } from 'node:test';
 
 import * as fc from 'fast-check';
 
-import { assertRefused, client, feedFolder, startService, STOP } from './support/service';
 import { stopWithCluesSchema } from '../../src/core/models/stop';
 import { areaSchema } from '../../src/core/models/stop-columns';
 import { metersBetween } from '../../src/core/utils/geometry';
 import { SAMPLE_START } from '../sample/facts';
 import { indexByPlace } from '../stops/nearby-grid';
+import { assertRefused, client, feedFolder, startService, STOP } from './support/service';
 
 const NEARBY = `GET /stops/nearby?lat=${SAMPLE_START.lat}&lon=${SAMPLE_START.lon}`;
 const ids = (answer) => answer.body.map((stop) => stop.id);

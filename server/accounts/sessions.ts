@@ -2,11 +2,11 @@ import { randomBytes, randomUUID, subtle } from 'node:crypto';
 
 import { jwtVerify, SignJWT } from 'jose';
 
-import { USER_COLUMNS } from './users';
 import type { Session, User } from '../../src/core/models/account';
 import { settleMeta } from '../db/meta';
 import type { Db } from '../db/tables';
 import { DAY_MS } from '../limits';
+import { USER_COLUMNS } from './users';
 
 const SESSION_MS = 90 * DAY_MS;
 

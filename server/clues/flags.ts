@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { requireClue } from './authoring';
 import type { User } from '../../src/core/models/account';
 import { reviseClue } from '../db/clues';
 import type { Db } from '../db/tables';
 import { DAY_MS, SERVER_LIMITS } from '../limits';
 import { Refused } from '../refusal';
+import { requireClue } from './authoring';
 
 const flagsBy = (db: Db, user: User) => db.selectFrom('flags').selectAll().where('userId', '=', user.id);
 

@@ -1,10 +1,10 @@
-import { requireClue, requireNotRetired } from './authoring';
 import type { Clue } from '../../src/core/models/clue';
 import type { Verdict } from '../../src/core/models/moderation';
 import { reviseClue } from '../db/clues';
 import { findSite, tiedTo } from '../db/sites';
 import type { Db } from '../db/tables';
 import { Refused } from '../refusal';
+import { requireClue, requireNotRetired } from './authoring';
 
 const STATUS_AFTER = { reject: 'rejected', retire: 'retired' } as const;
 

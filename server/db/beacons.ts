@@ -1,6 +1,6 @@
+import type { Beacon } from '../../src/core/models/stop';
 import { findSite, tiedTo } from './sites';
 import { bit, type Db } from './tables';
-import type { Beacon } from '../../src/core/models/stop';
 
 /** Loading a beacon vouches that it is where its stop now stands. */
 export function replaceBeacons(db: Db, beacons: Beacon[]): Promise<void> {

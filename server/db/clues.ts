@@ -1,8 +1,8 @@
 import { type InferResult, sql, type UpdateObject } from 'kysely';
 
-import type { Db, Tables } from './tables';
 import type { Clue, RiderClue, StopMove } from '../../src/core/models/clue';
 import { addTo } from '../../src/core/utils/collections';
+import type { Db, Tables } from './tables';
 
 const FLAGS_TO_WITHDRAW = 3;
 

@@ -1,8 +1,8 @@
 import type { AliasableExpression } from 'kysely';
 
+import type { Stop } from '../../src/core/models/stop';
 import { loadStops } from './stops';
 import type { Db } from './tables';
-import type { Stop } from '../../src/core/models/stop';
 
 export async function countRows(db: Db, query: AliasableExpression<object>): Promise<number> {
   const counting = db.selectFrom(query.as('counted')).select(db.fn.countAll<number>().as('count'));

@@ -1,11 +1,11 @@
 import { sql } from 'kysely';
 
-import { loadRiderClues, selectClues, toClue } from './clues';
-import { countRows, withStops } from './lists';
-import type { Db } from './tables';
 import type { ClueAtStop, ListPage, PageRange, QueuedClue } from '../../src/core/models/moderation';
 import { addTo } from '../../src/core/utils/collections';
 import { SERVER_LIMITS } from '../limits';
+import { loadRiderClues, selectClues, toClue } from './clues';
+import { countRows, withStops } from './lists';
+import type { Db } from './tables';
 
 const FLAGGED_IDS = sql`SELECT clueId FROM flags WHERE state != 'overruled'`;
 

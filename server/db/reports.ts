@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
+import type { ListPage, NewReport, PageRange, Report } from '../../src/core/models/moderation';
 import { countRows, withStops } from './lists';
 import type { Db } from './tables';
-import type { ListPage, NewReport, PageRange, Report } from '../../src/core/models/moderation';
 
 export async function addReport(
   db: Db,

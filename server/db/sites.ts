@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 
+import { type Site, stopMove } from '../stops/stop-move';
 import { reviseClue } from './clues';
 import type { Db } from './tables';
-import { type Site, stopMove } from '../stops/stop-move';
 
 /** The columns that tie a clue or a beacon to where this stop stands. */
 export const tiedTo = ({ lat, lon, busHeadingDeg }: Site) => ({

@@ -1,6 +1,3 @@
-import { readJsonMeta, recordImport, writeMeta } from './meta';
-import { checkSites } from './sites';
-import { bit, type Db, type Tables } from './tables';
 import type { Stop, StopRoute } from '../../src/core/models/stop';
 import {
   type BusNetwork,
@@ -10,6 +7,9 @@ import {
   type StoredNetwork,
   toStop,
 } from '../stops/network';
+import { readJsonMeta, recordImport, writeMeta } from './meta';
+import { checkSites } from './sites';
+import { bit, type Db, type Tables } from './tables';
 
 const BATCH_ROWS = 500;
 

@@ -1,9 +1,9 @@
 import swagger from '@fastify/swagger';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 
-import type { Api } from './context';
 import { version } from '../../package.json';
 import { refusalSchema } from '../../src/core/models/fields';
+import type { Api } from './context';
 
 /** Describes the routes added after it, from the schemas that validate them. */
 export async function serveOpenApi(api: Api): Promise<void> {

@@ -3,8 +3,8 @@ import { join } from 'node:path';
 
 import serveStatic from '@fastify/static';
 
-import type { Api } from './context';
 import type { LatLon } from '../../src/core/utils/geometry';
+import type { Api } from './context';
 
 export interface WebApp {
   folder: string;

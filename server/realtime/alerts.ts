@@ -1,8 +1,8 @@
-import type { AlertsSnapshot } from './snapshots';
 import { alertsAt, hasEnded } from '../../src/core/alerts';
 import type { AlertScope, BusAlert, StopAlert } from '../../src/core/models/realtime';
 import type { Stop } from '../../src/core/models/stop';
 import type { Catalog } from '../stops/catalog';
+import type { AlertsSnapshot } from './snapshots';
 
 /** A scope under the routes that riders know. */
 function publicScopes(scope: AlertScope, { effect }: BusAlert, catalog: Catalog): AlertScope[] {

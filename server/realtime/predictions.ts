@@ -1,7 +1,7 @@
-import type { Departure, DeparturesSnapshot } from './snapshots';
 import type { Prediction, RouteDirection } from '../../src/core/models/realtime';
 import type { Stop, StopRoute } from '../../src/core/models/stop';
 import type { Catalog } from '../stops/catalog';
+import type { Departure, DeparturesSnapshot } from './snapshots';
 
 /** A time farther off than this is a fault in the feed. */
 const HORIZON_MS = 24 * 3600_000;

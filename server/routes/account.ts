@@ -1,6 +1,5 @@
 import * as z from 'zod';
 
-import { NO_CONTENT } from './shapes';
 import { accountChangeSchema, userSchema } from '../../src/core/models/account';
 import { LIMITS } from '../../src/core/models/limits';
 import { clueAtStopSchema } from '../../src/core/models/moderation';
@@ -10,6 +9,7 @@ import { listRejections } from '../db/moderation';
 import { backUpSavedRoutes, listSavedRoutes } from '../db/saved-routes';
 import { userOf } from '../http/access';
 import type { Api, Context } from '../http/context';
+import { NO_CONTENT } from './shapes';
 
 const config = { minRole: 'rider' } as const;
 const savedRoutes = z.array(savedRouteSchema).max(LIMITS.savedRouteRecords);

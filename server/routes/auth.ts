@@ -1,12 +1,12 @@
 import type { FastifyRequest } from 'fastify';
 
-import { NO_CONTENT } from './shapes';
 import { sessionSchema, type SignIn, signInSchema, signUpSchema } from '../../src/core/models/account';
 import { checkCredentials, createUser } from '../accounts/users';
 import type { Api, Context } from '../http/context';
 import { limiter, perMinute } from '../http/rate-limits';
 import { takeTurns } from '../http/turns';
 import { DAY_MS } from '../limits';
+import { NO_CONTENT } from './shapes';
 
 /** Hashing shares Node's four worker threads with compression and token checks, which riders wait for. */
 const HASHES_AT_ONCE = 2;

@@ -1,6 +1,5 @@
 import * as z from 'zod';
 
-import { idParams as params, NO_CONTENT } from './shapes';
 import { clueContentSchema, clueSchema, flagRequestSchema, newClueSchema } from '../../src/core/models/clue';
 import { addClue, deleteClue, editClue } from '../clues/authoring';
 import { flagClue } from '../clues/flags';
@@ -8,6 +7,7 @@ import { asSeenBy } from '../clues/visibility';
 import { listCluesAt } from '../db/clues';
 import { userOf } from '../http/access';
 import type { Api, Context } from '../http/context';
+import { idParams as params, NO_CONTENT } from './shapes';
 
 const config = { minRole: 'volunteer' } as const;
 

@@ -1,8 +1,8 @@
 import * as z from 'zod';
 
-import { NO_CONTENT } from './shapes';
 import { lastImportSchema } from '../db/meta';
 import type { Api, Context } from '../http/context';
+import { NO_CONTENT } from './shapes';
 
 const healthSchema = z.object({
   status: z.literal('ok'),

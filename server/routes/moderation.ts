@@ -1,7 +1,6 @@
 import type { FastifyReply } from 'fastify';
 import * as z from 'zod';
 
-import { idParams, NO_CONTENT, queryNumber } from './shapes';
 import { clueSchema } from '../../src/core/models/clue';
 import {
   type ListPage,
@@ -17,6 +16,7 @@ import { addReport, dismissReport, listReports } from '../db/reports';
 import type { Api, Context } from '../http/context';
 import { perCaller } from '../http/rate-limits';
 import { SERVER_LIMITS } from '../limits';
+import { idParams, NO_CONTENT, queryNumber } from './shapes';
 
 const config = { minRole: 'moderator' } as const;
 /** Reports need no account and land on a person's desk, so they get a small share of the request limit. */

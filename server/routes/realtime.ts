@@ -1,7 +1,6 @@
 import type { FastifyReply } from 'fastify';
 import * as z from 'zod';
 
-import { idList, idParams, queryNumber } from './shapes';
 import { ARRIVALS_AREA_RADIUS_M, soonestOfEachRoute } from '../../src/core/arrivals';
 import { latField, lonField } from '../../src/core/models/fields';
 import { LIMITS } from '../../src/core/models/limits';
@@ -19,6 +18,7 @@ import { busAlerts, stopAlerts } from '../realtime/alerts';
 import { predictionsAt } from '../realtime/predictions';
 import { Refused } from '../refusal';
 import type { Catalog } from '../stops/catalog';
+import { idList, idParams, queryNumber } from './shapes';
 
 const response = { 200: z.array(predictionSchema) };
 const severalStopsQuery = z

@@ -4,7 +4,6 @@ import type { FastifyReply } from 'fastify';
 import pLimit from 'p-limit';
 import * as z from 'zod';
 
-import { idList, idParams, queryNumber } from './shapes';
 import { latField, lonField } from '../../src/core/models/fields';
 import { LIMITS } from '../../src/core/models/limits';
 import { type Stop, stopWithCluesSchema } from '../../src/core/models/stop';
@@ -14,6 +13,7 @@ import type { LatLon } from '../../src/core/utils/geometry';
 import type { Api, Context } from '../http/context';
 import { SERVER_LIMITS } from '../limits';
 import { Refused } from '../refusal';
+import { idList, idParams, queryNumber } from './shapes';
 
 const includeQuery = z.object({ include: z.literal('clues').optional() });
 type Included = z.infer<typeof includeQuery>;

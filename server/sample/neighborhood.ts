@@ -1,5 +1,5 @@
-import { SAMPLE_START } from './facts';
 import { type LatLon, moveBy } from '../../src/core/utils/geometry';
+import { SAMPLE_START } from './facts';
 
 /** A point in metres east and north of the walker's start. */
 export function samplePoint(east: number, north: number): LatLon {

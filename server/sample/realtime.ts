@@ -1,8 +1,8 @@
 import { transit_realtime as realtime } from 'gtfs-realtime-bindings';
 
+import type { FeedBytes } from '../adapters/mbta/live-feeds';
 import { SAMPLE_STOP_IDS } from './facts';
 import { SAMPLE_RUNS } from './neighborhood';
-import type { FeedBytes } from '../adapters/mbta/live-feeds';
 
 const SECONDS_BETWEEN_STOPS = 70;
 const DWELL_SECONDS = 20;

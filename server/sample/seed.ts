@@ -1,10 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { join } from 'node:path';
 
-import { APPROVED_CLUES, FLAG_REASON, FLAGGED_CLUE, PENDING_CLUE, PROBLEM_REPORT } from './clues';
-import { SAMPLE_SIGN_INS, SAMPLE_STOP_IDS } from './facts';
-import { sampleTables, writeFeed } from './feed';
-import { SAMPLE_STOPS } from './neighborhood';
 import type { User } from '../../src/core/models/account';
 import type { Clue } from '../../src/core/models/clue';
 import { createUser, findUserByEmail } from '../accounts/users';
@@ -17,6 +13,10 @@ import { addReport } from '../db/reports';
 import type { Store } from '../db/store';
 import type { Db } from '../db/tables';
 import { importStops } from '../stops/import-stops';
+import { APPROVED_CLUES, FLAG_REASON, FLAGGED_CLUE, PENDING_CLUE, PROBLEM_REPORT } from './clues';
+import { SAMPLE_SIGN_INS, SAMPLE_STOP_IDS } from './facts';
+import { sampleTables, writeFeed } from './feed';
+import { SAMPLE_STOPS } from './neighborhood';
 
 const BEACONS = [SAMPLE_STOP_IDS.nearest, SAMPLE_STOP_IDS.twin].map((stopId, index) => ({
   id: `${stopId}-beacon`,

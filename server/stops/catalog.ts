@@ -1,11 +1,11 @@
-import { indexByPlace, type NearestFinder } from './nearby-grid';
-import { type Station, type StoredNetwork, toStop } from './network';
 import { type Prediction, type RouteDirection, routeKey } from '../../src/core/models/realtime';
 import type { Stop, StopRoute } from '../../src/core/models/stop';
 import { createStopFinder, type StopFinder } from '../../src/core/search/stop-finder';
 import { bearingBetween, metersBetween } from '../../src/core/utils/geometry';
 import { spokenName } from '../../src/core/wording/spoken-names';
 import { Refused } from '../refusal';
+import { indexByPlace, type NearestFinder } from './nearby-grid';
+import { type Station, type StoredNetwork, toStop } from './network';
 
 const NEIGHBOR_M = 40;
 const NEAR_STATION_M = 250;

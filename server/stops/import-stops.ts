@@ -1,13 +1,13 @@
 import { readdirSync, rmSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { compareStops } from './stop-changes';
 import { withFeedFiles } from '../adapters/mbta/feed-files';
 import { openTables, type Progress } from '../adapters/mbta/feed-tables';
 import { readBusNetwork } from '../adapters/mbta/gtfs';
 import { recordImport } from '../db/meta';
 import { loadServedStops, replaceNetwork } from '../db/stops';
 import type { Store } from '../db/store';
+import { compareStops } from './stop-changes';
 
 const ABANDONED_AFTER_MS = 3600_000;
 

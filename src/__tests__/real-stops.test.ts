@@ -1,5 +1,5 @@
-import * as app from './support';
 import { withSharedData } from '../../server/__tests__/support/shared-data';
+import * as app from './support';
 
 const { launch, lines, phone, press } = app;
 const WATERTOWN = { lat: 42.3666, lon: -71.184 };

@@ -4,7 +4,6 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { localSettings } from './spawn';
 import { openSessions } from '../../accounts/sessions';
 import { planFeeds } from '../../adapters/mbta/live-feeds';
 import { openStore } from '../../db/store';
@@ -15,6 +14,7 @@ import { sampleAlerts, sampleTripUpdates } from '../../sample/realtime';
 import { createService } from '../../service';
 import { readSettings } from '../../settings';
 import { importStops } from '../../stops/import-stops';
+import { localSettings } from './spawn';
 
 const scratch = mkdtempSync(join(tmpdir(), 'navigator-test-'));
 process.on('exit', () => rmSync(scratch, { recursive: true, force: true }));

@@ -1,10 +1,10 @@
 import { transit_realtime as realtime } from 'gtfs-realtime-bindings';
 
-import { inFullWords } from './alert-text';
-import { decodeMessage, given, toMs } from './realtime-message';
 import { LIMITS } from '../../../src/core/models/limits';
 import { type AlertScope, alertScopeSchema, type BusAlert } from '../../../src/core/models/realtime';
 import type { AlertsSnapshot } from '../../realtime/snapshots';
+import { inFullWords } from './alert-text';
+import { decodeMessage, given, toMs } from './realtime-message';
 
 const BUS = 3;
 const EFFECTS = new Map<unknown, BusAlert['effect']>([

@@ -1,6 +1,6 @@
-import type { FeedFile, FeedFiles } from './feed-files';
 import { readTable, type RowHandler } from '../../files/table';
 import type { Columns } from '../../files/table-header';
+import type { FeedFile, FeedFiles } from './feed-files';
 
 export type Progress = (message: string) => void;
 

@@ -1,7 +1,7 @@
-import type { FeedTables } from './feed-tables';
 import { getOrCreate } from '../../../src/core/utils/collections';
 import { numberIn } from '../../files/table';
 import { DAY_MS } from '../../limits';
+import type { FeedTables } from './feed-tables';
 
 const SERVICE_DAY_STARTS_MS = 3 * 3600_000;
 const WEEKDAYS = ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday'] as const;

@@ -1,7 +1,7 @@
+import { getOrCreate } from '../../../src/core/utils/collections';
 import type { StopTime } from './gtfs-stop-times';
 import type { Place, StopTable } from './gtfs-stops';
 import type { Trip } from './gtfs-trips';
-import { getOrCreate } from '../../../src/core/utils/collections';
 
 /** Trips that serve the same stops under the same sign, with one of them standing for all. */
 export interface Pattern extends Trip {

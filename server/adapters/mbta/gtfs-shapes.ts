@@ -1,7 +1,7 @@
-import type { FeedTables } from './feed-tables';
 import { addTo } from '../../../src/core/utils/collections';
 import type { LatLon } from '../../../src/core/utils/geometry';
 import { numberIn } from '../../files/table';
+import type { FeedTables } from './feed-tables';
 
 /** The paths that buses drive, for the wanted shape ids. */
 export async function readPaths(

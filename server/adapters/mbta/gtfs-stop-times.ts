@@ -1,7 +1,7 @@
-import type { FeedTables } from './feed-tables';
-import type { Trip, TripTable } from './gtfs-trips';
 import { getOrCreate } from '../../../src/core/utils/collections';
 import { numberIn } from '../../files/table';
+import type { FeedTables } from './feed-tables';
+import type { Trip, TripTable } from './gtfs-trips';
 
 const NO_PICKUP = 1;
 

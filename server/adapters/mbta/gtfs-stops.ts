@@ -1,7 +1,7 @@
-import type { FeedTables } from './feed-tables';
-import { locateStop, type StopLocation } from './stop-location';
 import { numberIn } from '../../files/table';
 import type { NetworkStop, Station } from '../../stops/network';
+import type { FeedTables } from './feed-tables';
+import { locateStop, type StopLocation } from './stop-location';
 
 export type Place = Omit<NetworkStop, 'routes' | 'streetSide' | 'busHeadingDeg'> & StopLocation;
 

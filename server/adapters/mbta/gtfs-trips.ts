@@ -1,6 +1,6 @@
+import { numberIn } from '../../files/table';
 import type { FeedTables } from './feed-tables';
 import type { BusRoute, RouteTable } from './gtfs-routes';
-import { numberIn } from '../../files/table';
 
 /** What the MBTA says of a trip's pattern. */
 interface PatternNotes {

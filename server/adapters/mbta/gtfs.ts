@@ -1,3 +1,6 @@
+import { getOrCreate } from '../../../src/core/utils/collections';
+import { spokenName } from '../../../src/core/wording/spoken-names';
+import type { BusNetwork, NetworkStop, TripGroup } from '../../stops/network';
 import type { FeedTables } from './feed-tables';
 import { readServices, serviceDay } from './gtfs-calendar';
 import { groupTrips, type Pattern } from './gtfs-patterns';
@@ -9,9 +12,6 @@ import { readTripTable, type Trip } from './gtfs-trips';
 import { tripsInSeason } from './season';
 import { routesByStop } from './stop-routes';
 import { busHeadings, streetSideWords } from './street-side';
-import { getOrCreate } from '../../../src/core/utils/collections';
-import { spokenName } from '../../../src/core/wording/spoken-names';
-import type { BusNetwork, NetworkStop, TripGroup } from '../../stops/network';
 
 const idsIn = (trips: Trip[], field: 'serviceId' | 'shapeId'): Set<string> =>
   new Set(trips.map((trip) => trip[field]).filter((id) => id !== ''));

@@ -1,11 +1,11 @@
 import { buffer } from 'node:stream/consumers';
 
-import { readAlerts } from './alerts';
-import { readTripUpdates } from './trip-updates';
 import { readSource, upTo } from '../../files/source';
 import { SERVER_LIMITS } from '../../limits';
 import type { FeedPlan } from '../../realtime/polled-feed';
 import type { AlertsSnapshot, DeparturesSnapshot } from '../../realtime/snapshots';
+import { readAlerts } from './alerts';
+import { readTripUpdates } from './trip-updates';
 
 const MINUTE_MS = 60_000;
 

@@ -1,7 +1,7 @@
+import { getOrCreate } from '../../../src/core/utils/collections';
 import { type Day, type Service, weekdayOf } from './gtfs-calendar';
 import type { BusRoute } from './gtfs-routes';
 import type { Trip } from './gtfs-trips';
-import { getOrCreate } from '../../../src/core/utils/collections';
 
 const REST_OF_WEEK = 6;
 

@@ -1,10 +1,10 @@
+import type { StopRoute } from '../../../src/core/models/stop';
+import { addTo } from '../../../src/core/utils/collections';
+import { spokenName } from '../../../src/core/wording/spoken-names';
 import type { Pattern } from './gtfs-patterns';
 import type { BusRoute } from './gtfs-routes';
 import type { Place } from './gtfs-stops';
 import { ridingOrder } from './riding-order';
-import type { StopRoute } from '../../../src/core/models/stop';
-import { addTo } from '../../../src/core/utils/collections';
-import { spokenName } from '../../../src/core/wording/spoken-names';
 
 const inWords = new Intl.ListFormat('en');
 

@@ -1,5 +1,3 @@
-import type { Pattern } from './gtfs-patterns';
-import type { Place } from './gtfs-stops';
 import { addTo } from '../../../src/core/utils/collections';
 import {
   bearingBetween,
@@ -11,6 +9,8 @@ import {
   offsetFrom,
   RADIANS_PER_DEGREE,
 } from '../../../src/core/utils/geometry';
+import type { Pattern } from './gtfs-patterns';
+import type { Place } from './gtfs-stops';
 
 const REACH_M = 25;
 /** Paths are drawn by hand, so a stop this far to the left may still be on the line. */

@@ -1,8 +1,8 @@
 import { transit_realtime as realtime } from 'gtfs-realtime-bindings';
 
-import { decodeMessage, given, toMs } from './realtime-message';
 import { addTo } from '../../../src/core/utils/collections';
 import type { Departure, DeparturesSnapshot } from '../../realtime/snapshots';
+import { decodeMessage, given, toMs } from './realtime-message';
 
 const { SCHEDULED, UNSCHEDULED, DUPLICATED, ADDED, REPLACEMENT } =
   realtime.TripDescriptor.ScheduleRelationship;

@@ -3,10 +3,10 @@ import { fireEvent } from '@testing-library/react-native';
 
 import { moveBy } from '@/core/utils/geometry';
 
+import { SAMPLE_STOPS } from '../../../server/sample/neighborhood';
 import { happen, launch, pass } from './app';
 import { phone, reading } from './phone';
 import { control, elements, heading } from './screen-reader';
-import { SAMPLE_STOPS } from '../../../server/sample/neighborhood';
 
 async function fire(node, event, ...details) {
   await fireEvent(node, event, ...details);

@@ -1,7 +1,7 @@
+import { median } from '../utils/collections';
 import { type BeaconLevel, LEVEL_EDGE_M, levelAt } from './levels';
 import { createLossMeter } from './path-loss';
 import { AWAY_FROM_SIGN, detectSign } from './sign-detector';
-import { median } from '../utils/collections';
 
 export interface RangeEstimator {
   /** One raw packet's signal strength. */

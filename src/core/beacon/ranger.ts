@@ -1,6 +1,6 @@
+import type { Beacon } from '../models/stop';
 import { createRangeEstimator } from './estimator';
 import { type BeaconPacket, isSameBeacon } from './ibeacon';
-import type { Beacon } from '../models/stop';
 
 export interface StopRanger {
   /** Packets from any other beacon are ignored. */

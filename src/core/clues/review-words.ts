@@ -1,4 +1,3 @@
-import { handsOfStreet, tellsToCross } from './text-checks';
 import { streetHand } from '../guidance';
 import type { StopMove } from '../models/clue';
 import type { Person, QueuedClue } from '../models/moderation';
@@ -8,6 +7,7 @@ import { bearingBetween, metersBetween, snapToCompass } from '../utils/geometry'
 import { compassWord, distanceWords } from '../wording/measures';
 import { asSentence, type Translate } from '../wording/sentences';
 import { walkingWords } from '../wording/stop-words';
+import { handsOfStreet, tellsToCross } from './text-checks';
 
 type StreetStop = Pick<Stop, 'busHeadingDeg' | 'inRoadway'>;
 type Units = Settings['units'];

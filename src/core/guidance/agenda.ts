@@ -1,3 +1,4 @@
+import type { SpeechOutcome } from '../models/speech';
 import { announceComingBus, announceNextBus } from './buses';
 import { callIfDue, callIfOwed } from './calls';
 import { noteClueSpoken } from './clues/announce';
@@ -7,7 +8,6 @@ import { sayNotice } from './notices';
 import { awaitsFirstFix, liveTrack, sayIfWaiting } from './signal';
 import { isGuiding } from './state';
 import { sayHand, sayIfAcross } from './street';
-import type { SpeechOutcome } from '../models/speech';
 
 /** A voice that never reports back must not silence guidance for good. */
 const UNREPORTED_MS = 90_000;

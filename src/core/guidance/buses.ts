@@ -1,7 +1,7 @@
+import { speakingTimeMs } from '../models/speech';
 import { type Draft, firstTime, say } from './draft';
 import { isWaiting } from './state';
 import type { AwaitedBus } from './types';
-import { speakingTimeMs } from '../models/speech';
 
 /** A little over two minutes, since waits are rounded down. */
 const SOON_MS = 135_000;

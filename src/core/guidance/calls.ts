@@ -1,7 +1,7 @@
 // A call is a spoken distance and direction.
-import { type Draft, firstTime, hint, say, sayCue } from './draft';
 import { speakingTimeMs, type SpeechPriority } from '../models/speech';
 import type { Sentence, Translate } from '../wording/sentences';
+import { type Draft, firstTime, hint, say, sayCue } from './draft';
 import { isRiding, mayBeMoving } from './position/motion';
 import { gapM, MAP_ERROR_M, STOP, stopAheadM, STREET_WIDTH_M } from './position/plane';
 import { sightStop } from './position/sighting';

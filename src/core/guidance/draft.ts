@@ -1,7 +1,7 @@
-import type { Fact, GuidanceStep } from './state';
-import type { CueTopic, GuidancePhase, SayCue, Subject } from './types';
 import type { SpeechPriority } from '../models/speech';
 import { joinSentences, type Sentence, type TextKey, type Translate } from '../wording/sentences';
+import type { Fact, GuidanceStep } from './state';
+import type { CueTopic, GuidancePhase, SayCue, Subject } from './types';
 
 /**
  * A step being worked out. Its state is a shallow copy, so the rules may replace its fields

@@ -1,6 +1,6 @@
-import { noteSpoken, speakIfQuiet } from './agenda';
 import { wrapDegrees } from '../utils/geometry';
 import type { Translate } from '../wording/sentences';
+import { noteSpoken, speakIfQuiet } from './agenda';
 import { pickDirection, refreshClues } from './clues/changes';
 import { markList } from './clues/list';
 import { approvedOnly } from './clues/order';

@@ -1,6 +1,6 @@
 // A walk that was interrupted: the app was paused, frozen or killed, and the rider may have moved on.
-import { sayPosition } from './calls';
 import { degreesApart, snapToCompass } from '../utils/geometry';
+import { sayPosition } from './calls';
 import { openList, readFirstAhead } from './clues/announce';
 import { listDirection, markList, setList } from './clues/list';
 import { type Draft, retract, say, setPhase } from './draft';

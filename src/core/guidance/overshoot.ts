@@ -1,6 +1,6 @@
+import { degreesApart } from '../utils/geometry';
 import { sayPosition } from './calls';
 import { type Draft, retract, say } from './draft';
-import { degreesApart } from '../utils/geometry';
 import { isRiding } from './position/motion';
 import { bearingFrom, gapM, MAP_ERROR_M, STOP, stopAheadM } from './position/plane';
 import type { Track } from './position/track';

@@ -1,9 +1,9 @@
+import { levelAt } from '../beacon/levels';
+import { servesPilotRoute } from '../models/stop';
 import { type Draft, retract, say } from './draft';
 import { postNotice } from './notices';
 import { type BeaconState, type GuidanceState, isGuiding } from './state';
 import type { BeaconProximity, PulseStrength } from './types';
-import { levelAt } from '../beacon/levels';
-import { servesPilotRoute } from '../models/stop';
 
 const PULSES: Record<BeaconProximity, { intervalMs: number | null; strength: PulseStrength }> = {
   none: { intervalMs: null, strength: 'light' },

@@ -1,8 +1,8 @@
+import type { TextKey } from '../wording/sentences';
 import { type Draft, firstTime, hint, say } from './draft';
 import type { Track } from './position/track';
 import { type GuidanceState, isGuiding } from './state';
 import type { LocationBlock } from './types';
-import type { TextKey } from '../wording/sentences';
 
 /** At the start, the rider hears nothing for this long rather than something before the distance. */
 const FIRST_FIX_MS = 3000;

@@ -1,8 +1,8 @@
-import { type Draft, firstTime, hint, retract, say } from './draft';
 import { speakingTimeMs } from '../models/speech';
 import type { Stop } from '../models/stop';
 import { degreesApart } from '../utils/geometry';
 import type { Translate } from '../wording/sentences';
+import { type Draft, firstTime, hint, retract, say } from './draft';
 import { isRiding } from './position/motion';
 import { gapM, MAP_ERROR_M, STREET_WIDTH_M, stopAheadM } from './position/plane';
 import type { Track } from './position/track';

@@ -1,8 +1,8 @@
 import * as z from 'zod';
 
+import { type LatLon, metersBetween } from '../utils/geometry';
 import { idField, latField, lonField, reasonField, timeField, typedText } from './fields';
 import { LIMITS } from './limits';
-import { type LatLon, metersBetween } from '../utils/geometry';
 
 export const CLUE_KINDS = ['curb', 'pole', 'building', 'fence', 'surface', 'other'] as const;
 

@@ -1,7 +1,7 @@
-import { plainWords } from './search-words';
-import { FIT, PLACE_WORDS, type Term, Vocabulary } from './vocabulary';
 import type { Stop } from '../models/stop';
 import { type LatLon, metersBetween } from '../utils/geometry';
+import { plainWords } from './search-words';
+import { FIT, PLACE_WORDS, type Term, Vocabulary } from './vocabulary';
 
 const POINTS = {
   repeated: 1,

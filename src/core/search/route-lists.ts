@@ -1,8 +1,8 @@
-import { withDigits } from './number-words';
-import { plainWords, spellings } from './search-words';
 import { routeKey } from '../models/realtime';
 import type { Stop, StopRoute } from '../models/stop';
 import { addTo } from '../utils/collections';
+import { withDigits } from './number-words';
+import { plainWords, spellings } from './search-words';
 
 const ROUTE_WORDS = new Set('the route rte rt bus line number no going'.split(' '));
 const DIRECTION = /\b(in|out)[\s-]?bound\b/i;

@@ -1,5 +1,5 @@
-import { OTHER_NUMERAL } from './number-words';
 import { SHORT_FORMS } from '../wording/spoken-names';
+import { OTHER_NUMERAL } from './number-words';
 
 /** What else a typed word may stand for, besides the feed's own short forms. */
 const ALSO_MEANS = new Map(

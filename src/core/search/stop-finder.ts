@@ -1,10 +1,10 @@
+import { LIMITS } from '../models/limits';
+import type { Stop } from '../models/stop';
+import type { LatLon } from '../utils/geometry';
 import { indexByName } from './name-index';
 import { withDigits } from './number-words';
 import { indexByRoute } from './route-lists';
 import { plainWords } from './search-words';
-import { LIMITS } from '../models/limits';
-import type { Stop } from '../models/stop';
-import type { LatLon } from '../utils/geometry';
 
 const AROUND_STOP_ID = /^(the)?(bus)?(stop)?(id|number|no)?|(bus)?stop$/g;
 

@@ -1,8 +1,8 @@
-import { asSentence, joinSentences, type Translate } from './sentences';
-import { routeWay } from './stop-words';
 import { type AlertMatch, alertsAt, withoutRepeats } from '../alerts';
 import { type BusAlert, isSameRoute, type RouteDirection } from '../models/realtime';
 import type { Stop, StopRoute } from '../models/stop';
+import { asSentence, joinSentences, type Translate } from './sentences';
+import { routeWay } from './stop-words';
 
 export interface StopWarning extends Pick<AlertMatch, 'kind' | 'routes'> {
   /** Changes when what the alert means for this stop does. */

@@ -1,10 +1,10 @@
 import { millisecondsToMinutes } from 'date-fns/millisecondsToMinutes';
 
-import { joinPhrases, joinSentences, type Translate } from './sentences';
-import { routeAndDirection, routeWay, routeWords, towardWords } from './stop-words';
 import { isOutOfDate, isUpcoming, nextBuses, type UpcomingBus } from '../arrivals';
 import type { StopPredictions } from '../models/realtime';
 import type { Stop, StopRoute } from '../models/stop';
+import { joinPhrases, joinSentences, type Translate } from './sentences';
+import { routeAndDirection, routeWay, routeWords, towardWords } from './stop-words';
 
 /** How the latest attempt to refresh went. */
 export type RefreshOutcome = 'waiting' | 'fresh' | 'offline' | 'feedDown';

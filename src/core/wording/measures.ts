@@ -1,6 +1,6 @@
-import type { TextKey, Translate } from './sentences';
 import type { Settings } from '../models/settings';
 import { compassPoint, METERS_PER_FOOT } from '../utils/geometry';
+import type { TextKey, Translate } from './sentences';
 
 const FEET_PER_MILE = 5280;
 const STEPS = { ft: [1, 5, 10, 20, 50, 100], m: [1, 2, 5, 10, 20, 50] };

@@ -1,11 +1,11 @@
-import { compassWord, distanceWords } from './measures';
-import { joinPhrases, type Translate } from './sentences';
 import type { RiderClue } from '../models/clue';
 import type { Fix } from '../models/position';
 import type { SavedRoute } from '../models/saved-route';
 import type { Settings } from '../models/settings';
 import type { Stop, StopRoute } from '../models/stop';
 import { METERS_PER_FOOT, metersBetween } from '../utils/geometry';
+import { compassWord, distanceWords } from './measures';
+import { joinPhrases, type Translate } from './sentences';
 
 type NamedRoute = Pick<StopRoute, 'routeName' | 'destination'>;
 

@@ -4,8 +4,8 @@ import type * as z from 'zod';
 import { refusalSchema } from '@/core/models/fields';
 import { t } from '@/i18n';
 
-import { noteServerTime } from './server-clock';
 import { apiUrl } from '../device/environment';
+import { noteServerTime } from './server-clock';
 
 const TIMEOUT_MS = 10_000;
 

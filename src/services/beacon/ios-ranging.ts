@@ -1,5 +1,5 @@
-import type { PacketSource } from './types';
 import { loadBeaconRanging } from '../../../modules/beacon-ranging';
+import type { PacketSource } from './types';
 
 export const rangeOnIos: PacketSource = (uuids, { onPacket, onUnavailable }) => {
   const ranging = loadBeaconRanging();

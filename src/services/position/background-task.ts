@@ -5,10 +5,10 @@ import { Platform } from 'react-native';
 
 import { t } from '@/i18n';
 
+import { isInFront } from '../device/app-state';
 import { FIX_OPTIONS } from './native-watch';
 import type { BackgroundListener, PositionSource } from './position-source';
 import { toFix } from './readings';
-import { isInFront } from '../device/app-state';
 
 const TASK = 'guidance';
 /** expo-task-manager keeps Android's timers running for ten minutes at most, until all its runs have ended. */

@@ -3,10 +3,10 @@ import type { Stop } from '@/core/models/stop';
 import type { LatLon } from '@/core/utils/geometry';
 
 import { type BeaconScanner, createBeaconScanner } from '../beacon';
+import { sampleStart } from '../device/environment';
 import { devicePosition } from './device-position';
 import type { PositionSource } from './position-source';
 import { createWalker, type Walker } from './simulated-walker';
-import { sampleStart } from '../device/environment';
 
 /** What one walk to one stop listens to. */
 export interface WalkSensors {

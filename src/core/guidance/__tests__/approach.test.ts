@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
-import { NO_COURSE, rider, STOP } from './rider';
 import { moveBy } from '../../utils/geometry';
+import { NO_COURSE, rider, STOP } from './rider';
 
 const POINTS = [0, 45, 90, 135, 180, 225, 270, 315];
 const hoursApart = (a, b) => Math.min(Math.abs(a - b), 12 - Math.abs(a - b));

@@ -1,8 +1,8 @@
 import { t } from '@/i18n';
 
 import { readClues } from '..';
-import { clue, CLUES, NO_COURSE, rider, STOP } from './rider';
 import { moveBy } from '../../utils/geometry';
+import { clue, CLUES, NO_COURSE, rider, STOP } from './rider';
 
 const idsFor = (clues, bearingDeg) => readClues(clues, bearingDeg, 'ft', t).map((line) => line.id);
 const inClues = (options) => rider({ fromM: 50, ...options }).walk(12);

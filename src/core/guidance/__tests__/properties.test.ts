@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
-import { clue, PILOT_STOP, rider } from './rider';
 import { moveBy } from '../../utils/geometry';
+import { clue, PILOT_STOP, rider } from './rider';
 
 const RUNS = { seed: 70, numRuns: 150 };
 

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
-import { clue, CLUES, NO_COURSE, rider, STOP } from './rider';
 import { METERS_PER_FOOT, moveBy } from '../../utils/geometry';
+import { clue, CLUES, NO_COURSE, rider, STOP } from './rider';
 
 const SIGN = clue('pole', 90, 0);
 const EASTWARD = [clue('fence', 90, 60), clue('mailbox', 90, 20), SIGN];

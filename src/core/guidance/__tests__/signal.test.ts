@@ -1,5 +1,5 @@
-import { rider, START_MS, STOP } from './rider';
 import { moveBy } from '../../utils/geometry';
+import { rider, START_MS, STOP } from './rider';
 
 const HOUR_MS = 3_600_000;
 const AT_STOP = { lat: STOP.lat, lon: STOP.lon };

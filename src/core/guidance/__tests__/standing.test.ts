@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 
-import { clue, rider } from './rider';
 import { withSharedData } from '../../../../server/__tests__/support/shared-data';
 import { moveBy } from '../../utils/geometry';
+import { clue, rider } from './rider';
 
 const EVERY_WAY = [0, 90, 180, 270].map((deg) => clue(`from-${deg}`, deg, 30));
 

@@ -3,8 +3,8 @@ import * as fc from 'fast-check';
 import { t } from '@/i18n';
 
 import { stopBriefing, streetHand } from '..';
-import { NO_COURSE, rider, STOP, STREET_STOP } from './rider';
 import { moveBy } from '../../utils/geometry';
+import { NO_COURSE, rider, STOP, STREET_STOP } from './rider';
 
 const onStreet = (options) => rider({ stop: STREET_STOP, clues: [], ...options });
 

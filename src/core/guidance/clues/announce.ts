@@ -1,6 +1,3 @@
-import { clueSubject, firstWithin, type ListDirection, markList, setList } from './list';
-import { isStillFar, toGoM } from './timing';
-import { cluePlace, listHeading, unaskedWords } from './words';
 import type { RiderClue } from '../../models/clue';
 import type { SpeechOutcome, SpeechPriority } from '../../models/speech';
 import { asSentence, type Sentence } from '../../wording/sentences';
@@ -8,6 +5,9 @@ import { type Draft, hint, retract, say } from '../draft';
 import { isMoving } from '../position/motion';
 import { MAP_ERROR_M } from '../position/plane';
 import type { GuidanceState, PendingMessage } from '../state';
+import { clueSubject, firstWithin, type ListDirection, markList, setList } from './list';
+import { isStillFar, toGoM } from './timing';
+import { cluePlace, listHeading, unaskedWords } from './words';
 
 /** Only then is "Ahead" true. */
 const isNearing = (state: GuidanceState): boolean => {

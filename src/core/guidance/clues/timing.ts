@@ -1,4 +1,3 @@
-import { metersFromSign } from './order';
 import type { RiderClue } from '../../models/clue';
 import { speakingTimeMs } from '../../models/speech';
 import { degreesApart } from '../../utils/geometry';
@@ -6,6 +5,7 @@ import { paceOf, positionAt } from '../position/motion';
 import { gapM, MAP_ERROR_M, STOP, stopAheadM, STREET_WIDTH_M } from '../position/plane';
 import type { Track } from '../position/track';
 import type { GuidanceState } from '../state';
+import { metersFromSign } from './order';
 
 /** Something to say, which should end this far before the sign. */
 export interface Slot {

@@ -1,16 +1,16 @@
 import { speakingTimeMs } from '../../models/speech';
 import { degreesApart } from '../../utils/geometry';
 import { type Draft, say, untell } from '../draft';
-import { announceList } from './announce';
-import { directionOf, dropList, setList } from './list';
-import { metersFromSign, orderClues, sameOrder } from './order';
-import { toGoM } from './timing';
-import { listHeading } from './words';
 import { isRiding, paceOf } from '../position/motion';
 import { gapM, STOP, stopAheadM } from '../position/plane';
 import type { Track } from '../position/track';
 import { latestSteps, type Travel } from '../position/travel';
 import type { ClueList } from '../state';
+import { announceList } from './announce';
+import { directionOf, dropList, setList } from './list';
+import { metersFromSign, orderClues, sameOrder } from './order';
+import { toGoM } from './timing';
+import { listHeading } from './words';
 
 /** How far a walk must differ from the list's direction to be a new way. */
 const NEW_WAY_DEG = 50;

@@ -1,9 +1,9 @@
+import { median } from '../../utils/collections';
+import type { Offset } from '../../utils/geometry';
 import { predict, speedOf } from './kalman';
 import { gapM } from './plane';
 import { BRISK_MPS, type Sample, WALKING_MPS } from './sample';
 import type { Track } from './track';
-import { median } from '../../utils/collections';
-import type { Offset } from '../../utils/geometry';
 
 const RIDING_MPS = 3;
 const SLOW_WALK_GROUP = 5;

@@ -1,8 +1,8 @@
 // How noisy the latest fixes are, measured from the fixes themselves. Medians keep a corner from counting as noise.
-import { gapM } from './plane';
-import type { Sample } from './sample';
 import { median } from '../../utils/collections';
 import { degreesApart } from '../../utils/geometry';
+import { gapM } from './plane';
+import type { Sample } from './sample';
 
 /** Errors from reflected signals last a few seconds, so only fixes this many apart count as independent. */
 export const INDEPENDENT_FIXES = 3;

@@ -1,8 +1,8 @@
+import { degreesApart, snapToCompass, wrapDegrees } from '../../utils/geometry';
 import { isMoving, isRiding } from './motion';
 import { bearingFrom, gapM, STOP } from './plane';
 import type { Track } from './track';
 import type { Travel } from './travel';
-import { degreesApart, snapToCompass, wrapDegrees } from '../../utils/geometry';
 
 /** Where the stop is, as the rider is told it. */
 export interface Sighting {

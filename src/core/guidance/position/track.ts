@@ -1,9 +1,9 @@
+import { median } from '../../utils/collections';
+import { RADIANS_PER_DEGREE } from '../../utils/geometry';
 import { correct, type Estimate, firstEstimate, predict } from './kalman';
 import { INDEPENDENT_FIXES, offLineM, wanderM } from './noise';
 import { gapM, meanBearing } from './plane';
 import { hasCourse, type Sample } from './sample';
-import { median } from '../../utils/collections';
-import { RADIANS_PER_DEGREE } from '../../utils/geometry';
 
 /** Where the rider is and has lately been, from accepted fixes only. */
 export interface Track {

@@ -1,9 +1,9 @@
+import { bearingOf, degreesApart, RADIANS_PER_DEGREE } from '../../utils/geometry';
 import { isMoving } from './motion';
 import { courseNoiseDeg, INDEPENDENT_FIXES } from './noise';
 import { bearingFrom, gapM, meanBearing } from './plane';
 import { BRISK_MPS, hasCourse, type Sample, WALKING_MPS } from './sample';
 import type { Track } from './track';
-import { bearingOf, degreesApart, RADIANS_PER_DEGREE } from '../../utils/geometry';
 
 /** The way the rider is walking. */
 export interface Travel {

@@ -1,7 +1,7 @@
-import type { Sighting } from './sighting';
 import type { Settings } from '../../models/settings';
 import { compassWord, distanceWords } from '../../wording/measures';
 import type { Translate } from '../../wording/sentences';
+import type { Sighting } from './sighting';
 
 /** Far off, the last few feet are noise to the ear even when GPS knows them. */
 const ROUNDING_PER_METER = 0.04;
