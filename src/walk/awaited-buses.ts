@@ -1,4 +1,5 @@
 import type { AwaitedBus } from '@/core/guidance';
+import { routeKey } from '@/core/models/realtime';
 import type { Stop } from '@/core/models/stop';
 import { busWords, type NamedBus } from '@/core/wording/arrival-words';
 import { t } from '@/i18n';
@@ -14,7 +15,7 @@ export const awaitedBuses = (buses: NamedBus[]): AwaitedBus[] =>
   buses
     .filter((bus) => bus === buses.find(({ route }) => route === bus.route))
     .map((bus) => ({
-      service: `${bus.route.routeId} ${bus.route.directionId}`,
+      service: routeKey(bus.route),
       waitMs: bus.waitMs,
       words: busWords(t, bus),
     }));

@@ -7,7 +7,7 @@ import { GestureRoot } from '@/components/ui/GestureRoot';
 import { Stepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
 import type { GuidanceView } from '@/core/guidance';
-import { joinSentences } from '@/core/wording/sentences';
+import { joinPhrases, joinSentences } from '@/core/wording/sentences';
 import { useCramped } from '@/hooks/use-cramped';
 import { t } from '@/i18n';
 import { pressInWalk } from '@/walk';
@@ -18,7 +18,7 @@ interface Props {
 }
 
 export const positionLine = ({ distance, direction }: GuidanceView): string =>
-  distance ? [distance, direction].filter(Boolean).join(', ') : t('walk.noPosition');
+  distance ? joinPhrases([distance, direction]) : t('walk.noPosition');
 
 /** One big distance or one clue. It is one element in both phases, so focus stays on it as they change. */
 export function GuidancePanel({ view, lastSaid }: Props): ReactElement {

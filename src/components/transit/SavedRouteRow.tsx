@@ -56,7 +56,7 @@ export function SavedRouteRow({ entry, times, distance, actions, onOpen }: Props
   const words = [joinPhrases([savedRouteWords(t, entry), distance]), wait, notes].filter(Boolean).join('. ');
 
   function open(): void {
-    void countUse(({ id }) => id === entry.id);
+    countUse(({ id }) => id === entry.id);
     onOpen({ stopId: entry.stopId, stopName: entry.stopName || entry.stopId });
   }
 
